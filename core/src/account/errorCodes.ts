@@ -1,0 +1,8 @@
+export type AccountErrorCode =
+  | 'wrongCredentials'
+  | 'invalidEmail'
+  | 'emailInUse'
+  | 'weakPassword'
+  | 'accountDisabled'
+  | 'socialSignInFailed'
+  | 'eraseRunning';

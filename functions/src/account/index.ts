@@ -1,0 +1,69 @@
+import {
+  DELETE_MY_DATA,
+  GET_DELETION_STATE,
+  REPORT_CRASH,
+} from '@tornante/core/account/accountCallables';
+import { getUserPath } from '@tornante/core/paths';
+import { onDocumentUpdated } from 'firebase-functions/firestore';
+import { onRequest } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
+
+import { createAuthenticatedCallable, createUserCallable } from '../common/callables';
+import { publishEvent } from '../common/domainEvents';
+import { SOURCE_SECRETS } from '../common/secrets';
+import { readUser } from '../common/users';
+import { buildAppleReturnUrl } from './appleRelay';
+import {
+  eraseUser,
+  isErasing,
+  processDeletionRequests,
+  requestDeletion,
+  type EraseTask,
+} from './deletion';
+
+export const deleteMyData = createUserCallable(DELETE_MY_DATA, {}, requestDeletion);
+
+export const getDeletionState = createAuthenticatedCallable(
+  GET_DELETION_STATE,
+  {},
+  async (uid) => ({
+    isErasing: await isErasing(uid),
+  }),
+);
+
+export const eraseUserData = onTaskDispatched<EraseTask>(
+  {
+    secrets: [SOURCE_SECRETS],
+    timeoutSeconds: 1800,
+    retryConfig: { maxAttempts: 5, minBackoffSeconds: 10 },
+  },
+  ({ data }) => eraseUser(data.uid),
+);
+
+export const finishDeletions = onSchedule(
+  { schedule: 'every day 03:00', timeoutSeconds: 1800 },
+  () => processDeletionRequests(new Date()),
+);
+
+export const onUserUpdated = onDocumentUpdated(
+  { document: getUserPath('{uid}'), retry: true },
+  async ({ data, params }) => {
+    if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+    const user = await readUser(params.uid);
+    if (user) await publishEvent('displayNameChanged', { user });
+  },
+);
+
+export const relayAppleSignIn = onRequest((request, response) => {
+  const returnUrl = request.method === 'POST' ? buildAppleReturnUrl(request.body) : null;
+  if (returnUrl) response.redirect(303, returnUrl);
+  else response.status(400).type('text').send('Expected a POST with the form field "state".');
+});
+
+export const reportCrash = createAuthenticatedCallable(
+  REPORT_CRASH,
+  { rateLimit: { maxCallCount: 30, windowSec: 3600 } },
+  async (_uid, report) => logger.write({ severity: 'ERROR', message: 'App crash', report }),
+);

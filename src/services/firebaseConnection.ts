@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import {
+  getReactNativePersistence,
+  initializeAuth,
+  type Auth,
+  type Persistence,
+} from 'firebase/auth';
+import { getFirestore, type Firestore } from 'firebase/firestore';
+import { getFunctions, type Functions } from 'firebase/functions';
+
+export interface FirebaseConnection {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+let currentConnection: FirebaseConnection | undefined;
+
+/** By default the session is kept in AsyncStorage, so the user stays signed in after a restart. */
+export function createFirebaseConnection(
+  options: FirebaseOptions,
+  persistence: Persistence = getReactNativePersistence(AsyncStorage),
+): FirebaseConnection {
+  const app = initializeApp(options);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}
+
+export function setConnection(connection: FirebaseConnection): void {
+  currentConnection = connection;
+}
+
+export function getConnection(): FirebaseConnection {
+  if (!currentConnection) throw new Error('getConnection was called before setConnection');
+  return currentConnection;
+}

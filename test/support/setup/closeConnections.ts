@@ -1,0 +1,3 @@
+import { closeTestConnections } from '../testBackend';
+
+afterAll(closeTestConnections);
