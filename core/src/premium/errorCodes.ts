@@ -1,1 +1,6 @@
-export type PremiumErrorCode = never;
+export type PremiumErrorCode =
+  | 'billingUnavailable'
+  | 'storeUnreachable'
+  | 'receiptInvalid'
+  | 'purchaseOfAnotherUser'
+  | 'purchaseEnded';
