@@ -1,1 +1,1 @@
-export type HistoryErrorCode = never;
+export type HistoryErrorCode = 'yearLimitReached' | 'streamTooLarge' | 'invalidCrop';
