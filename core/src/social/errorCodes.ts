@@ -1,1 +1,15 @@
-export type SocialErrorCode = never;
+export type SocialErrorCode =
+  | 'friendCodeUnknown'
+  | 'ownFriendCode'
+  | 'friendLimitReached'
+  | 'otherFriendLimitReached'
+  | 'friendRequestMissing'
+  | 'notFriends'
+  | 'inviteCodeUnknown'
+  | 'inviteCodeTaken'
+  | 'groupFull'
+  | 'groupLimitReached'
+  | 'removedFromGroup'
+  | 'notGroupMember'
+  | 'notGroupOwner'
+  | 'profileHidden';

@@ -1,1 +1,110 @@
-export {};
+import { getDocumentPath } from '@tornante/core/paths';
+import {
+  ACCEPT_FRIENDSHIP,
+  CREATE_GROUP,
+  DELETE_GROUP,
+  GET_FRIEND_CODE,
+  JOIN_GROUP,
+  LEAVE_GROUP,
+  PREVIEW_FRIEND_CODE,
+  PREVIEW_INVITE_CODE,
+  REMOVE_FRIENDSHIP,
+  REMOVE_GROUP_MEMBER,
+  RENEW_INVITE_CODE,
+  REQUEST_FRIENDSHIP,
+} from '@tornante/core/social/socialCallables';
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { createUserCallable } from '../common/callables';
+import { subscribeToEvent } from '../common/domainEvents';
+import {
+  consumeCodeLookup,
+  getOrCreateFriendCode,
+  resolveFriendCode,
+  resolveInviteCode,
+} from './accessCodes';
+import { copyDisplayName, eraseSocialData } from './accountChanges';
+import { acceptFriendRequest, endFriendship, sendFriendRequest } from './friends';
+import { createOwnedGroup, deleteOwnedGroup, replaceInviteCode } from './groups';
+import { beginMembership, endMembership, removeMember } from './memberships';
+import { deliverChange, OUTBOX_PATH } from './outbox';
+
+subscribeToEvent('displayNameChanged', ({ user }) => copyDisplayName(user));
+subscribeToEvent('userErasing', ({ uid }) => eraseSocialData(uid));
+
+export const onSocialChangeRecorded = onDocumentCreated(
+  {
+    document: getDocumentPath(OUTBOX_PATH, '{changeId}'),
+    retry: true,
+    timeoutSeconds: 540,
+  },
+  ({ data }) => data && deliverChange(data),
+);
+
+export const getFriendCode = createUserCallable(GET_FRIEND_CODE, {}, async (user) => ({
+  friendCode: await getOrCreateFriendCode(user),
+}));
+
+export const previewFriendCode = createUserCallable(
+  PREVIEW_FRIEND_CODE,
+  {},
+  async (user, { friendCode }) => {
+    const { authSubject, displayName } = await resolveFriendCode(user.authSubject, friendCode);
+    return { uid: authSubject, displayName };
+  },
+);
+
+export const requestFriendship = createUserCallable(
+  REQUEST_FRIENDSHIP,
+  { rateLimit: { maxCallCount: 100, windowSec: 3600 } },
+  async (user, target) => ({ relation: await sendFriendRequest(user, target) }),
+);
+
+export const acceptFriendship = createUserCallable(ACCEPT_FRIENDSHIP, {}, (user, { friendUid }) =>
+  acceptFriendRequest(user, friendUid),
+);
+
+export const removeFriendship = createUserCallable(REMOVE_FRIENDSHIP, {}, (user, { friendUid }) =>
+  endFriendship(user, friendUid),
+);
+
+export const createGroup = createUserCallable(CREATE_GROUP, {}, async (user, newGroup) => ({
+  groupId: await createOwnedGroup(user, newGroup),
+}));
+
+export const previewInviteCode = createUserCallable(
+  PREVIEW_INVITE_CODE,
+  {},
+  async (user, { inviteCode }) => {
+    await consumeCodeLookup(user.authSubject);
+    const group = await resolveInviteCode(inviteCode);
+    const { id, name, sport, memberCount } = group;
+    return { id, name, sport, private: group.private, memberCount };
+  },
+);
+
+export const joinGroup = createUserCallable(
+  JOIN_GROUP,
+  { rateLimit: { maxCallCount: 60, windowSec: 3600 } },
+  async (user, target) => ({ groupId: await beginMembership(user, target) }),
+);
+
+export const leaveGroup = createUserCallable(LEAVE_GROUP, {}, (user, { groupId }) =>
+  endMembership(user, groupId),
+);
+
+export const removeGroupMember = createUserCallable(
+  REMOVE_GROUP_MEMBER,
+  {},
+  (user, { groupId, memberUid }) => removeMember(user, groupId, memberUid),
+);
+
+export const renewInviteCode = createUserCallable(
+  RENEW_INVITE_CODE,
+  {},
+  (user, { groupId, inviteCode }) => replaceInviteCode(user, groupId, inviteCode),
+);
+
+export const deleteGroup = createUserCallable(DELETE_GROUP, {}, (user, { groupId }) =>
+  deleteOwnedGroup(user, groupId),
+);

@@ -1,0 +1,51 @@
+// A change records its event in its own transaction, and a retrying trigger publishes it. Other
+// features therefore always learn that they must remove their copies of a user's data.
+import { getGroupPath } from '@tornante/core/paths';
+import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+
+import { publishEvent } from '../common/domainEvents';
+import { firestore } from '../common/firebaseApp';
+
+export const OUTBOX_PATH = 'socialOutbox';
+
+/** `uids` lists the users whom the change concerns. */
+export type SocialChange =
+  | { kind: 'friendship'; uids: [string, string] }
+  | { kind: 'membership'; uids: [string]; groupId: string }
+  | { kind: 'groupDeletion'; uids: string[]; groupId: string };
+
+export function recordChange(transaction: Transaction, change: SocialChange): void {
+  transaction.create(firestore.collection(OUTBOX_PATH).doc(), change);
+}
+
+async function publishChange(change: SocialChange): Promise<void> {
+  switch (change.kind) {
+    case 'friendship': {
+      const [uid, friendUid] = change.uids;
+      await publishEvent('friendshipChanged', { uid, friendUid });
+      await publishEvent('friendshipChanged', { uid: friendUid, friendUid: uid });
+      return;
+    }
+    case 'membership':
+      await publishEvent('membershipChanged', { groupId: change.groupId, uid: change.uids[0] });
+      return;
+    case 'groupDeletion':
+      // Handlers can still read the subcollections; no client can, as the memberships are gone.
+      await publishEvent('groupDeleted', { groupId: change.groupId });
+      await firestore.recursiveDelete(firestore.doc(getGroupPath(change.groupId)));
+  }
+}
+
+export async function deliverChange(record: DocumentSnapshot): Promise<void> {
+  await publishChange(record.data() as SocialChange);
+  await record.ref.delete();
+}
+
+/** Delivers the undelivered changes that concern `uid` without waiting for the trigger. */
+export async function deliverChangesOfUser(uid: string): Promise<void> {
+  const records = await firestore
+    .collection(OUTBOX_PATH)
+    .where('uids', 'array-contains', uid)
+    .get();
+  for (const record of records.docs) await deliverChange(record);
+}
