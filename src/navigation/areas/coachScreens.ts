@@ -1,0 +1,5 @@
+import type { ScreenComponents } from '../screenComponents';
+
+export type CoachTabParamList = { Coach: undefined };
+
+export const coachTabScreens: ScreenComponents<CoachTabParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenComponents } from '../screenComponents';
+
+export type ImportsParamList = { ImportFiles: undefined };
+
+export const importsScreens: ScreenComponents<ImportsParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenComponents } from '../screenComponents';
+
+export type PremiumParamList = {
+  Premium: { reason?: 'coach' | 'friendReplay' | 'routeLimit' } | undefined;
+};
+
+export const premiumScreens: ScreenComponents<PremiumParamList> = {};

@@ -1,0 +1,5 @@
+import type { ScreenComponents } from '../screenComponents';
+
+export type StoriesParamList = { StoryPreview: { activityId: string } };
+
+export const storiesScreens: ScreenComponents<StoriesParamList> = {};

@@ -1,0 +1,7 @@
+import type { ScreenParamList } from './paramLists';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends ScreenParamList {}
+  }
+}
