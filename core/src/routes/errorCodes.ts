@@ -1,1 +1,8 @@
-export type RoutesErrorCode = never;
+export type RoutesErrorCode =
+  | 'waypointOffRoad'
+  | 'waypointOutsideRegion'
+  | 'routeNoPath'
+  | 'routeTooShort'
+  | 'routeTooLong'
+  | 'routeLimitReached'
+  | 'routingUnavailable';

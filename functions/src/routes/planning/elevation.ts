@@ -1,0 +1,58 @@
+import type { RoutePlan } from '@tornante/core/routes/route';
+import simplify from 'simplify-js';
+
+/** A 7-sample window: SRTM's noise beside a road adds about a fifth to the raw gain. */
+const SMOOTHING_RADIUS = 3;
+const HYSTERESIS_M = 5;
+const PROFILE_TOLERANCE_M = 0.5;
+
+/** A centered moving average. The window narrows at both ends, which keeps their values. */
+function smoothAltitudes(altM: number[]): number[] {
+  return altM.map((_, index) => {
+    const radius = Math.min(SMOOTHING_RADIUS, index, altM.length - 1 - index);
+    let sumM = 0;
+    for (let offset = -radius; offset <= radius; offset++) sumM += altM[index + offset];
+    return sumM / (2 * radius + 1);
+  });
+}
+
+/** The sum of the rises from a low to a high, ignoring reversals below `HYSTERESIS_M`. */
+function computeGainM(altM: number[]): number {
+  let gainM = 0;
+  let extremeM = altM[0];
+  let isClimbing = false;
+  for (const sampleM of altM) {
+    const changeM = sampleM - extremeM;
+    if (changeM >= (isClimbing ? 0 : HYSTERESIS_M)) {
+      gainM += changeM;
+      extremeM = sampleM;
+      isClimbing = true;
+    } else if (-changeM >= (isClimbing ? HYSTERESIS_M : 0)) {
+      extremeM = sampleM;
+      isClimbing = false;
+    }
+  }
+  return gainM;
+}
+
+/** `samplesM` holds evenly spaced altitudes from the start of the route to its end. */
+export function summarizeElevation(
+  samplesM: number[],
+  distanceM: number,
+): Pick<RoutePlan, 'elevGainM' | 'elevLossM' | 'elevationProfile'> {
+  const altM = smoothAltitudes(samplesM);
+  const intervalM = distanceM / (altM.length - 1);
+  const points = simplify(
+    altM.map((y, index) => ({ x: index * intervalM, y })),
+    PROFILE_TOLERANCE_M,
+    true,
+  );
+  return {
+    elevGainM: Math.round(computeGainM(altM)),
+    elevLossM: Math.round(computeGainM([...altM].reverse())),
+    elevationProfile: {
+      distanceM: points.map(({ x }) => Math.round(x)),
+      altM: points.map(({ y }) => Math.round(y * 10) / 10),
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { computeDistanceM, type Coordinate } from '@tornante/core/geometry/coordinate';
+import { decodePolyline, encodePolyline } from '@tornante/core/geometry/polyline';
+
+import { SHAPE_PRECISION } from '../engine/valhallaQueries';
+
+/** Exports carry one altitude per point, so a long straight needs points along it. */
+const MAX_POINT_SPACING_M = 100;
+
+const STORED_UNITS_PER_DEGREE = 1e5;
+
+export interface RouteGeometry {
+  polyline: string;
+  distanceM: number;
+  /** The distance along `polyline` of each point of the engine's shape. */
+  shapeDistancesM: number[];
+}
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * STORED_UNITS_PER_DEGREE) / STORED_UNITS_PER_DEGREE;
+}
+
+/** Measures the line at its stored precision, so that the app's distances agree with the cues. */
+export function buildGeometry(shape: string): RouteGeometry {
+  const shapePoints = decodePolyline(shape, SHAPE_PRECISION);
+  const points: Coordinate[] = [];
+  let distanceM = 0;
+
+  function appendPoint(lat: number, lng: number): void {
+    const point = { lat: roundDegrees(lat), lng: roundDegrees(lng) };
+    const previous = points.at(-1);
+    if (previous?.lat === point.lat && previous.lng === point.lng) return;
+    distanceM += previous ? computeDistanceM(previous, point) : 0;
+    points.push(point);
+  }
+
+  const shapeDistancesM = shapePoints.map((to, index) => {
+    const from = shapePoints[Math.max(0, index - 1)];
+    const stepCount = Math.max(1, Math.ceil(computeDistanceM(from, to) / MAX_POINT_SPACING_M));
+    for (let step = 1; step <= stepCount; step++) {
+      const fraction = step / stepCount;
+      appendPoint(
+        from.lat + (to.lat - from.lat) * fraction,
+        from.lng + (to.lng - from.lng) * fraction,
+      );
+    }
+    return distanceM;
+  });
+  return { polyline: encodePolyline(points), distanceM: Math.round(distanceM), shapeDistancesM };
+}
