@@ -1,0 +1,73 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../theme/useTheme';
+
+const FADE_IN = FadeIn.duration(150);
+
+interface ModalLayerProps {
+  isVisible: boolean;
+  /** Called for Android's back button, the screen reader's escape and a tap on the scrim. */
+  onClose: () => void;
+  isScrimPressable?: boolean;
+  position: 'center' | 'flex-end';
+  children: ReactNode;
+}
+
+/**
+ * The scrim and keyboard avoidance under a sheet or dialog. Children mount only while visible.
+ * It is a portal because a native modal would cover the toasts, and iOS cannot present one modal
+ * while another closes.
+ */
+export function ModalLayer({
+  isVisible,
+  onClose,
+  isScrimPressable = true,
+  position,
+  children,
+}: ModalLayerProps): ReactElement | null {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  // A portal renders outside the navigator, so the screen's navigation is provided again.
+  const navigation = useContext(NavigationContext);
+
+  useEffect(() => {
+    if (!isVisible || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
+
+  if (!isVisible) return null;
+  return (
+    <Portal>
+      <Animated.View
+        aria-modal
+        entering={FADE_IN}
+        onAccessibilityEscape={onClose}
+        style={[styles.fill, { backgroundColor: colors.scrim }]}
+      >
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, { justifyContent: position, paddingTop: top }]}
+        >
+          <Pressable
+            accessible={false}
+            disabled={!isScrimPressable}
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
+          <NavigationContext value={navigation}>{children}</NavigationContext>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/**
+ * Render it as the sibling before the navigator. It moves the screens down by its own height and
+ * overlaps only their top safe-area padding, so it never covers a header.
+ */
+export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  if (!isVisible) return null;
+  return (
+    <View style={[styles.container, { paddingTop: top, marginBottom: -top }]}>
+      <View accessible role="alert" aria-live="polite" style={styles.banner}>
+        <Icon name="cloud-offline" size={14} color={colors.onStatus} />
+        <AppText variant="caption" color="onStatus" style={styles.text}>
+          {t('components.offlineBanner')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  container: { zIndex: 1, backgroundColor: colors.page },
+  banner: {
+    minHeight: 30,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.error,
+  },
+  text: { flexShrink: 1, fontSize: 12, fontWeight: '700' },
+}));
