@@ -54,6 +54,7 @@ export const SERVER_COLLECTIONS = {
   inviteCodes: 'inviteCodes',
   friendCodes: 'friendCodes',
   rateCounters: 'rateCounters',
+  socialOutbox: 'socialOutbox',
   deletionRequests: 'deletionRequests',
 } as const;
 

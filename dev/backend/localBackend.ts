@@ -26,6 +26,8 @@ const STAND_IN_STARTERS = [
 export interface LocalBackendOptions extends StandInOptions {
   /** Keeps emulator data in `dataDirectory` between runs, and rebuilds the functions on change. */
   isDevelopment: boolean;
+  /** Discards what `dataDirectory` holds. */
+  isEmpty: boolean;
 }
 
 export interface LocalBackend {
@@ -39,9 +41,10 @@ export interface LocalBackend {
  * have it, so server code that is imported afterwards, here or in a child, uses this backend.
  */
 export async function startLocalBackend(options: LocalBackendOptions): Promise<LocalBackend> {
-  const { addresses, dataDirectory, isDevelopment } = options;
+  const { addresses, dataDirectory, isDevelopment, isEmpty } = options;
   checkPrerequisites();
   await Promise.all(Object.values(addresses.ports).map(checkPortIsFree));
+  if (isEmpty) await rm(dataDirectory, { recursive: true, force: true });
   await mkdir(dataDirectory, { recursive: true });
 
   const standIns = await Promise.all(
@@ -84,8 +87,7 @@ export async function runWithTestBackend<Result>(
 ): Promise<Result> {
   const addresses = getLocalAddresses(getTestBasePort());
   const dataDirectory = path.join(PROJECT_DIRECTORY, 'artifacts/stand-ins', addresses.projectId);
-  await rm(dataDirectory, { recursive: true, force: true });
-  const backend = await startLocalBackend({ addresses, dataDirectory, isDevelopment: false });
+  const backend = await startLocalBackend({ addresses, dataDirectory, isDevelopment: false, isEmpty: true });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void backend.stop().then(() => process.exit(1)));
   }
