@@ -1,1 +1,11 @@
-export type ImportsErrorCode = never;
+export type ImportsErrorCode =
+  | 'fileEmpty'
+  | 'fileTooLarge'
+  | 'fileFormatUnsupported'
+  | 'fileDamaged'
+  | 'fileIsCourse'
+  | 'fileNotActivity'
+  | 'sportUnsupported'
+  | 'noSamples'
+  | 'tooManySamples'
+  | 'tooManyActivities';

@@ -19,9 +19,11 @@ export interface Stream {
   altM: Float64Array | null;
   powerW: Float64Array | null;
   hr: Float64Array | null;
+  /** Revolutions or strides per minute. A stride is two steps. */
   cadence: Float64Array | null;
-  /** Periods in which the timer was stopped. */
+  /** Periods in which the timer was stopped: ascending and disjoint. */
   pauses: TimeRange[];
+  /** The start of each lap after the first. */
   lapStartsSec: number[];
 }
 
@@ -34,6 +36,8 @@ export interface DeviceTotals {
   movingSec: number | null;
   elevGainM: number | null;
 }
+
+export const NO_DEVICE_TOTALS: DeviceTotals = { distanceM: null, movingSec: null, elevGainM: null };
 
 export interface RecordingMetadata {
   format: RecordingFormat;

@@ -1,0 +1,62 @@
+import { computePrefixSums } from '../numeric/statistics';
+import { POWER_CURVE_DURATIONS_SEC } from './activityAnalysis';
+import { getPowerHoldSec } from './sampleDurations';
+
+const NORMALIZED_POWER_WINDOW_SEC = 30;
+
+/** Power at 1 Hz: each sample repeated for its duration, and missing samples left out. */
+export function resamplePower(powerW: Float64Array, durationsSec: Float64Array): number[] {
+  const seriesW: number[] = [];
+  powerW.forEach((watts, index) => {
+    if (Number.isNaN(watts)) return;
+    for (let second = 0; second < durationsSec[index]; second++) seriesW.push(watts);
+  });
+  return seriesW;
+}
+
+/** The fourth root of the mean fourth power of the 30 s rolling mean. Null below 30 s. */
+export function computeNormalizedPower(seriesW: ArrayLike<number>): number | null {
+  const windowCount = seriesW.length - NORMALIZED_POWER_WINDOW_SEC + 1;
+  if (windowCount < 1) return null;
+  const sums = computePrefixSums(seriesW);
+  let fourthPowerSum = 0;
+  for (let start = 0; start < windowCount; start++) {
+    const meanW =
+      (sums[start + NORMALIZED_POWER_WINDOW_SEC] - sums[start]) / NORMALIZED_POWER_WINDOW_SEC;
+    const squaredMean = meanW * meanW;
+    fourthPowerSum += squaredMean * squaredMean;
+  }
+  return (fourthPowerSum / windowCount) ** 0.25;
+}
+
+/**
+ * Mean-maximal power in whole watts for the `POWER_CURVE_DURATIONS_SEC` that fit in the recording.
+ * Windows run on clock time, in which pauses and missing samples are 0 W.
+ */
+export function computePowerCurve(tSec: Float64Array, powerW: Float64Array): number[] {
+  // Only the seconds with power are listed, so a pause of a month costs nothing.
+  const poweredSeconds: number[] = [];
+  const seriesW: number[] = [];
+  powerW.forEach((watts, index) => {
+    const holdSec = watts > 0 ? getPowerHoldSec(tSec, index) : 0;
+    for (let second = 0; second < holdSec; second++) {
+      poweredSeconds.push(tSec[index] + second);
+      seriesW.push(watts);
+    }
+  });
+  const workSumsJ = computePrefixSums(seriesW);
+  const coveredSec = tSec[tSec.length - 1] - tSec[0] + 1;
+  return POWER_CURVE_DURATIONS_SEC.filter((durationSec) => durationSec <= coveredSec).map(
+    (durationSec) => Math.round(findMaxWorkJ(poweredSeconds, workSumsJ, durationSec) / durationSec),
+  );
+}
+
+function findMaxWorkJ(seconds: number[], workSumsJ: Float64Array, durationSec: number): number {
+  let maxWorkJ = 0;
+  for (let start = 0, end = 0; end < seconds.length; end++) {
+    while (seconds[end] - seconds[start] >= durationSec) start++;
+    const workJ = workSumsJ[end + 1] - workSumsJ[start];
+    if (workJ > maxWorkJ) maxWorkJ = workJ;
+  }
+  return maxWorkJ;
+}

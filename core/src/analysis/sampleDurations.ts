@@ -1,0 +1,40 @@
+import type { Stream } from '../imports/recording';
+
+/** A power sample stands for the time until the next one only up to this interval. */
+const MAX_POWER_HOLD_SEC = 10;
+
+/** The timer time from each sample to the next. The last element is 0. */
+export function computeSampleDurationsSec({ tSec, pauses }: Stream): Float64Array {
+  const durationsSec = new Float64Array(tSec.length);
+  let firstPauseIndex = 0;
+  for (let index = 0; index + 1 < tSec.length; index++) {
+    const startSec = tSec[index];
+    const endSec = tSec[index + 1];
+    durationsSec[index] = endSec - startSec;
+    for (let pauseIndex = firstPauseIndex; pauseIndex < pauses.length; pauseIndex++) {
+      const pause = pauses[pauseIndex];
+      if (pause.startSec >= endSec) break;
+      if (pause.endSec <= startSec) firstPauseIndex++;
+      else
+        durationsSec[index] -= Math.min(pause.endSec, endSec) - Math.max(pause.startSec, startSec);
+    }
+  }
+  return durationsSec;
+}
+
+/** The clock time for which the power sample at `index` holds. */
+export function getPowerHoldSec(tSec: Float64Array, index: number): number {
+  if (index + 1 >= tSec.length) return 1;
+  const intervalSec = tSec[index + 1] - tSec[index];
+  return intervalSec <= MAX_POWER_HOLD_SEC ? intervalSec : 1;
+}
+
+/** The part of each sample's timer time for which its power is known. */
+export function computePowerDurationsSec(
+  tSec: Float64Array,
+  durationsSec: Float64Array,
+): Float64Array {
+  return durationsSec.map((durationSec, index) =>
+    Math.min(durationSec, getPowerHoldSec(tSec, index)),
+  );
+}

@@ -1,0 +1,65 @@
+import type { Stream } from '../imports/recording';
+import { listPresentIndexes } from '../imports/streamChannels';
+import { computePrefixSums } from '../numeric/statistics';
+import { computeSampleDurationsSec } from './sampleDurations';
+
+export const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
+
+const SPEED_RADIUS_SEC = 5;
+const GRADE_RADIUS_M = 50;
+const MIN_GRADE_SPAN_M = 10;
+
+/** Timer time and distance at each sample, leaving out the pauses and any transport during them. */
+export interface Movement {
+  timerSec: Float64Array;
+  distanceM: Float64Array;
+}
+
+export function computeMovement(stream: Stream): Movement | null {
+  const { tSec, distanceM } = stream;
+  if (!distanceM) return null;
+  const durationsSec = computeSampleDurationsSec(stream).subarray(0, -1);
+  const stepsM = durationsSec.map(
+    (durationSec, index) =>
+      ((distanceM[index + 1] - distanceM[index]) * durationSec) / (tSec[index + 1] - tSec[index]),
+  );
+  return { timerSec: computePrefixSums(durationsSec), distanceM: computePrefixSums(stepsM) };
+}
+
+/** The slope of `ys` over `xs` around each sample: across `radius`, and at least its neighbors. */
+function computeSlopes(
+  xs: ArrayLike<number>,
+  ys: ArrayLike<number>,
+  radius: number,
+  minSpan: number,
+): Float64Array {
+  const slopes = new Float64Array(xs.length);
+  for (let index = 0, start = 0, end = 0; index < xs.length; index++) {
+    while (start + 1 < index && xs[start + 1] <= xs[index] - radius) start++;
+    while (end + 1 < xs.length && xs[end] < xs[index] + radius) end++;
+    const span = xs[end] - xs[start];
+    slopes[index] = span >= minSpan ? (ys[end] - ys[start]) / span : 0;
+  }
+  return slopes;
+}
+
+/** Speed in m/s at each sample, over about 10 s of timer time. Null without distance. */
+export function computeSpeedSeries(stream: Stream): Float64Array | null {
+  const movement = computeMovement(stream);
+  return movement && computeSlopes(movement.timerSec, movement.distanceM, SPEED_RADIUS_SEC, 1);
+}
+
+/** Grade in percent at each sample, over about 100 m; NaN where the altitude is missing. */
+export function computeGradeSeries({ distanceM, altM }: Stream): Float64Array | null {
+  if (!distanceM || !altM) return null;
+  const indexes = listPresentIndexes(altM);
+  const slopes = computeSlopes(
+    indexes.map((index) => distanceM[index]),
+    indexes.map((index) => altM[index]),
+    GRADE_RADIUS_M,
+    MIN_GRADE_SPAN_M,
+  );
+  const gradesPct = new Float64Array(altM.length).fill(NaN);
+  indexes.forEach((index, position) => (gradesPct[index] = 100 * slopes[position]));
+  return gradesPct;
+}

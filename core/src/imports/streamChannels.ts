@@ -1,0 +1,53 @@
+import type { Coordinate } from '../geometry/coordinate';
+import type { Stream } from './recording';
+
+/** The optional columns of a Stream. The stored format depends on this order. */
+export const STREAM_CHANNELS = [
+  'distanceM',
+  'lat',
+  'lng',
+  'altM',
+  'powerW',
+  'hr',
+  'cadence',
+] as const;
+export type StreamChannel = (typeof STREAM_CHANNELS)[number];
+
+/** Each channel holds multiples of 1 / scale, so that storing a stream loses nothing. */
+export const CHANNEL_SCALES: Record<StreamChannel, number> = {
+  distanceM: 10,
+  lat: 1e6,
+  lng: 1e6,
+  altM: 10,
+  powerW: 1,
+  hr: 1,
+  cadence: 1,
+};
+
+/** Builds all channels of a Stream, calling `createChannel` in `STREAM_CHANNELS` order. */
+export function buildChannels(
+  createChannel: (channel: StreamChannel) => Float64Array | null,
+): Pick<Stream, StreamChannel> {
+  const entries = STREAM_CHANNELS.map((channel) => [channel, createChannel(channel)]);
+  return Object.fromEntries(entries) as Pick<Stream, StreamChannel>;
+}
+
+/** The stream of an activity that was entered by hand. */
+export function createEmptyStream(): Stream {
+  return { tSec: new Float64Array(), ...buildChannels(() => null), pauses: [], lapStartsSec: [] };
+}
+
+/** The indexes at which `values` is not NaN. */
+export function listPresentIndexes(values: Float64Array): number[] {
+  const indexes: number[] = [];
+  for (let index = 0; index < values.length; index++) {
+    if (!Number.isNaN(values[index])) indexes.push(index);
+  }
+  return indexes;
+}
+
+/** The positions of the samples that have one. */
+export function listCoordinates({ lat, lng }: Stream): Coordinate[] {
+  if (!lat || !lng) return [];
+  return listPresentIndexes(lat).map((index) => ({ lat: lat[index], lng: lng[index] }));
+}
