@@ -64,3 +64,12 @@ export function computeScores(rows: SummaryRow[], medals: Medal[]): ActivityScor
     return computeScore(row, referenceTss, medalCounts.get(row.activityId) ?? 0);
   });
 }
+
+export function areScoresEqual(stored: ActivityScore | null, computed: ActivityScore): boolean {
+  return (
+    stored?.score === computed.score &&
+    stored.scoreParts.load === computed.scoreParts.load &&
+    stored.scoreParts.bests === computed.scoreParts.bests &&
+    stored.scoreParts.climbs === computed.scoreParts.climbs
+  );
+}

@@ -1,1 +1,26 @@
-export {};
+import {
+  DELETE_ACTIVITY,
+  IMPORT_ACTIVITY_FILE,
+  UPDATE_ACTIVITY,
+} from '@tornante/core/history/activityCallables';
+
+import { createUserCallable } from '../common/callables';
+import { editActivity, removeActivity } from './activityEdits';
+import { importFile } from './importFile';
+
+export const importActivityFile = createUserCallable(
+  IMPORT_ACTIVITY_FILE,
+  // The rate limit leaves room for an export archive of many years.
+  { memory: '2GiB', concurrency: 1, rateLimit: { maxCallCount: 5000, windowSec: 3600 } },
+  importFile,
+);
+
+export const updateActivity = createUserCallable(
+  UPDATE_ACTIVITY,
+  { memory: '1GiB', rateLimit: { maxCallCount: 600, windowSec: 3600 } },
+  (user, { activityId, changes }) => editActivity(user, activityId, changes),
+);
+
+export const deleteActivity = createUserCallable(DELETE_ACTIVITY, {}, (user, { activityId }) =>
+  removeActivity(user, activityId),
+);

@@ -1,0 +1,49 @@
+import type { SourceProvider } from '@tornante/core/history/activity';
+import { getUserCollectionPath } from '@tornante/core/paths';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { firestore } from '../common/firebaseApp';
+
+/** Firestore's limit for `array-contains-any`. */
+const MAX_QUERY_VALUE_COUNT = 30;
+
+export function getSourceKey(provider: SourceProvider, externalId: string): string {
+  return `${provider}:${externalId}`;
+}
+
+/** The ID of the document in `collection` that holds each of `sourceKeys`, where there is one. */
+export async function findIdsBySourceKey(
+  uid: string,
+  collection: 'activities' | 'tombstones',
+  sourceKeys: string[],
+  transaction?: Transaction,
+): Promise<Map<string, string>> {
+  const idsBySourceKey = new Map<string, string>();
+  for (let index = 0; index < sourceKeys.length; index += MAX_QUERY_VALUE_COUNT) {
+    const keys = sourceKeys.slice(index, index + MAX_QUERY_VALUE_COUNT);
+    const query = firestore
+      .collection(getUserCollectionPath(uid, collection))
+      .where('sourceKeys', 'array-contains-any', keys)
+      .select('sourceKeys');
+    for (const document of (await (transaction ? transaction.get(query) : query.get())).docs) {
+      for (const key of document.get('sourceKeys')) idsBySourceKey.set(key, document.id);
+    }
+  }
+  return idsBySourceKey;
+}
+
+/** Those of `externalIds` that were imported before, deleted ones included. */
+export async function findKnownExternalIds(
+  uid: string,
+  provider: SourceProvider,
+  externalIds: string[],
+): Promise<Set<string>> {
+  const sourceKeys = externalIds.map((externalId) => getSourceKey(provider, externalId));
+  const lookups = await Promise.all([
+    findIdsBySourceKey(uid, 'activities', sourceKeys),
+    findIdsBySourceKey(uid, 'tombstones', sourceKeys),
+  ]);
+  return new Set(
+    externalIds.filter((_, index) => lookups.some((lookup) => lookup.has(sourceKeys[index]))),
+  );
+}

@@ -1,0 +1,15 @@
+import { addMinutes } from 'date-fns';
+
+const LEASE_DURATION_MIN = 15;
+
+/** A `serverState` document of unfinished work, which `resumeHistoryWork` resumes once it expires. */
+export interface Lease {
+  /** `User.id`. */
+  userId: string;
+  /** Null if nothing is left to do. */
+  leaseExpiresAt: string | null;
+}
+
+export function getLeaseExpiry(): string {
+  return addMinutes(new Date(), LEASE_DURATION_MIN).toISOString();
+}
