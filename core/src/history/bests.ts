@@ -89,6 +89,15 @@ export function computePowerCurve(rows: SummaryRow[]): PowerCurvePoint[] {
   return points;
 }
 
+export interface PowerRecords {
+  bests: Best[];
+  curve: PowerCurvePoint[];
+}
+
+export function computePowerRecords(rows: SummaryRow[]): PowerRecords {
+  return { bests: computeBests(rows), curve: computePowerCurve(rows) };
+}
+
 export interface FtpSuggestion {
   ftpW: number;
   best: Best;

@@ -18,3 +18,8 @@ export const INITIAL_HISTORY_STATUS: HistoryStatus = {
   settledVersion: 0,
   recentMedals: [],
 };
+
+/** Changes with every write of activities, and again when their scores and medals follow. */
+export function getHistoryRevision({ historyVersion, settledVersion }: HistoryStatus): string {
+  return `${historyVersion}.${settledVersion}`;
+}

@@ -38,7 +38,7 @@ export function selectPublicRows<Row extends SummaryRow>(rows: Row[]): Row[] {
 }
 
 /** The rows dated from `startDate` to `endDate`, both inclusive. */
-export function selectRowsBetween<Row extends SummaryRow>(
+export function selectRowsBetween<Row extends Pick<SummaryRow, 'localDate'>>(
   rows: Row[],
   startDate: LocalDate,
   endDate: LocalDate,
@@ -54,7 +54,13 @@ export interface ActivityTotals {
   tss: number;
 }
 
-export function computeTotals(rows: SummaryRow[]): ActivityTotals {
+/** The part of a row that fitness and totals need. */
+export type TrainingRow = Pick<
+  SummaryRow,
+  'localDate' | 'tss' | 'movingSec' | 'distanceM' | 'elevGainM'
+>;
+
+export function computeTotals(rows: TrainingRow[]): ActivityTotals {
   const totals = { activityCount: rows.length, movingSec: 0, distanceM: 0, elevGainM: 0, tss: 0 };
   for (const row of rows) {
     totals.movingSec += row.movingSec;

@@ -1,6 +1,117 @@
 import type { HistoryErrorCode } from '@tornante/core/history/errorCodes';
 
-export const history = {} as const;
+export const history = {
+  home: {
+    greeting: {
+      morning: 'Good morning, {{name}}',
+      afternoon: 'Good afternoon, {{name}}',
+      evening: 'Good evening, {{name}}',
+    },
+    importFile: 'Import a file',
+    emptyTitle: 'No activities yet – link a source or import a file',
+    emptyDescription_ride: 'Your rides get a score, and your fitness curve starts to climb.',
+    emptyDescription_run: 'Your runs get a score, and your fitness curve starts to climb.',
+    recentTitle_ride: 'Latest rides',
+    recentTitle_run: 'Latest runs',
+    newMedals: 'New medals',
+  },
+  fitness: {
+    title: 'Fitness curve',
+    period: 'Last 90 days',
+    ctl: 'Fitness',
+    atl: 'Fatigue',
+    tsb: 'Form',
+    dayLoad: '{{day}} · {{tss}} TSS',
+    restDay: '{{day}} · Rest day',
+    provisional: 'Provisional',
+    provisionalNote:
+      'Provisional until {{date}}. Fitness starts from zero, so it reads low for your first 42 days.',
+    provisionalPastNote: 'Shaded: your first 42 days, when fitness was still catching up.',
+    chartLabel: 'Fitness curve, last 90 days',
+    chartSummary:
+      'Fitness went from {{startCtl}} to {{ctl}}. Today fatigue is {{atl}} and form is {{tsb}}.',
+    flatSummary: 'Flat at zero: no training load yet.',
+    dayValue: '{{day}}: fitness {{ctl}}, fatigue {{atl}}, form {{tsb}}',
+    noLoadTitle: 'No training load yet',
+    noLoad_ride:
+      'The curve needs power and your FTP, or heart rate and your maximum heart rate.',
+    noLoad_run: 'The curve needs runs with heart rate, and your maximum heart rate.',
+    openSettings: 'Open Settings',
+  },
+  advice: { push: 'Push', hold: 'Hold', rest: 'Rest' },
+  form: {
+    detraining: 'You’re fully rested and fitness is slipping, so get some work in.',
+    fresh: 'You’re fresh, so today is a good day to go hard.',
+    neutral: 'Training and recovery are in balance, so carry on as you are.',
+    productive: 'You’re tired in a way that builds fitness, so keep it steady.',
+    overloaded: 'Fatigue is far ahead of your fitness, so take an easy day or two.',
+  },
+  week: {
+    title: 'This week',
+    lastWeek: 'Last week',
+    lastWeekValue: 'vs {{value}}',
+    distance: 'Distance',
+    time: 'Time',
+    climbing: 'Climbing',
+    statLabel: '{{label}}: {{value}} this week, {{lastValue}} last week',
+    chartLabel: 'Time per day this week: {{days}}',
+  },
+  powerBests: {
+    title: 'Power bests',
+    curveTitle: 'Power curve',
+    unit: 'Unit',
+    watts: 'W',
+    wattsPerKg: 'W/kg',
+    allTime: 'All time',
+    recent: 'Last 90 days',
+    bestsTitle: 'Best efforts',
+    bestLabel: '{{period}}, {{duration}}: {{value}} on {{date}}',
+    missingLabel: '{{period}}, {{duration}}: none yet',
+    notYet: 'Not yet',
+    chartLabel: 'Power curve',
+    pointValue: '{{duration}}: all time {{allTime}}, last 90 days {{recent}}',
+    emptyTitle: 'No power bests yet',
+    emptyDescription:
+      'Import a ride recorded with a power meter or a smart trainer to set your first.',
+    ftpTitle: 'Time to raise your FTP?',
+    firstFtpTitle: 'Set your FTP from this ride?',
+    ftpMessage:
+      'Your 20 min best of {{best}} on {{date}} points to an FTP of {{suggested}}. Yours is set to {{current}}.',
+    firstFtpMessage: 'Your 20 min best of {{best}} on {{date}} points to an FTP of {{suggested}}.',
+    ftpAction: 'Set FTP to {{suggested}}',
+    ftpSaved: 'Your new FTP applies from today.',
+  },
+  medals: {
+    title: 'Medals',
+    total_one: 'medal earned',
+    total_other: 'medals earned',
+    all: 'All',
+    kind: {
+      gauntletWin: 'Gauntlets',
+      powerBest: 'Power',
+      distanceBest: 'Distance',
+      climbBest: 'Climbs',
+    },
+    filter: '{{kind}} {{count}}',
+    emptyTitle: 'No medals yet',
+    emptyDescription_ride:
+      'Every personal best earns one: your best power, longest ride and hardest climb, and each Gauntlet you win.',
+    emptyDescription_run:
+      'Every personal best earns one: your longest run and hardest climb, and each Gauntlet you win.',
+  },
+  medal: {
+    count_one: '{{count}} medal',
+    count_other: '{{count}} medals',
+    activity_ride: 'Ride · {{day}}',
+    activity_run: 'Run · {{day}}',
+    powerBest: '{{duration}} power',
+    distanceBest_ride: 'Longest ride',
+    distanceBest_run: 'Longest run',
+    climbBest: 'Hardest climb',
+    climbPoints: '{{score}} pts',
+    gauntletWin: 'Won {{name}}',
+  },
+} as const;
 
 export const historyErrors = {
   yearLimitReached:

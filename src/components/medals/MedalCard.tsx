@@ -1,0 +1,99 @@
+import { groupMedalsByActivity, type Medal } from '@tornante/core/history/medal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { getWordingContext } from '../../i18n/sportWording';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { describeMedal } from './describeMedal';
+import { MEDAL_ICONS, MedalBadge } from './MedalBadge';
+
+const MAX_COMPACT_ROW_COUNT = 3;
+
+interface MedalCardProps {
+  /** The medals of one activity. Without any, nothing is rendered. */
+  medals: Medal[];
+  /** Shows the first three medals without their margins, for a carousel. */
+  isCompact?: boolean;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MedalCard({
+  medals,
+  isCompact = false,
+  onPress,
+  style,
+}: MedalCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const formatters = useFormatters();
+  const [group] = groupMedalsByActivity(medals);
+  if (!group) return null;
+
+  const rows = group.medals.map((medal) => ({ medal, ...describeMedal(medal, formatters) }));
+  const title = t('history.medal.count', { count: rows.length });
+  const subtitle = t('history.medal.activity', {
+    context: getWordingContext(group.sport),
+    day: formatters.formatDay(group.localDate),
+  });
+  const summary = rows.map(({ label, value }) => `${label} ${value}`).join(', ');
+  return (
+    <Card
+      padding="compact"
+      onPress={onPress}
+      accessibilityLabel={onPress && `${title}, ${subtitle}: ${summary}`}
+      style={style}
+    >
+      <View style={styles.header}>
+        <MedalBadge kind={group.medals[0].kind} size={44} />
+        <View style={styles.label}>
+          <AppText variant="heading">{title}</AppText>
+          <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        </View>
+        {onPress && <Icon name="chevron-forward" size={16} color={colors.textTertiary} />}
+      </View>
+      <View style={styles.rows}>
+        {(isCompact ? rows.slice(0, MAX_COMPACT_ROW_COUNT) : rows).map(
+          ({ medal, label, value, improvement }) => (
+            <View key={medal.id} accessible={!onPress} style={styles.row}>
+              <Icon name={MEDAL_ICONS[medal.kind]} size={14} color={colors.primaryText} />
+              <AppText variant="label" numberOfLines={isCompact ? 1 : 2} style={styles.label}>
+                {label}
+              </AppText>
+              {!isCompact && improvement !== null && (
+                <AppText variant="label" color="success">
+                  {improvement}
+                </AppText>
+              )}
+              <AppText variant="figureSmall">{value}</AppText>
+            </View>
+          ),
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rows: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.inset,
+  },
+  label: { flex: 1 },
+}));
