@@ -1,7 +1,7 @@
 import { MAX_SNAP_DISTANCE_M, type RouteRequest, type Surface } from '@tornante/core/routes/route';
 import { isFootSport } from '@tornante/core/users/user';
 
-const ELEVATION_INTERVAL_M = 30;
+export const ELEVATION_INTERVAL_M = 30;
 export const SHAPE_PRECISION = 6;
 
 // `avoid_bad_surfaces: 1` would exclude unpaved ways outright and make their waypoints unreachable.
@@ -23,21 +23,24 @@ function buildCosting({ sport, surface }: RouteRequest): object {
     : { costing: 'bicycle', costing_options: { bicycle: BICYCLE_OPTIONS[surface] } };
 }
 
-/** For `route` and `locate`. `via` locations give one leg and allow a U-turn at a waypoint. */
+/**
+ * For `route` and `locate`. `break` locations give a leg per pair of waypoints. One leg through `via`
+ * locations would double back mid-edge, which `traceAttributes` matches to the wrong ways.
+ */
 export function buildRouteQuery(request: RouteRequest): object {
   return {
     ...buildCosting(request),
     locations: request.waypoints.map(({ lat, lng }) => ({
       lat,
       lon: lng,
-      type: 'via',
+      type: 'break',
       search_cutoff: MAX_SNAP_DISTANCE_M,
     })),
     elevation_interval: ELEVATION_INTERVAL_M,
   };
 }
 
-/** For `traceAttributes`: the route response itself names no surfaces. */
+/** For `traceAttributes` on one leg: the route response itself names no surfaces. */
 export function buildSurfaceQuery(request: RouteRequest, shape: string): object {
   return {
     ...buildCosting(request),
@@ -45,7 +48,7 @@ export function buildSurfaceQuery(request: RouteRequest, shape: string): object 
     shape_match: 'walk_or_snap',
     filters: {
       action: 'include',
-      attributes: ['edge.length', 'edge.use', 'edge.unpaved'],
+      attributes: ['edge.length', 'edge.use', 'edge.unpaved', 'edge.way_id'],
     },
   };
 }

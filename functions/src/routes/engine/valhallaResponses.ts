@@ -4,6 +4,9 @@ export interface ValhallaManeuver {
   type: number;
   instruction: string;
   begin_shape_index: number;
+  /** Degrees clockwise from north. */
+  bearing_before?: number;
+  bearing_after?: number;
   street_names?: string[];
   roundabout_exit_count?: number;
 }
@@ -20,6 +23,7 @@ export interface ValhallaEdge {
   length: number;
   use: string;
   unpaved?: boolean;
+  way_id: number;
 }
 
 export const VALHALLA_ERROR = { disconnectedRegions: 170, noRoadNearby: 171, noPath: 442 };

@@ -2,6 +2,8 @@ import { TURN_DIRECTIONS } from '@tornante/core/routes/export/turnDirection';
 import type { Cue, Maneuver } from '@tornante/core/routes/route';
 
 import type { ValhallaManeuver } from '../engine/valhallaResponses';
+import type { MeasuredLeg } from './measuredLeg';
+import { describeWaypointTurn } from './waypointTurn';
 
 /**
  * Valhalla's maneuver types (`DirectionsLeg.Maneuver.Type`). The others need no cue: a street that
@@ -59,16 +61,21 @@ function buildText(maneuver: Maneuver, { instruction }: ValhallaManeuver): strin
     .replace(/\.$/, '');
 }
 
-/** `shapeDistancesM` holds the distance from the start of each point of the leg's shape. */
-export function buildCues(maneuvers: ValhallaManeuver[], shapeDistancesM: number[]): Cue[] {
-  return maneuvers.flatMap((source) => {
-    const maneuver = MANEUVER_BY_TYPE.get(source.type);
-    if (!maneuver) return [];
-    return {
-      distM: Math.round(shapeDistancesM[source.begin_shape_index]),
-      maneuver,
-      text: buildText(maneuver, source),
-      label: buildLabel(maneuver, source),
-    };
+function buildCue(source: ValhallaManeuver, leg: MeasuredLeg): Cue[] {
+  const maneuver = MANEUVER_BY_TYPE.get(source.type);
+  if (!maneuver) return [];
+  const distM = Math.round(leg.pointDistancesM[source.begin_shape_index]);
+  return [
+    { distM, maneuver, text: buildText(maneuver, source), label: buildLabel(maneuver, source) },
+  ];
+}
+
+/** Each leg has a start and an arrival of its own. Between two legs they become one turn or none. */
+export function buildCues(legs: MeasuredLeg[]): Cue[] {
+  return legs.flatMap((leg, index) => {
+    const [departure, ...following] = leg.maneuvers;
+    const opening = index === 0 ? [departure] : describeWaypointTurn(legs[index - 1], leg);
+    const rest = index === legs.length - 1 ? following : following.slice(0, -1);
+    return [...opening, ...rest].flatMap((source) => buildCue(source, leg));
   });
 }

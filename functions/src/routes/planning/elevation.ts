@@ -1,5 +1,9 @@
+import { interpolateSeries } from '@tornante/core/numeric/sortedSearch';
 import type { RoutePlan } from '@tornante/core/routes/route';
 import simplify from 'simplify-js';
+
+import { ELEVATION_INTERVAL_M } from '../engine/valhallaQueries';
+import type { MeasuredLeg } from './measuredLeg';
 
 /** A 7-sample window: SRTM's noise beside a road adds about a fifth to the raw gain. */
 const SMOOTHING_RADIUS = 3;
@@ -35,13 +39,28 @@ function computeGainM(altM: number[]): number {
   return gainM;
 }
 
-/** `samplesM` holds evenly spaced altitudes from the start of the route to its end. */
+/** Joins the legs' samples into one evenly spaced series. */
+function resampleAltitudes(
+  legs: MeasuredLeg[],
+  intervalM: number,
+  intervalCount: number,
+): number[] {
+  const sampleDistancesM = legs.flatMap(({ elevation, startM, endM }) =>
+    elevation.map((_, index) => startM + ((endM - startM) * index) / (elevation.length - 1)),
+  );
+  const samplesM = legs.flatMap(({ elevation }) => elevation);
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    interpolateSeries(sampleDistancesM, samplesM, index * intervalM),
+  );
+}
+
 export function summarizeElevation(
-  samplesM: number[],
+  legs: MeasuredLeg[],
   distanceM: number,
 ): Pick<RoutePlan, 'elevGainM' | 'elevLossM' | 'elevationProfile'> {
-  const altM = smoothAltitudes(samplesM);
-  const intervalM = distanceM / (altM.length - 1);
+  const intervalCount = Math.ceil(distanceM / ELEVATION_INTERVAL_M);
+  const intervalM = distanceM / intervalCount;
+  const altM = smoothAltitudes(resampleAltitudes(legs, intervalM, intervalCount));
   const points = simplify(
     altM.map((y, index) => ({ x: index * intervalM, y })),
     PROFILE_TOLERANCE_M,

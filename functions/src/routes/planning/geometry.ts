@@ -1,7 +1,5 @@
 import { computeDistanceM, type Coordinate } from '@tornante/core/geometry/coordinate';
-import { decodePolyline, encodePolyline } from '@tornante/core/geometry/polyline';
-
-import { SHAPE_PRECISION } from '../engine/valhallaQueries';
+import { encodePolyline } from '@tornante/core/geometry/polyline';
 
 /** Exports carry one altitude per point, so a long straight needs points along it. */
 const MAX_POINT_SPACING_M = 100;
@@ -11,7 +9,7 @@ const STORED_UNITS_PER_DEGREE = 1e5;
 export interface RouteGeometry {
   polyline: string;
   distanceM: number;
-  /** The distance along `polyline` of each point of the engine's shape. */
+  /** The distance along `polyline` of each of the given points. */
   shapeDistancesM: number[];
 }
 
@@ -20,8 +18,7 @@ function roundDegrees(degrees: number): number {
 }
 
 /** Measures the line at its stored precision, so that the app's distances agree with the cues. */
-export function buildGeometry(shape: string): RouteGeometry {
-  const shapePoints = decodePolyline(shape, SHAPE_PRECISION);
+export function buildGeometry(shapePoints: Coordinate[]): RouteGeometry {
   const points: Coordinate[] = [];
   let distanceM = 0;
 

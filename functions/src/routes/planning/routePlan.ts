@@ -1,52 +1,46 @@
-import { computeCumulativeDistancesM, type Coordinate } from '@tornante/core/geometry/coordinate';
+import { computeCumulativeDistancesM } from '@tornante/core/geometry/coordinate';
 import type { RoutePlan, RouteRequest } from '@tornante/core/routes/route';
 
 import type { RoutingEngine } from '../engine/routingEngine';
-import { buildRouteQuery, buildSurfaceQuery } from '../engine/valhallaQueries';
-import type { ValhallaEdge, ValhallaLeg } from '../engine/valhallaResponses';
+import { buildSurfaceQuery } from '../engine/valhallaQueries';
 import { buildCues } from './cues';
 import { summarizeElevation } from './elevation';
 import { buildGeometry } from './geometry';
-import {
-  checkInsideRegion,
-  checkMaxDistance,
-  checkMinDistance,
-  rethrowWithWaypoint,
-} from './routeRefusals';
+import type { MeasuredLeg } from './measuredLeg';
+import { findRouteLegs } from './routeLegs';
+import { checkInsideRegion, checkMaxDistance, checkMinDistance } from './routeRefusals';
 import { summarizeSurfaces } from './surfaces';
-
-/** The engine adds spurious elevation samples for a waypoint that repeats the previous one. */
-function removeRepeats(waypoints: Coordinate[]): Coordinate[] {
-  return waypoints.filter(
-    ({ lat, lng }, index) =>
-      index === 0 || lat !== waypoints[index - 1].lat || lng !== waypoints[index - 1].lng,
-  );
-}
 
 export async function computeRoutePlan(
   { actor, bounds }: RoutingEngine,
   request: RouteRequest,
 ): Promise<RoutePlan> {
   checkInsideRegion(request.waypoints, bounds);
-  const directDistanceM = computeCumulativeDistancesM(request.waypoints).at(-1) ?? 0;
-  checkMinDistance(directDistanceM);
-  checkMaxDistance(directDistanceM, request.sport);
+  checkMaxDistance(computeCumulativeDistancesM(request.waypoints).at(-1) ?? 0, request.sport);
 
-  const { trip } = await actor
-    .route(buildRouteQuery({ ...request, waypoints: removeRepeats(request.waypoints) }))
-    .catch((error: unknown) => rethrowWithWaypoint(error, actor, request));
-  const leg: ValhallaLeg = trip.legs[0];
-  const { polyline, distanceM, shapeDistancesM } = buildGeometry(leg.shape);
+  const routedLegs = await findRouteLegs(actor, request);
+  const { polyline, distanceM, shapeDistancesM } = buildGeometry(
+    routedLegs.flatMap(({ points }) => points),
+  );
   checkMinDistance(distanceM);
   checkMaxDistance(distanceM, request.sport);
 
-  const trace = await actor.traceAttributes(buildSurfaceQuery(request, leg.shape));
-  const edges: ValhallaEdge[] = trace.edges;
+  const traces = await Promise.all(
+    routedLegs.map(({ shape }) => actor.traceAttributes(buildSurfaceQuery(request, shape))),
+  );
+  let pointOffset = 0;
+  const legs = routedLegs.map(({ points, maneuvers, elevation }, index): MeasuredLeg => {
+    const pointDistancesM = shapeDistancesM.slice(pointOffset, pointOffset + points.length);
+    pointOffset += points.length;
+    const [startM, endM] = [pointDistancesM[0], pointDistancesM[points.length - 1]];
+    return { maneuvers, elevation, edges: traces[index].edges, pointDistancesM, startM, endM };
+  });
+
   return {
     polyline,
     distanceM,
-    ...summarizeElevation(leg.elevation, distanceM),
-    ...summarizeSurfaces(edges, distanceM),
-    cues: buildCues(leg.maneuvers, shapeDistancesM),
+    ...summarizeElevation(legs, distanceM),
+    ...summarizeSurfaces(legs),
+    cues: buildCues(legs),
   };
 }

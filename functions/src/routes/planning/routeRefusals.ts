@@ -49,6 +49,14 @@ export function checkMinDistance(distanceM: number): void {
   );
 }
 
+export function createNoPathError(waypointIndex: number): AppError {
+  return new AppError(
+    'routeNoPath',
+    `No path from waypoints[${waypointIndex - 1}] to waypoints[${waypointIndex}]`,
+    { previousNumber: waypointIndex, waypointNumber: waypointIndex + 1 },
+  );
+}
+
 async function findOffRoadIndex(actor: Actor, request: RouteRequest): Promise<number> {
   const locations = await actor.locate(buildRouteQuery(request));
   return (locations as { edges: unknown[] | null }[]).findIndex(({ edges }) => !edges?.length);
@@ -84,9 +92,5 @@ export async function rethrowWithWaypoint(
       { waypointNumber: offRoadIndex + 1 },
     );
   }
-  const index = await findUnreachableIndex(actor, request);
-  throw new AppError('routeNoPath', `No path from waypoints[${index - 1}] to waypoints[${index}]`, {
-    previousNumber: index,
-    waypointNumber: index + 1,
-  });
+  throw createNoPathError(await findUnreachableIndex(actor, request));
 }
