@@ -11,5 +11,4 @@ export type SocialErrorCode =
   | 'groupLimitReached'
   | 'removedFromGroup'
   | 'notGroupMember'
-  | 'notGroupOwner'
-  | 'profileHidden';
+  | 'notGroupOwner';

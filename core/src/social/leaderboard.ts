@@ -1,11 +1,18 @@
 import type { LocalDate } from '../time/localDate';
-import type { Sport } from '../users/user';
+import { isFootSport, type Sport } from '../users/user';
 
 export const LEADERBOARD_METRICS = ['distance', 'elevation', 'power', 'fitness'] as const;
 export type LeaderboardMetric = (typeof LEADERBOARD_METRICS)[number];
 
+/** Runs and walks have no power board. */
+export function listMetrics(sport: Sport): LeaderboardMetric[] {
+  return LEADERBOARD_METRICS.filter((metric) => metric !== 'power' || !isFootSport(sport));
+}
+
 export interface SportTotals {
   activityCount: number;
+  movingSec: number;
+  /** Distance and elevation count ranked activities only. */
   distanceM: number;
   elevGainM: number;
   /** The best 20 min power; 0 without one. */

@@ -68,9 +68,12 @@ export async function listGroupIds(uid: string, transaction?: Transaction): Prom
   return (await readJoinedGroups(uid, transaction)).map(({ groupId }) => groupId);
 }
 
-export async function hasCommonGroup(uid: string, otherUid: string): Promise<boolean> {
-  const [groupIds, otherGroupIds] = await Promise.all([listGroupIds(uid), listGroupIds(otherUid)]);
-  return groupIds.some((groupId) => otherGroupIds.includes(groupId));
+export async function readCommonGroups(uid: string, otherUid: string): Promise<JoinedGroup[]> {
+  const [groups, otherGroupIds] = await Promise.all([
+    readJoinedGroups(uid),
+    listGroupIds(otherUid),
+  ]);
+  return groups.filter(({ groupId }) => otherGroupIds.includes(groupId));
 }
 
 /** Pending or accepted. */

@@ -5,10 +5,10 @@ import { runUserTransaction } from '../common/users';
 import { listGroupIds, readFriendships } from './access';
 import { deleteFriendCode } from './accessCodes';
 import { deleteFriendship } from './friends';
-import { readLeaderboardEntry } from './leaderboardEntries';
+import { distributeEntry, readLeaderboardEntry } from './leaderboardEntries';
 import { deleteMembership, deleteRemovalRecords } from './memberships';
 import { deliverChangesOfUser } from './outbox';
-import { getFriendEntryPath, getFriendshipPath, getMembershipPaths } from './socialDocuments';
+import { getFriendshipPath, getMembershipPaths } from './socialDocuments';
 
 export function copyDisplayName(user: User): Promise<void> {
   const uid = user.authSubject;
@@ -19,18 +19,14 @@ export function copyDisplayName(user: User): Promise<void> {
       readFriendships(uid, transaction),
       listGroupIds(uid, transaction),
     ]);
-    transaction.set(firestore.doc(getFriendEntryPath(uid, uid)), entry);
-    for (const { friendId, status } of friendships) {
-      const friendshipReference = firestore.doc(getFriendshipPath(friendId, uid));
-      transaction.update(friendshipReference, { friendName: displayName });
-      if (status === 'accepted') {
-        transaction.set(firestore.doc(getFriendEntryPath(friendId, uid)), entry);
-      }
+    await distributeEntry(entry, transaction);
+    for (const { friendId } of friendships) {
+      const path = getFriendshipPath(friendId, uid);
+      transaction.update(firestore.doc(path), { friendName: displayName });
     }
     for (const groupId of groupIds) {
-      const paths = getMembershipPaths(groupId, uid);
-      transaction.update(firestore.doc(paths.membership), { displayName });
-      transaction.set(firestore.doc(paths.entry), entry);
+      const path = getMembershipPaths(groupId, uid).membership;
+      transaction.update(firestore.doc(path), { displayName });
     }
   });
 }

@@ -10,7 +10,7 @@ import type { User } from '@tornante/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readUser, runUserTransaction } from '../common/users';
-import { hasCommonGroup, queryAcceptedFriendships, readFriendship } from './access';
+import { queryAcceptedFriendships, readCommonGroups, readFriendship } from './access';
 import { resolveFriendCode } from './accessCodes';
 import { readLeaderboardEntry } from './leaderboardEntries';
 import { recordChange } from './outbox';
@@ -52,7 +52,7 @@ async function writeFriendship(
 async function resolveFriendTarget(uid: string, target: FriendTarget): Promise<string> {
   if ('friendCode' in target) return (await resolveFriendCode(uid, target.friendCode)).authSubject;
   const { friendUid } = target;
-  if (friendUid === uid || !(await hasCommonGroup(uid, friendUid))) {
+  if (friendUid === uid || (await readCommonGroups(uid, friendUid)).length === 0) {
     throw new AppError('forbidden', `friendUid ${friendUid} is not a fellow member of ${uid}`);
   }
   return friendUid;

@@ -1,4 +1,5 @@
-import { getDocumentPath } from '@tornante/core/paths';
+import { getDocumentPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
+import { GET_MEMBER_PROFILE } from '@tornante/core/social/memberProfile';
 import {
   ACCEPT_FRIENDSHIP,
   CREATE_GROUP,
@@ -26,15 +27,18 @@ import {
 import { copyDisplayName, eraseSocialData } from './accountChanges';
 import { acceptFriendRequest, endFriendship, sendFriendRequest } from './friends';
 import { createOwnedGroup, deleteOwnedGroup, replaceInviteCode } from './groups';
+import { updateLeaderboards } from './leaderboardEntries';
+import { readMemberProfile } from './memberProfile';
 import { beginMembership, endMembership, removeMember } from './memberships';
-import { deliverChange, OUTBOX_PATH } from './outbox';
+import { deliverChange } from './outbox';
 
+subscribeToEvent('historyRecomputed', updateLeaderboards);
 subscribeToEvent('displayNameChanged', ({ user }) => copyDisplayName(user));
 subscribeToEvent('userErasing', ({ uid }) => eraseSocialData(uid));
 
 export const onSocialChangeRecorded = onDocumentCreated(
   {
-    document: getDocumentPath(OUTBOX_PATH, '{changeId}'),
+    document: getDocumentPath(SERVER_COLLECTIONS.socialOutbox, '{changeId}'),
     retry: true,
     timeoutSeconds: 540,
   },
@@ -107,4 +111,10 @@ export const renewInviteCode = createUserCallable(
 
 export const deleteGroup = createUserCallable(DELETE_GROUP, {}, (user, { groupId }) =>
   deleteOwnedGroup(user, groupId),
+);
+
+export const getMemberProfile = createUserCallable(
+  GET_MEMBER_PROFILE,
+  { rateLimit: { maxCallCount: 120, windowSec: 600 } },
+  (viewer, { uid }) => readMemberProfile(viewer, uid),
 );

@@ -1,12 +1,10 @@
 // A change records its event in its own transaction, and a retrying trigger publishes it. Other
 // features therefore always learn that they must remove their copies of a user's data.
-import { getGroupPath } from '@tornante/core/paths';
+import { getGroupPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { publishEvent } from '../common/domainEvents';
 import { firestore } from '../common/firebaseApp';
-
-export const OUTBOX_PATH = 'socialOutbox';
 
 /** `uids` lists the users whom the change concerns. */
 export type SocialChange =
@@ -15,7 +13,7 @@ export type SocialChange =
   | { kind: 'groupDeletion'; uids: string[]; groupId: string };
 
 export function recordChange(transaction: Transaction, change: SocialChange): void {
-  transaction.create(firestore.collection(OUTBOX_PATH).doc(), change);
+  transaction.create(firestore.collection(SERVER_COLLECTIONS.socialOutbox).doc(), change);
 }
 
 async function publishChange(change: SocialChange): Promise<void> {
@@ -44,7 +42,7 @@ export async function deliverChange(record: DocumentSnapshot): Promise<void> {
 /** Delivers the undelivered changes that concern `uid` without waiting for the trigger. */
 export async function deliverChangesOfUser(uid: string): Promise<void> {
   const records = await firestore
-    .collection(OUTBOX_PATH)
+    .collection(SERVER_COLLECTIONS.socialOutbox)
     .where('uids', 'array-contains', uid)
     .get();
   for (const record of records.docs) await deliverChange(record);

@@ -1,6 +1,13 @@
 import type { SocialErrorCode } from '@tornante/core/social/errorCodes';
 
-export const social = {} as const;
+export const social = {
+  ranking: {
+    item: 'Rank {{rank}}, {{name}}, {{valueText}}',
+    ownItem: 'Rank {{rank}}, you, {{valueText}}',
+    ownRank: 'You’re #{{rank}} of {{entrantCount}}',
+    unranked: 'You’re not ranked yet',
+  },
+} as const;
 
 export const socialErrors = {
   friendCodeUnknown: 'Nobody has that friend code. Check it and try again.',
@@ -16,5 +23,4 @@ export const socialErrors = {
   removedFromGroup: 'The owner removed you from this group. You need a new code to come back.',
   notGroupMember: 'You’re not a member of this group.',
   notGroupOwner: 'Only the group’s owner can do that.',
-  profileHidden: 'Only friends and fellow group members can see this profile.',
 } as const satisfies Record<SocialErrorCode, string>;
