@@ -11,6 +11,9 @@ export const components = {
   justNow: 'Just now',
   aboutMetric: 'About {{title}}',
   explainHint: 'Explains this number',
+  elevationSummary: 'Elevation profile over {{distance}}, between {{min}} and {{max}} {{unit}}',
+  zoneNumber: 'Z{{number}}',
+  zoneSummary: 'Zone {{number}}, {{name}}, {{range}}: {{duration}}, {{percent}}%',
   metrics: {
     normalizedPower: {
       title: 'Normalized power (NP)',

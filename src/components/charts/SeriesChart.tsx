@@ -1,0 +1,160 @@
+import { getSeriesFraction, type EvenSeries } from '@tornante/core/numeric/evenSeries';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getTint } from '../../theme/colorUtils';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { AppText } from '../common/AppText';
+import { ChartCursor, type CursorValue, type SeriesCursor } from './ChartCursor';
+import { computeValueAxis, getPlotY, type AxisOptions } from './chartGeometry';
+import { SeriesPlot } from './SeriesPlot';
+
+const TICK_LABEL_HEIGHT = 14;
+/** The travel that decides between scrubbing the chart and scrolling the page. */
+const GESTURE_THRESHOLD = 8;
+
+export interface ChartRange {
+  startX: number;
+  endX: number;
+}
+
+export interface ChartInteractionProps {
+  cursor?: CursorValue;
+  /** Further moving dots, such as ghosts. */
+  markers?: SeriesCursor[];
+  highlight?: ChartRange | null;
+  /** Called for a tap and throughout a horizontal drag. `anchorX` is where the touch began. */
+  onScrub?: (x: number, anchorX: number) => void;
+  onScrubEnd?: () => void;
+}
+
+interface SeriesChartProps extends ChartInteractionProps, AxisOptions {
+  /** In display units, so that ticks fall on round numbers. Memoize it. */
+  series: EvenSeries;
+  color: string;
+  /** One per point, in place of `color`. Memoize it. */
+  pointColors?: string[];
+  height?: number;
+  formatValue: (value: number) => string;
+  /** Without it the chart has no x labels. */
+  formatX?: (x: number) => string;
+  /** What a screen reader says in place of the picture. */
+  summary: string;
+}
+
+export function SeriesChart({
+  series,
+  color,
+  pointColors,
+  height = 120,
+  formatValue,
+  formatX,
+  summary,
+  minSpan,
+  startsAtZero,
+  isInverted,
+  cursor,
+  markers = [],
+  highlight,
+  onScrub,
+  onScrubEnd,
+}: SeriesChartProps): ReactElement {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const { startX, endX, values } = series;
+  const axis = useMemo(
+    () => computeValueAxis(values, { minSpan, startsAtZero, isInverted }),
+    [values, minSpan, startsAtZero, isInverted],
+  );
+  const plot = { axis, width, height };
+
+  const getX = (offset: number): number =>
+    startX + Math.min(1, Math.max(0, offset / width)) * (endX - startX);
+  const panGesture = Gesture.Pan()
+    .enabled(onScrub !== undefined)
+    .runOnJS(true)
+    .activeOffsetX([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
+    .failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
+    .onUpdate(({ x, translationX }) => onScrub?.(getX(x), getX(x - translationX)))
+    .onEnd(() => onScrubEnd?.());
+  const tapGesture = Gesture.Tap()
+    .enabled(onScrub !== undefined)
+    .runOnJS(true)
+    .maxDistance(GESTURE_THRESHOLD)
+    .onStart(({ x }) => {
+      onScrub?.(getX(x), getX(x));
+      onScrubEnd?.();
+    });
+
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View style={[styles.valueAxis, { height }]}>
+        {axis.ticks.map((tick) => (
+          <AppText
+            key={tick}
+            variant="caption"
+            color="textTertiary"
+            maxFontSizeMultiplier={1}
+            style={[styles.label, styles.tickLabel, { top: getPlotY(axis, tick, height) }]}
+          >
+            {formatValue(tick)}
+          </AppText>
+        ))}
+      </View>
+      <View style={styles.plotColumn}>
+        <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+          <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+            {width > 0 && (
+              <View style={styles.layers}>
+                {highlight && (
+                  <View
+                    style={[
+                      styles.highlight,
+                      {
+                        left: getSeriesFraction(series, highlight.startX) * width,
+                        right: (1 - getSeriesFraction(series, highlight.endX)) * width,
+                      },
+                    ]}
+                  />
+                )}
+                <SeriesPlot values={values} color={color} pointColors={pointColors} {...plot} />
+                {markers.map((marker, index) => (
+                  <ChartCursor key={index} series={series} {...marker} {...plot} />
+                ))}
+                {cursor && (
+                  <ChartCursor x={cursor} color={color} series={series} hasLine {...plot} />
+                )}
+              </View>
+            )}
+          </View>
+        </GestureDetector>
+        {formatX && (
+          <View style={styles.xAxis}>
+            {[startX, (startX + endX) / 2, endX].map((x, index) => (
+              <AppText key={index} variant="caption" color="textTertiary" style={styles.label}>
+                {formatX(x)}
+              </AppText>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  chart: { flexDirection: 'row', gap: 6 },
+  valueAxis: { width: 36 },
+  label: { fontSize: 10, lineHeight: TICK_LABEL_HEIGHT, fontWeight: '600' },
+  tickLabel: { position: 'absolute', right: 0, marginTop: -TICK_LABEL_HEIGHT / 2 },
+  plotColumn: { flex: 1, gap: spacing.xs },
+  layers: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: getTint(colors.text, 0.09),
+  },
+  xAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,74 @@
+/** The points that a series is resampled to: about one per two pixels of a phone. */
+export const CHART_POINT_COUNT = 160;
+
+const MAX_TICK_INTERVAL_COUNT = 3;
+const DOMAIN_PADDING_FRACTION = 0.08;
+
+export interface ValueAxis {
+  /** The values at the bottom and top edges of the plot. */
+  bottom: number;
+  top: number;
+  ticks: number[];
+}
+
+export interface AxisOptions {
+  /** The least range to show, so that noise in a flat series is not magnified. */
+  minSpan?: number;
+  startsAtZero?: boolean;
+  /** Draws lower values higher, as for pace. */
+  isInverted?: boolean;
+}
+
+function getTickStep(span: number): number {
+  const minStep = span / MAX_TICK_INTERVAL_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(minStep));
+  return ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
+}
+
+/** Fits the finite `values`, with ticks at round numbers. */
+export function computeValueAxis(
+  values: number[],
+  { minSpan = 1, startsAtZero = false, isInverted = false }: AxisOptions,
+): ValueAxis {
+  const finiteValues = values.filter(Number.isFinite);
+  if (finiteValues.length === 0) return { bottom: 0, top: minSpan, ticks: [] };
+  const min = startsAtZero ? 0 : Math.min(...finiteValues);
+  const dataSpan = Math.max(...finiteValues) - min;
+  const span = Math.max(minSpan, dataSpan);
+  const padding = span * DOMAIN_PADDING_FRACTION;
+  const low = startsAtZero ? 0 : min - padding - (span - dataSpan) / 2;
+  const high = low + span + 2 * padding;
+
+  const step = getTickStep(span);
+  const firstMultiple = Math.ceil(low / step);
+  const tickCount = Math.floor(high / step) - firstMultiple + 1;
+  const ticks = Array.from({ length: tickCount }, (_, index) => (firstMultiple + index) * step);
+  return isInverted ? { bottom: high, top: low, ticks } : { bottom: low, top: high, ticks };
+}
+
+/** The distance of `value` below the top edge of a plot. */
+export function getPlotY({ bottom, top }: ValueAxis, value: number, height: number): number {
+  'worklet';
+  return ((top - value) / (top - bottom)) * height;
+}
+
+/** SVG paths for a line and the area under it. Both break at values that are not finite. */
+export function buildSeriesPaths(
+  values: number[],
+  axis: ValueAxis,
+  width: number,
+  height: number,
+): { linePath: string; areaPath: string } {
+  let linePath = '';
+  let areaPath = '';
+  values.forEach((value, index) => {
+    if (!Number.isFinite(value)) return;
+    const x = ((index / (values.length - 1)) * width).toFixed(1);
+    const point = `${x} ${getPlotY(axis, value, height).toFixed(1)}`;
+    const isRunStart = !Number.isFinite(values[index - 1]);
+    linePath += isRunStart ? `M${point}` : `L${point}`;
+    areaPath += isRunStart ? `M${x} ${height}L${point}` : `L${point}`;
+    if (!Number.isFinite(values[index + 1])) areaPath += `V${height}Z`;
+  });
+  return { linePath, areaPath };
+}
