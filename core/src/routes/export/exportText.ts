@@ -35,6 +35,22 @@ export function truncateUtf8(text: string, maxByteCount: number): string {
 const MAX_FILE_STEM_LENGTH = 60;
 const DEFAULT_FILE_STEM = 'route';
 
+/** Latin letters that Unicode does not decompose into a base letter and an accent. */
+const ASCII_SPELLINGS: Record<string, string | undefined> = {
+  ß: 'ss',
+  æ: 'ae',
+  Æ: 'Ae',
+  œ: 'oe',
+  Œ: 'Oe',
+  ø: 'o',
+  Ø: 'O',
+  ł: 'l',
+  Ł: 'L',
+  đ: 'd',
+  Đ: 'D',
+  ı: 'i',
+};
+
 /**
  * A file name without its extension, in ASCII so that it survives any file system, share target
  * and head unit. The route's own name is inside the file.
@@ -43,7 +59,8 @@ export function buildFileStem(routeName: string): string {
   const stem = sanitizeText(routeName)
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[^A-Za-z0-9]+/g, '-')
+    .replace(/[^A-Za-z0-9]/g, (character) => ASCII_SPELLINGS[character] ?? '-')
+    .replace(/-+/g, '-')
     .slice(0, MAX_FILE_STEM_LENGTH)
     .replace(/^-|-$/g, '');
   return stem || DEFAULT_FILE_STEM;
