@@ -70,6 +70,7 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   restrictImports(['index.ts', 'src/**'], [SERVER, FIREBASE]),
   restrictImports(['src/screens/**', 'src/navigation/**'], [SERVER, FIREBASE, SERVICES]),
   restrictImports(['src/components/**', 'src/hooks/**'], [SERVER, FIREBASE, SERVICES, SCREENS]),

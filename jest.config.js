@@ -37,7 +37,10 @@ function definePhoneProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/setup/nativeModules.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setup/closeConnections.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setup/phoneTests.ts',
+      '<rootDir>/test/support/setup/closeConnections.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES}))`,
       ...otherIgnorePatterns,

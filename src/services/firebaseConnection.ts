@@ -9,6 +9,8 @@ import {
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
+export type { FirebaseOptions };
+
 export interface FirebaseConnection {
   auth: Auth;
   firestore: Firestore;

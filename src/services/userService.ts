@@ -1,6 +1,10 @@
 import { DELETE_MY_DATA, GET_DELETION_STATE } from '@tornante/core/account/accountCallables';
-import { getUserPath } from '@tornante/core/paths';
-import { UPDATE_THRESHOLDS } from '@tornante/core/users/thresholdCallables';
+import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
+import {
+  REANALYSIS_STATUS_ID,
+  UPDATE_THRESHOLDS,
+  type ReanalysisStatus,
+} from '@tornante/core/users/thresholdCallables';
 import {
   applyUserDefaults,
   type NewUser,
@@ -44,4 +48,11 @@ export function requestDataDeletion(): Promise<void> {
 
 export async function fetchIsErasing(): Promise<boolean> {
   return (await callFunction(GET_DELETION_STATE, {})).isErasing;
+}
+
+export function watchReanalysisStatus(
+  uid: string,
+  observer: Observer<ReanalysisStatus | null>,
+): Unsubscribe {
+  return watchDocument(getUserDocumentPath(uid, 'status', REANALYSIS_STATUS_ID), observer);
 }

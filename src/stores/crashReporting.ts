@@ -15,22 +15,25 @@ function logDeliveryFailure(error: unknown): void {
   console.warn('The crash report was not sent', error);
 }
 
-export function reportCrash(
+/** Never rejects. */
+export async function reportCrash(
   thrown: unknown,
   origin: CrashReport['origin'],
   isFatal = false,
 ): Promise<void> {
   const error = thrown instanceof Error ? thrown : new Error(String(thrown));
-  return getAdapters()
-    .crashReporter.sendReport({
+  try {
+    await getAdapters().crashReporter.sendReport({
       origin,
       isFatal,
       message: scrubCrashText(`${error.name}: ${error.message}`, MAX_CRASH_MESSAGE_LENGTH),
       stack: scrubCrashText(error.stack ?? '', MAX_CRASH_STACK_LENGTH),
       platform: Platform.OS,
       appVersion: APP_VERSION,
-    })
-    .catch(logDeliveryFailure);
+    });
+  } catch (deliveryError) {
+    logDeliveryFailure(deliveryError);
+  }
 }
 
 /** Reports a caught error unless it is an expected failure. */

@@ -5,15 +5,15 @@ import { getAdapters } from '../adapters/adapters';
 import { watchAccount, type Account } from '../services/authService';
 import { clearOfflineCache } from '../services/offlineCache';
 import { watchUser } from '../services/userService';
-import { accountStore, resetAccountStores } from './accountStore';
+import { accountStore, createAccountScopedStore, resetAccountStores } from './accountStore';
 import { reportIfUnexpected, sendPendingCrashReport } from './crashReporting';
-import { setDeviceConnected } from './networkStore';
+import { networkStore, setDeviceConnected } from './networkStore';
 import { createLiveResourceStore } from './resources/resourceStore';
 
 export type Session =
   | { status: 'starting' | 'signedOut' | 'onboarding' }
   | { status: 'error'; error: unknown }
-  | { status: 'ready'; user: User };
+  | { status: 'ready'; user: User; isNew: boolean };
 
 /** The signed-in user's profile; null until onboarding has created it. */
 export const profileStore = createLiveResourceStore<User | null>({
@@ -21,6 +21,20 @@ export const profileStore = createLiveResourceStore<User | null>({
   retention: 'pinned',
   subscribe: (uid, _key, observer) => watchUser(uid, observer),
 });
+
+/**
+ * `creating` lasts until onboarding's last step is closed, after the profile exists. `deleting`
+ * lasts until the sign-out, after the profile is gone.
+ */
+type ProfileTransition = 'none' | 'creating' | 'deleting';
+
+const transitionStore = createAccountScopedStore<{ transition: ProfileTransition }>(() => ({
+  transition: 'none',
+}));
+
+export function setProfileTransition(transition: ProfileTransition): void {
+  transitionStore.setState({ transition });
+}
 
 function switchAccount(account: Account | null | undefined): void {
   resetAccountStores();
@@ -46,10 +60,13 @@ export function startSession(): () => void {
 export function useSession(): Session {
   const account = accountStore((state) => state.account);
   const profile = useStore(profileStore.entries, (entries) => entries[profileStore.getEntryId()]);
+  const transition = transitionStore((state) => state.transition);
   if (account === null) return { status: 'signedOut' };
   if (!profile || profile.status === 'loading') return { status: 'starting' };
   if (profile.status === 'error') return profile;
-  return profile.data ? { status: 'ready', user: profile.data } : { status: 'onboarding' };
+  if (profile.data)
+    return { status: 'ready', user: profile.data, isNew: transition === 'creating' };
+  return { status: transition === 'deleting' ? 'starting' : 'onboarding' };
 }
 
 /** The profile, live. Only screens behind onboarding may call it. `authSubject` is the uid. */
@@ -65,4 +82,10 @@ export function getUser(): User {
   const user = profileStore.getData();
   if (!user) throw new Error('getUser was called without a profile');
   return user;
+}
+
+/** Drops every copy of server data, in case one of them caused the crash, and reads it again. */
+export function resetAfterCrash(): void {
+  if (networkStore.getState().isDeviceConnected) clearOfflineCache().catch(reportIfUnexpected);
+  switchAccount(accountStore.getState().account);
 }

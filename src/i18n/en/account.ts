@@ -1,6 +1,80 @@
 import type { AccountErrorCode } from '@tornante/core/account/errorCodes';
 
-export const account = {} as const;
+export const account = {
+  athlete: { ride: 'Cyclist', run: 'Runner', walk: 'Walker' },
+  signOut: 'Sign out',
+  loading: 'Loading Tornante',
+  profileError: 'We couldn’t load your profile',
+  signIn: {
+    tagline: 'Know your form. Own the climb.',
+    email: 'E-mail',
+    password: 'Password',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    passwordMissing: 'Enter your password.',
+    passwordRule: 'At least {{minLength}} characters.',
+    submit: { signIn: 'Sign in', signUp: 'Create account', reset: 'Send reset link' },
+    switchTo: {
+      signIn: 'I already have an account',
+      signUp: 'New here? Create an account',
+      reset: 'Forgot password?',
+    },
+    backToSignIn: 'Back to sign in',
+    resetSent: 'If that address has an account, a reset link is on its way.',
+    provider: { apple: 'Continue with Apple', google: 'Continue with Google' },
+  },
+  onboarding: {
+    progress: 'Step {{step}} of {{stepCount}}',
+    sport: {
+      title: 'Welcome. What do you do most?',
+      description: 'You can import rides, runs and walks whichever you choose.',
+      ride: 'Power, climbs and training load',
+      run: 'Pace, splits and training load',
+      walk: 'Distance, pace and elevation',
+    },
+    numbers: {
+      title: 'Your numbers',
+      description: 'They set your zones and training load. Only your weight is needed now.',
+    },
+    sources: {
+      title: 'Bring your history',
+      description_ride:
+        'Link a service and your past rides arrive by themselves. You can also import files at any time.',
+      description_run:
+        'Link a service and your past runs arrive by themselves. You can also import files at any time.',
+      skip: 'Skip',
+      finish: 'Go to Home',
+    },
+  },
+  fields: {
+    displayName: 'Your name',
+    displayNameHint: 'Friends and group members see it.',
+    displayNameMissing: 'Enter your name.',
+    sport: 'Main sport',
+    units: 'Units',
+    unitOptions: { metric: 'Kilometres', imperial: 'Miles' },
+    label: {
+      weightKg: 'Weight',
+      ftpW: 'FTP',
+      maxHr: 'Maximum heart rate',
+      thresholdPaceSecPerKm: 'Threshold pace',
+    },
+    optional: 'Optional',
+    hint: {
+      weightKg: 'Nobody else sees it.',
+      ftpW: 'The power you can hold for about an hour.',
+      maxHr: 'Sets your heart-rate zones and estimates training load.',
+      thresholdPaceSecPerKm: 'The running pace you can hold for about an hour.',
+    },
+    format: {
+      weightKg: 'Enter your weight in {{unit}} as a number.',
+      ftpW: 'Enter watts as a number, like 250.',
+      maxHr: 'Enter beats per minute as a number, like 185.',
+      thresholdPaceSecPerKm: 'Enter minutes and seconds, like 4:30.',
+    },
+    range: '{{label}} must be between {{min}} and {{max}} {{unit}}.',
+  },
+} as const;
 
 export const accountErrors = {
   wrongCredentials: 'That e-mail and password don’t match.',

@@ -1,5 +1,7 @@
 import type { ThresholdField } from '@tornante/core/users/user';
 
+import { EditThresholdsScreen } from '../../screens/settings/EditThresholdsScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenComponents } from '../screenComponents';
 
 export type SettingsParamList = {
@@ -8,4 +10,7 @@ export type SettingsParamList = {
   EditZones: undefined;
 };
 
-export const settingsScreens: ScreenComponents<SettingsParamList> = {};
+export const settingsScreens: ScreenComponents<SettingsParamList> = {
+  Settings: SettingsScreen,
+  EditThresholds: EditThresholdsScreen,
+};

@@ -1,0 +1,62 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = process.env.APPLICATION_ID || 'app.tornante';
+const PAGE_COLORS = { light: '#FAFAFA', dark: '#050505' };
+
+const config: ExpoConfig = {
+  name: 'Tornante',
+  slug: 'tornante',
+  version,
+  platforms: ['ios', 'android'],
+  // The first is APP_SCHEME of core/src/appLinks.ts. Google sign-in returns to the second.
+  scheme: ['tornante', APPLICATION_ID],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE_COLORS.dark,
+    },
+    // The offline cache holds tracks, which must not outlive a sign-out in a cloud backup.
+    allowBackup: false,
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    'expo-font',
+    'expo-localization',
+    'expo-web-browser',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PAGE_COLORS.light,
+        dark: { backgroundColor: PAGE_COLORS.dark },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Tornante uses your location only to centre the map when you plan a route.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+      },
+    ],
+  ],
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
+};
+
+export default config;

@@ -1,0 +1,141 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type MouseEvent,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+
+import { NO_MAP_PADDING, type MapViewProps } from '../../../src/adapters/mapView';
+import { useTheme } from '../../../src/theme/useTheme';
+import {
+  buildPathData,
+  fitCamera,
+  getViewport,
+  panCamera,
+  unprojectPoint,
+  zoomCamera,
+  type Camera,
+  type Point,
+  type Size,
+} from './camera';
+import { MovingPreviewMarker, PreviewMarker } from './PreviewMarkers';
+import { RegionLayer } from './RegionLayer';
+import { usePointerDrag } from './usePointerDrag';
+
+const SETTLE_DELAY_MS = 150;
+const ZOOM_PER_WHEEL_PIXEL = 0.002;
+
+function getLocalPoint({ clientX, clientY, currentTarget }: MouseEvent): Point {
+  const { left, top } = currentTarget.getBoundingClientRect();
+  return { x: clientX - left, y: clientY - top };
+}
+
+/** The browser preview's map: the generated region in SVG. Drag pans and the wheel zooms. */
+export function PreviewMapView({
+  ref,
+  bounds,
+  padding,
+  lines = [],
+  polygons = [],
+  markers = [],
+  movingMarkers = [],
+  isInteractive,
+  onPress,
+  onViewportChange,
+  accessibilityLabel,
+  style,
+}: MapViewProps): ReactElement {
+  const { colors } = useTheme();
+  const [size, setSize] = useState<Size | null>(null);
+  const [camera, setCamera] = useState<Camera | null>(null);
+
+  const fitBounds = (newBounds = bounds): void =>
+    setCamera(size && fitCamera(newBounds, size, { ...NO_MAP_PADDING, ...padding }));
+  useImperativeHandle(ref, () => ({ fitBounds }));
+  const fitCurrentBounds = useEffectEvent(fitBounds);
+  useEffect(
+    () => fitCurrentBounds(),
+    [bounds.south, bounds.west, bounds.north, bounds.east, size?.width, size?.height],
+  );
+
+  const reportViewport = useEffectEvent(
+    () => camera && size && onViewportChange?.(getViewport(camera, size)),
+  );
+  useEffect(() => {
+    const timer = setTimeout(() => reportViewport(), SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [camera]);
+
+  const dragHandlers = usePointerDrag({
+    onDrag: (offset) => setCamera((current) => current && panCamera(current, offset)),
+  });
+
+  return (
+    <View
+      aria-label={accessibilityLabel}
+      style={[
+        {
+          overflow: 'hidden',
+          backgroundColor: colors.map.land,
+          pointerEvents: isInteractive ? 'auto' : 'none',
+        },
+        style,
+      ]}
+      // A screen under another one has no size; the camera must not move for that.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {camera && (
+        <div
+          style={{ position: 'absolute', inset: 0, touchAction: 'none', userSelect: 'none' }}
+          onClick={(event) => onPress?.(unprojectPoint(camera, getLocalPoint(event)))}
+          onWheel={(event) =>
+            setCamera(
+              zoomCamera(
+                camera,
+                Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL),
+                getLocalPoint(event),
+              ),
+            )
+          }
+          {...dragHandlers}
+        >
+          <svg width="100%" height="100%" strokeLinecap="round" strokeLinejoin="round">
+            <RegionLayer camera={camera} />
+            {polygons.map((polygon) => (
+              <path
+                key={polygon.id}
+                data-testid="map-polygon"
+                d={`${buildPathData(camera, polygon.coordinates)}Z`}
+                fill={polygon.fillColor}
+                stroke={polygon.strokeColor}
+                strokeWidth={polygon.strokeWidth}
+                onClick={(event) => {
+                  event.stopPropagation();
+                  polygon.onPress?.();
+                }}
+              />
+            ))}
+            {lines.map(({ id, coordinates, color, width }) => (
+              <path
+                key={id}
+                d={buildPathData(camera, coordinates)}
+                fill="none"
+                stroke={color}
+                strokeWidth={width}
+              />
+            ))}
+          </svg>
+          {markers.map((marker) => (
+            <PreviewMarker key={marker.id} marker={marker} camera={camera} />
+          ))}
+          {movingMarkers.map((marker) => (
+            <MovingPreviewMarker key={marker.id} marker={marker} camera={camera} />
+          ))}
+        </div>
+      )}
+    </View>
+  );
+}

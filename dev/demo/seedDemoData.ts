@@ -1,0 +1,37 @@
+import '../../functions/src';
+
+import type { FirebaseConnection } from '../../src/services/firebaseConnection';
+import type { LocalAddresses } from '../backend/localAddresses';
+import { closeLocalConnection, createLocalUser, openLocalConnection } from '../backend/localUser';
+import type { DemoAthletes, DemoContext } from './demoContext';
+
+export interface DemoData extends DemoAthletes {
+  /** The group that the rider owns. */
+  groupId: string;
+}
+
+/** Import this module only after `startLocalBackend`, since it loads the server code. */
+export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData> {
+  const connections: FirebaseConnection[] = [];
+  const context: DemoContext = {
+    addresses,
+    createUser(email, profile) {
+      const connection = openLocalConnection(addresses);
+      connections.push(connection);
+      return createLocalUser(connection, email, profile);
+    },
+  };
+  try {
+    const newcomer = await context.createUser('new@example.com', {});
+    return {
+      rider: newcomer,
+      subscriber: newcomer,
+      runner: newcomer,
+      newcomer,
+      members: [],
+      groupId: '',
+    };
+  } finally {
+    await Promise.all(connections.map(closeLocalConnection));
+  }
+}

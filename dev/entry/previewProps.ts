@@ -1,0 +1,31 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { browserSourceAuthorization } from '../../src/adapters/sourceAuthorization';
+import type { AppProps } from '../../src/App';
+import { createFirebaseConnection } from '../../src/services/firebaseConnection';
+import { previewFilePicker, previewFileSharing } from '../adapters/previewFiles';
+import { PreviewMapView } from '../adapters/previewMap/PreviewMapView';
+import { previewNetworkStatus } from '../adapters/previewNetworkStatus';
+import { connectToEmulators, getEmulatorOptions } from '../backend/emulatorConnection';
+import { createPreviewControls } from './previewControls';
+import { createStandInAdapters, getAddressesFromHost } from './standInAdapters';
+
+export function createAppProps(): AppProps {
+  const addresses = getAddressesFromHost(window.location.host);
+  const connection = createFirebaseConnection(
+    getEmulatorOptions(addresses),
+    browserLocalPersistence,
+  );
+  window.previewControls = createPreviewControls(addresses);
+  return {
+    connection: connectToEmulators(connection, addresses),
+    adapters: {
+      ...createStandInAdapters(addresses),
+      MapView: PreviewMapView,
+      filePicker: previewFilePicker,
+      fileSharing: previewFileSharing,
+      networkStatus: previewNetworkStatus,
+      sourceAuthorization: browserSourceAuthorization,
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import type { Adapters } from './src/adapters/adapters';
+import { createAuthSessionSignIn } from './src/adapters/authSessionSignIn';
+import { unavailableBilling } from './src/adapters/billing';
+import { deviceAdapters } from './src/adapters/deviceAdapters';
+import { App } from './src/App';
+import { getFirebaseOptions, readEnvironment } from './src/config/environment';
+import { getSocialSignInConfig } from './src/config/socialSignInConfig';
+import { callableCrashReporter } from './src/services/crashReportService';
+import { createFirebaseConnection } from './src/services/firebaseConnection';
+import { reportUncaughtErrors } from './src/stores/uncaughtErrors';
+
+const environment = readEnvironment();
+const connection = createFirebaseConnection(getFirebaseOptions(environment));
+const adapters: Adapters = {
+  ...deviceAdapters,
+  billing: unavailableBilling,
+  crashReporter: callableCrashReporter,
+  socialSignIn: createAuthSessionSignIn(getSocialSignInConfig(environment)),
+};
+
+reportUncaughtErrors();
+registerRootComponent(() => createElement(App, { connection, adapters }));

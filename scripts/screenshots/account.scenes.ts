@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from 'playwright-core';
+
+import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
+import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import { clickControl, openScreen, waitForText, type Scene } from './scene';
+
+async function signUp(page: Page): Promise<void> {
+  await clickControl(page, /Create an account/);
+  await page.getByLabel('E-mail').fill(`${randomUUID()}@example.com`);
+  await page.getByLabel('Password', { exact: true }).fill(LOCAL_PASSWORD);
+  await clickControl(page, 'Create account');
+  await page.getByLabel('Your name').fill('Marta Colombo');
+}
+
+async function submitNumbers(page: Page, ftp: string): Promise<void> {
+  await signUp(page);
+  await clickControl(page, 'Continue');
+  await page.getByLabel('Weight').fill('61,5');
+  await page.getByLabel('FTP').fill(ftp);
+  await clickControl(page, 'Continue');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'account-sign-in',
+    email: null,
+    prepare: ({ page }) => waitForText(page, 'Continue with Google'),
+  },
+  {
+    name: 'account-sign-up-invalid',
+    email: null,
+    async prepare({ page }) {
+      await page.reload();
+      await clickControl(page, /Create an account/);
+      await clickControl(page, 'Create account');
+      await waitForText(page, /look like an e-mail/);
+    },
+  },
+  {
+    name: 'account-onboarding-sport',
+    email: null,
+    open: ({ page }) => page.reload(),
+    prepare: ({ page }) => signUp(page),
+  },
+  {
+    name: 'account-onboarding-numbers',
+    email: null,
+    prepare: ({ page }) => submitNumbers(page, '2300'),
+  },
+  {
+    name: 'account-onboarding-sources',
+    email: null,
+    open: ({ page }) => submitNumbers(page, '230'),
+    prepare: ({ page }) => waitForText(page, 'Skip'),
+  },
+  {
+    name: 'settings',
+    email: DEMO_EMAILS.newcomer,
+    hasAllStates: true,
+    fullHeight: 1500,
+    open: ({ page }) => openScreen(page, 'Settings'),
+    prepare: ({ page }) => waitForText(page, 'Delete my data'),
+  },
+  {
+    name: 'settings-delete',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openScreen(page, 'Settings'),
+    prepare: ({ page }) => clickControl(page, 'Delete my data'),
+  },
+  {
+    name: 'settings-thresholds',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openScreen(page, 'EditThresholds', { field: 'ftpW' }),
+    prepare: ({ page }) => waitForText(page, 'All history'),
+  },
+];

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/common/Button';
+import { useSportWording } from '../../hooks/useSportWording';
+import { setProfileTransition } from '../../stores/sessionStore';
+import { OnboardingStep } from './OnboardingStep';
+
+export function SourcesStep(): ReactElement {
+  const { t } = useTranslation();
+  const context = useSportWording();
+  return (
+    <OnboardingStep
+      stepNumber={3}
+      title={t('account.onboarding.sources.title')}
+      description={t('account.onboarding.sources.description', { context })}
+      bottomBar={
+        <Button
+          size="large"
+          variant="secondary"
+          label={t('account.onboarding.sources.skip')}
+          onPress={() => setProfileTransition('none')}
+        />
+      }
+    >
+      {null}
+    </OnboardingStep>
+  );
+}
