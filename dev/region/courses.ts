@@ -108,3 +108,4 @@ export const COURSES = {
   chestnutRun: buildLoop('Chestnut woods', 'trail', ['Valdorna', 'San Vigo']),
   lakeRun: buildLoop('Around the lake', 'trail', ['San Vigo', 'Portella', 'Riva Bassa']),
 } satisfies Record<string, Course>;
+export type CourseId = keyof typeof COURSES;

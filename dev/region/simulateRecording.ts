@@ -1,5 +1,10 @@
 import { METERS_PER_DEGREE } from '@tornante/core/geometry/coordinate';
-import type { Recording, Stream, TimeRange } from '@tornante/core/imports/recording';
+import {
+  NO_DEVICE_TOTALS,
+  type Recording,
+  type Stream,
+  type TimeRange,
+} from '@tornante/core/imports/recording';
 import { findFloorIndex, interpolateSeries } from '@tornante/core/numeric/sortedSearch';
 import type { Sport } from '@tornante/core/users/user';
 
@@ -160,7 +165,7 @@ function buildRecording(
     isEBike: false,
     isManual: false,
     isPowerEstimated: false,
-    deviceTotals: { distanceM: null, movingSec: null, elevGainM: null },
+    deviceTotals: NO_DEVICE_TOTALS,
     ...fields,
   };
 }
