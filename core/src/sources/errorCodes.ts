@@ -1,1 +1,2 @@
-export type SourcesErrorCode = never;
+export type SourcesErrorCode =
+  'sourceNotConfigured' | 'sourceUnavailable' | 'sourceAuthorizationExpired' | 'sourceScopeMissing';

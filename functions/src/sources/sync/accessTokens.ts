@@ -1,0 +1,47 @@
+import { isPast, subMinutes } from 'date-fns';
+
+import type { AccessTokenRunner, SourceClient } from '../clients/sourceClient';
+import { isSourceError } from '../clients/SourceError';
+import { enqueueRevocation } from '../revocation';
+import { saveChanges, type SyncLease } from './syncLease';
+
+const EXPIRY_MARGIN_MIN = 5;
+
+/**
+ * A refresh invalidates the old refresh token, so refreshes must not overlap. The lease excludes
+ * other tasks, and within this task concurrent requests share one refresh.
+ */
+export function createAccessTokenRunner(lease: SyncLease, client: SourceClient): AccessTokenRunner {
+  const refreshByStaleToken = new Map<string, Promise<void>>();
+
+  async function refreshAndSaveTokens(): Promise<void> {
+    const tokens = await client.refreshTokens(lease.tokens.refreshToken);
+    try {
+      await saveChanges(lease, { tokens });
+    } catch (error) {
+      // An unlink or an erase during the refresh has revoked only the old tokens.
+      await enqueueRevocation(lease.key, { ...lease.tokens, ...tokens });
+      throw error;
+    }
+  }
+
+  function replaceAccessToken(staleToken: string): Promise<void> {
+    const refresh = refreshByStaleToken.get(staleToken) ?? refreshAndSaveTokens();
+    refreshByStaleToken.set(staleToken, refresh);
+    return refresh;
+  }
+
+  return async (request) => {
+    if (isPast(subMinutes(lease.tokens.expiresAt, EXPIRY_MARGIN_MIN))) {
+      await replaceAccessToken(lease.tokens.accessToken);
+    }
+    const { accessToken } = lease.tokens;
+    try {
+      return await request(accessToken);
+    } catch (error) {
+      if (!isSourceError(error, 'unauthorized')) throw error;
+      await replaceAccessToken(accessToken);
+      return request(lease.tokens.accessToken);
+    }
+  };
+}

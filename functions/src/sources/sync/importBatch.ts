@@ -1,0 +1,125 @@
+import type { Recording } from '@tornante/core/imports/recording';
+import type { SyncCounts } from '@tornante/core/sources/sourceLink';
+import { logger } from 'firebase-functions';
+import pMap from 'p-map';
+
+import { findKnownExternalIds } from '../../activities/sourceKeys';
+import { storeRecordings } from '../../activities/storeRecordings';
+import type { ListedActivity } from '../clients/sourceClient';
+import { isSourceError } from '../clients/SourceError';
+import { saveChanges, type SyncLease } from './syncLease';
+
+export const DOWNLOAD_CONCURRENCY = 5;
+/** An activity whose download fails is taken for an outage this many times, and then deferred. */
+const MAX_OUTAGE_ATTEMPT_COUNT = 2;
+
+interface Downloads {
+  completed: { activity: ListedActivity; recordings: Recording[] }[];
+  unreadable: ListedActivity[];
+  deferred: ListedActivity[];
+  /** The failure that stopped the downloads early, if any. */
+  interruption: unknown;
+}
+
+const COUNT_BY_OUTCOME = {
+  created: 'importedCount',
+  replaced: 'skippedCount',
+  duplicate: 'skippedCount',
+  deleted: 'skippedCount',
+  rejected: 'failedCount',
+} as const satisfies Record<string, keyof SyncCounts>;
+
+function isDeferrable({ state }: SyncLease, { externalId }: ListedActivity): boolean {
+  return (
+    state.failureCount >= MAX_OUTAGE_ATTEMPT_COUNT ||
+    state.deferredActivities.some((deferred) => deferred.externalId === externalId)
+  );
+}
+
+async function downloadActivities(
+  lease: SyncLease,
+  activities: ListedActivity[],
+): Promise<Downloads> {
+  const downloads: Downloads = { completed: [], unreadable: [], deferred: [], interruption: null };
+
+  async function downloadActivity(activity: ListedActivity): Promise<void> {
+    if (downloads.interruption) return;
+    try {
+      downloads.completed.push({ activity, recordings: await activity.fetchRecordings() });
+    } catch (error) {
+      logger.warn(`Downloading externalId ${activity.externalId} failed: ${error}`, lease.key);
+      if (isSourceError(error, 'unreadable', 'notFound')) {
+        downloads.unreadable.push(activity);
+      } else if (
+        isSourceError(error, 'unavailable', 'scopeMissing') &&
+        isDeferrable(lease, activity)
+      ) {
+        downloads.deferred.push(activity);
+      } else {
+        downloads.interruption ??= error;
+      }
+    }
+  }
+
+  await pMap(activities, downloadActivity, { concurrency: DOWNLOAD_CONCURRENCY });
+  return downloads;
+}
+
+async function storeDownloads(
+  { user, key }: SyncLease,
+  completed: Downloads['completed'],
+): Promise<(keyof SyncCounts)[]> {
+  const items = completed.flatMap(({ activity: { externalId, isPrivate }, recordings }) =>
+    recordings.map((recording, index) => ({
+      recording,
+      // A multisport file holds several activities under one id.
+      source: {
+        provider: key.provider,
+        externalId: index === 0 ? externalId : `${externalId}-${index}`,
+        isPrivate,
+      },
+    })),
+  );
+  if (items.length === 0) return [];
+  const results = await storeRecordings(user, items, { isHistoryImport: true });
+  return results.map(({ outcome }) => COUNT_BY_OUTCOME[outcome]);
+}
+
+/**
+ * Downloads and stores `activities`, then records them as processed. If a rate limit or an outage
+ * interrupts the downloads, it keeps those that arrived and then fails with that error.
+ */
+export async function importBatch(lease: SyncLease, activities: ListedActivity[]): Promise<void> {
+  const { key, link, state, run } = lease;
+  const getId = ({ externalId }: ListedActivity) => externalId;
+  const knownIds = await findKnownExternalIds(key.uid, key.provider, activities.map(getId));
+  const { completed, unreadable, deferred, interruption } = await downloadActivities(
+    lease,
+    activities.filter(({ externalId }) => !knownIds.has(externalId)),
+  );
+
+  const counts = { ...link.counts };
+  for (const countName of await storeDownloads(lease, completed)) counts[countName] += 1;
+  counts.skippedCount += knownIds.size;
+  counts.skippedCount += completed.filter(({ recordings }) => recordings.length === 0).length;
+  counts.failedCount += unreadable.length + deferred.length;
+
+  const finishedActivities = [...completed.map(({ activity }) => activity), ...unreadable];
+  const deferredIds = deferred.map(getId);
+  await saveChanges(lease, {
+    link: { counts },
+    state: {
+      failureCount: interruption ? state.failureCount : 0,
+      processedIds: [...state.processedIds, ...knownIds, ...finishedActivities.map(getId)],
+      deferredActivities: [
+        ...state.deferredActivities.filter(({ externalId }) => !deferredIds.includes(externalId)),
+        ...deferred.map(({ externalId, startAt }) => ({
+          externalId,
+          startAt,
+          runStartedAt: run.startedAt,
+        })),
+      ],
+    },
+  });
+  if (interruption) throw interruption;
+}

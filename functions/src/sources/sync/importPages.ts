@@ -1,0 +1,58 @@
+import { isPast, subDays } from 'date-fns';
+
+import type { ActivityPage, ListedActivity, SourceClient } from '../clients/sourceClient';
+import type { SyncState } from '../sourceDocuments';
+import { createAccessTokenRunner } from './accessTokens';
+import { importBatch } from './importBatch';
+import { saveChanges, type SyncLease } from './syncLease';
+
+/** The first batch is small, so that the newest activities appear at once. */
+export const FIRST_BATCH_SIZE = 20;
+export const BATCH_SIZE = 50;
+/** Sources list by start time, so a later sync looks this far back for late uploads. */
+const LATE_UPLOAD_DAYS = 30;
+
+function isLastPage({ activities, nextCursor }: ActivityPage, state: SyncState): boolean {
+  if (nextCursor === null) return true;
+  const oldestActivity = activities.at(-1);
+  if (state.syncedThrough === null || !oldestActivity) return false;
+  const startsToCover = [
+    subDays(state.syncedThrough, LATE_UPLOAD_DAYS).toISOString(),
+    ...state.deferredActivities.map(({ startAt }) => startAt),
+  ];
+  return startsToCover.every((startAt) => oldestActivity.startAt < startAt);
+}
+
+function selectPendingActivities(
+  { activities }: ActivityPage,
+  { state, run }: SyncLease,
+): ListedActivity[] {
+  const excludedIds = new Set(state.processedIds);
+  for (const { externalId, runStartedAt } of state.deferredActivities) {
+    if (runStartedAt === run.startedAt) excludedIds.add(externalId);
+  }
+  return activities.filter(({ externalId }) => !excludedIds.has(externalId));
+}
+
+/** Imports from the run's cursor on, newest first. Returns whether it finished before `deadline`. */
+export async function importPages(
+  lease: SyncLease,
+  client: SourceClient,
+  deadline: Date,
+): Promise<boolean> {
+  const runWithAccessToken = createAccessTokenRunner(lease, client);
+  let { cursor } = lease.run;
+  let batchSize = FIRST_BATCH_SIZE;
+  for (;;) {
+    const page = await client.listActivities(runWithAccessToken, cursor);
+    const pendingActivities = selectPendingActivities(page, lease);
+    while (pendingActivities.length > 0) {
+      await importBatch(lease, pendingActivities.splice(0, batchSize));
+      if (isPast(deadline)) return false;
+      batchSize = BATCH_SIZE;
+    }
+    if (isLastPage(page, lease.state)) return true;
+    await saveChanges(lease, { state: { run: { ...lease.run, cursor } } });
+    cursor = page.nextCursor;
+  }
+}
