@@ -1,1 +1,12 @@
-export type RacesErrorCode = never;
+export type RacesErrorCode =
+  | 'activityHasNoTrack'
+  | 'activityUnranked'
+  | 'activityPrivate'
+  | 'segmentTooShort'
+  | 'segmentTooLong'
+  | 'segmentInPrivacyZone'
+  | 'segmentNotTimeable'
+  | 'gauntletEndsInPast'
+  | 'gauntletLimitReached'
+  | 'gauntletClosed'
+  | 'trackFullyHidden';

@@ -1,0 +1,138 @@
+import type { Activity } from '@tornante/core/history/activity';
+import type { PrivacyOffset } from '@tornante/core/privacy/privacyZones';
+import { isAcceptingUploads, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
+import { evaluateActivity, overlapsWindow } from '@tornante/core/races/gauntletRules';
+import { passesSegmentStart } from '@tornante/core/segments/matchSegment';
+import type { User } from '@tornante/core/users/user';
+import { millisecondsInDay } from 'date-fns/constants';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { readActivity, readStream } from '../../activities/activityDocuments';
+import { readDocuments } from '../../common/documents';
+import { firestore } from '../../common/firebaseApp';
+import { runUserTransaction } from '../../common/users';
+import { getPrivacyOffset } from '../../privacy/privacyOffset';
+import { readMembership } from '../../social/access';
+import { queryActivities } from '../activityTracks';
+import {
+  getAttemptReference,
+  getGauntletKey,
+  readGauntlet,
+  readMemberAttempts,
+  type AttemptKey,
+  type StoredEffort,
+} from './gauntletDocuments';
+import { settleGauntlet } from './settlement';
+import { buildEntry, saveEntry } from './standings';
+
+/** An activity that started this long before a window can still reach into it. */
+const WINDOW_MARGIN_MS = 2 * millisecondsInDay;
+
+/** The activities in and just around the window that pass the segment's start, newest first. */
+export async function findNearbyActivities(uid: string, gauntlet: Gauntlet): Promise<Activity[]> {
+  const query = queryActivities(uid)
+    .where(
+      'startAt',
+      '>=',
+      new Date(Date.parse(gauntlet.startsAt) - WINDOW_MARGIN_MS).toISOString(),
+    )
+    .where('startAt', '<', new Date(Date.parse(gauntlet.endsAt) + WINDOW_MARGIN_MS).toISOString())
+    .orderBy('startAt', 'desc');
+  const activities = await readDocuments<Activity>(query);
+  return activities.filter(({ polyline }) => passesSegmentStart(gauntlet, polyline));
+}
+
+/** Whether the activity's stream is worth reading. */
+export function isCandidate(gauntlet: Gauntlet, activity: Activity): boolean {
+  return overlapsWindow(activity, gauntlet) && passesSegmentStart(gauntlet, activity.polyline);
+}
+
+async function matchActivity(
+  gauntlet: Gauntlet,
+  key: AttemptKey,
+  offset: PrivacyOffset,
+  transaction: Transaction,
+): Promise<StoredEffort[]> {
+  const [activity, stream] = await Promise.all([
+    readActivity(key.userId, key.activityId, transaction),
+    readStream(key.userId, key.activityId, transaction),
+  ]);
+  const effort = activity && stream && evaluateActivity(gauntlet, activity, stream, offset).effort;
+  return effort ? [{ ...key, ...effort }] : [];
+}
+
+/**
+ * Matches these activities of a member again, and derives the entry from all of their efforts.
+ * Past the upload deadline an effort can still change or go, but no new one enters.
+ */
+export async function updateEntry(
+  user: User,
+  { groupId, gauntletId }: GauntletKey,
+  activityIds: string[],
+  now: Date,
+): Promise<void> {
+  const [key, userId] = [{ groupId, gauntletId }, user.authSubject];
+  const offset = await getPrivacyOffset(user);
+  await runUserTransaction(user, async (transaction, { displayName }) => {
+    const [gauntlet, membership, stored] = await Promise.all([
+      readGauntlet(key, transaction),
+      readMembership(groupId, userId, transaction),
+      readMemberAttempts(key, userId, transaction),
+    ]);
+    if (!gauntlet || !membership) return;
+
+    const hasEffort = (activityId: string): boolean =>
+      stored.efforts.some((effort) => effort.activityId === activityId);
+    const attemptKeys = activityIds
+      .filter((activityId) => isAcceptingUploads(gauntlet, now) || hasEffort(activityId))
+      .map((activityId) => ({ ...key, userId, activityId }));
+    const matches = await Promise.all(
+      attemptKeys.map((attemptKey) => matchActivity(gauntlet, attemptKey, offset, transaction)),
+    );
+    const keptEfforts = stored.efforts.filter(
+      ({ activityId }) => !activityIds.includes(activityId),
+    );
+    const entry = buildEntry(
+      { ...stored, efforts: [...keptEfforts, ...matches.flat()] },
+      displayName,
+    );
+
+    await saveEntry(transaction, gauntlet, userId, entry);
+    attemptKeys.forEach((attemptKey, index) => {
+      const reference = getAttemptReference('gauntletEfforts', attemptKey);
+      const [effort] = matches[index];
+      if (effort) transaction.set(reference, effort);
+      else if (hasEffort(attemptKey.activityId)) transaction.delete(reference);
+    });
+  });
+  await settleGauntlet(key, now);
+}
+
+/** Enters what a member uploaded before the Gauntlet existed, or before they joined its group. */
+export async function enterEarlierUploads(
+  user: User,
+  gauntlet: Gauntlet,
+  now: Date,
+): Promise<void> {
+  const activities = await findNearbyActivities(user.authSubject, gauntlet);
+  const activityIds = activities
+    .filter((activity) => overlapsWindow(activity, gauntlet))
+    .map(({ id }) => id);
+  if (activityIds.length > 0) await updateEntry(user, getGauntletKey(gauntlet), activityIds, now);
+}
+
+/** Removes the entry and efforts of someone who is no longer a member. */
+export async function removeEntry(uid: string, key: GauntletKey, now: Date): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const [gauntlet, membership, { efforts }] = await Promise.all([
+      readGauntlet(key, transaction),
+      readMembership(key.groupId, uid, transaction),
+      readMemberAttempts(key, uid, transaction),
+    ]);
+    if (membership) return;
+    if (gauntlet) await saveEntry(transaction, gauntlet, uid, null);
+    for (const effort of efforts)
+      transaction.delete(getAttemptReference('gauntletEfforts', effort));
+  });
+  await settleGauntlet(key, now);
+}
