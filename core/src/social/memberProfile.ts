@@ -49,7 +49,15 @@ export interface MemberAchievements {
 /** Has no score, which depends on private activities, and no heart rate. */
 export interface SharedActivity extends Pick<
   Activity,
-  'id' | 'name' | 'sport' | 'startAt' | 'utcOffsetMin' | 'movingSec' | 'distanceM' | 'elevGainM'
+  | 'id'
+  | 'name'
+  | 'sport'
+  | 'startAt'
+  | 'localDate'
+  | 'utcOffsetMin'
+  | 'movingSec'
+  | 'distanceM'
+  | 'elevGainM'
 > {
   /** The pieces of the track outside the privacy zones. */
   polylines: string[];

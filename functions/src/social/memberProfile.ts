@@ -39,10 +39,19 @@ async function createSharedActivity(
   activity: Activity,
   offset: PrivacyOffset,
 ): Promise<SharedActivity> {
-  const { id, name, sport, startAt, utcOffsetMin, movingSec, distanceM, elevGainM } = activity;
-  const stream = activity.polyline ? await readStream(activity.userId, id) : null;
-  const polylines = stream ? encodeTrackPieces(trimTrack(stream, activity.edits.crop, offset)) : [];
-  return { id, name, sport, startAt, utcOffsetMin, movingSec, distanceM, elevGainM, polylines };
+  const stream = activity.polyline ? await readStream(activity.userId, activity.id) : null;
+  return {
+    id: activity.id,
+    name: activity.name,
+    sport: activity.sport,
+    startAt: activity.startAt,
+    localDate: activity.localDate,
+    utcOffsetMin: activity.utcOffsetMin,
+    movingSec: activity.movingSec,
+    distanceM: activity.distanceM,
+    elevGainM: activity.elevGainM,
+    polylines: stream ? encodeTrackPieces(trimTrack(stream, activity.edits.crop, offset)) : [],
+  };
 }
 
 async function readRecentActivities(member: User, rows: SummaryRow[]): Promise<SharedActivity[]> {

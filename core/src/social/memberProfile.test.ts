@@ -1,0 +1,38 @@
+import { buildTestRow } from '../../../test/support/buildTestRow';
+import type { GauntletWinMedal } from '../history/medal';
+import type { SummaryRow } from '../history/summaryRow';
+import { computeAchievements } from './memberProfile';
+
+const TODAY = '2027-03-10';
+
+function summarizeRows(rows: SummaryRow[], gauntletMedals: GauntletWinMedal[] = []) {
+  return computeAchievements({ sport: 'ride', rows, gauntletMedals }, TODAY);
+}
+
+test('a private activity changes no total, best, medal or fitness', () => {
+  const privateRow = buildTestRow({
+    activityId: 'private',
+    localDate: '2027-03-08',
+    tss: 400,
+    powerCurveW: [900, 800],
+    isPrivate: true,
+  });
+  const publicRow = buildTestRow({ localDate: TODAY, tss: 84, powerCurveW: [500, 400] });
+  const privateWin = { kind: 'gauntletWin', activityId: 'private' } as GauntletWinMedal;
+
+  expect(summarizeRows([privateRow, publicRow], [privateWin])).toEqual(summarizeRows([publicRow]));
+});
+
+test('lists the own sport first, then only the sports with activities', () => {
+  const { sports } = summarizeRows([buildTestRow({ sport: 'walk' })]);
+
+  expect(sports.map(({ sport }) => sport)).toEqual(['ride', 'walk']);
+});
+
+test('the trend has twelve weeks and ends with the current one', () => {
+  const { sports } = summarizeRows([buildTestRow({ localDate: '2027-03-08', distanceM: 5000 })]);
+
+  expect(sports[0].weeklyDistances.map(({ distanceM }) => distanceM)).toEqual([
+    0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 5000,
+  ]);
+});
