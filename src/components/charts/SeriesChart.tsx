@@ -10,6 +10,9 @@ import { ChartCursor, type CursorValue, type SeriesCursor } from './ChartCursor'
 import { computeValueAxis, getPlotY, type AxisOptions } from './chartGeometry';
 import { SeriesPlot } from './SeriesPlot';
 
+/** The width of the value labels, left of the plot. */
+export const SERIES_CHART_PLOT_INSET = 40;
+
 const TICK_LABEL_HEIGHT = 14;
 /** The travel that decides between scrubbing the chart and scrolling the page. */
 const GESTURE_THRESHOLD = 8;
@@ -144,10 +147,10 @@ export function SeriesChart({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  chart: { flexDirection: 'row', gap: 6 },
-  valueAxis: { width: 36 },
+  chart: { flexDirection: 'row' },
+  valueAxis: { width: SERIES_CHART_PLOT_INSET },
   label: { fontSize: 10, lineHeight: TICK_LABEL_HEIGHT, fontWeight: '600' },
-  tickLabel: { position: 'absolute', right: 0, marginTop: -TICK_LABEL_HEIGHT / 2 },
+  tickLabel: { position: 'absolute', right: 6, marginTop: -TICK_LABEL_HEIGHT / 2 },
   plotColumn: { flex: 1, gap: spacing.xs },
   layers: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
   highlight: {

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPORT_ICONS } from '../../components/activities/sportIcons';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ErrorState } from '../../components/common/ErrorState';
+import { IconButton } from '../../components/common/IconButton';
+import { ListSkeleton } from '../../components/common/ListSkeleton';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { SyncButton } from '../../components/sources/SyncButton';
+import { SyncProgress } from '../../components/sources/SyncProgress';
+import { useToday } from '../../hooks/useNow';
+import { useResource } from '../../hooks/useResource';
+import { getWordingContext } from '../../i18n/sportWording';
+import { firstActivityPageStore } from '../../stores/activityListStore';
+import { useIsOffline } from '../../stores/networkStore';
+import { useUser } from '../../stores/sessionStore';
+import { SPACING } from '../../theme/tokens';
+import { ActivityFilters, NO_FILTERS } from './list/ActivityFilters';
+import { ActivityList } from './list/ActivityList';
+import { resolveDateRange } from './list/datePresets';
+
+export function ActivitiesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const isOffline = useIsOffline();
+  const today = useToday();
+  const [selection, setSelection] = useState(NO_FILTERS);
+  const filter = useMemo(
+    () => ({ sport: selection.sport, ...resolveDateRange(selection.dates, today) }),
+    [selection, today],
+  );
+  const firstPage = useResource(firstActivityPageStore, filter);
+  const importAction = {
+    label: t('activities.list.import'),
+    isDisabled: isOffline,
+    onPress: () => navigation.navigate('ImportFiles'),
+  };
+
+  function renderPlaceholder(): ReactElement {
+    if (firstPage.status === 'loading') return <ListSkeleton rowCount={6} />;
+    if (firstPage.status === 'error') {
+      return <ErrorState error={firstPage.error} onRetry={firstPage.refresh} />;
+    }
+    if (selection.sport !== null || selection.dates !== 'anyTime') {
+      return (
+        <EmptyState
+          icon="funnel-outline"
+          title={t('activities.list.noMatchTitle')}
+          description={t('activities.list.noMatchDescription')}
+          action={{
+            label: t('activities.list.clearFilters'),
+            variant: 'secondary',
+            onPress: () => setSelection(NO_FILTERS),
+          }}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={SPORT_ICONS[user.sport]}
+        title={t('activities.list.emptyTitle')}
+        description={t('activities.list.emptyDescription', {
+          context: getWordingContext(user.sport),
+        })}
+        action={{ ...importAction, icon: 'document-attach-outline' }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          variant="large"
+          title={t('common.tabs.activities')}
+          trailing={
+            <>
+              <SyncButton />
+              <IconButton icon="add" variant="inset" {...importAction} />
+            </>
+          }
+        />
+      }
+    >
+      <ActivityFilters selection={selection} onChange={setSelection} />
+      <SyncProgress style={styles.syncProgress} />
+      {firstPage.status === 'ready' && firstPage.data.length > 0 ? (
+        <ActivityList
+          key={JSON.stringify(filter)}
+          filter={filter}
+          firstPage={firstPage.data}
+          isRefreshing={firstPage.isRefreshing}
+          onRefresh={firstPage.refresh}
+        />
+      ) : (
+        <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>{renderPlaceholder()}</ScrollView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  syncProgress: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.sm },
+});

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { decodePolyline } from '@tornante/core/geometry/polyline';
+import type { Activity } from '@tornante/core/history/activity';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/common/Button';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { MedalCard } from '../../components/medals/MedalCard';
+import { useResource } from '../../hooks/useResource';
+import { getWordingContext } from '../../i18n/sportWording';
+import type { ScreenProps } from '../../navigation/paramLists';
+import { activityStore } from '../../stores/activityStore';
+import { medalStore } from '../../stores/historyStore';
+import { SPACING } from '../../theme/tokens';
+import { ActivityFallback } from './ActivityFallback';
+import { ActivityHeading } from './detail/ActivityHeading';
+import { ActivityMenu } from './detail/ActivityMenu';
+import { ClimbsCard } from './detail/ClimbsCard';
+import { ScoreCard } from './detail/ScoreCard';
+import { StreamSections } from './detail/StreamSections';
+import { SummaryCard } from './detail/SummaryCard';
+import { TrainingLoadCard } from './detail/TrainingLoadCard';
+import { ZonesCard } from './detail/ZonesCard';
+
+export function ActivityDetailScreen({ route }: ScreenProps<'ActivityDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const activity = useResource(activityStore, route.params.activityId);
+  if (activity.status !== 'ready') {
+    return <ActivityFallback title={t('activities.detail.title')} resource={activity} />;
+  }
+  return <ActivityDetail key={activity.data.id} activity={activity.data} />;
+}
+
+function ActivityDetail({ activity }: { activity: Activity }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const medals = useResource(medalStore);
+  const coordinates = useMemo(() => decodePolyline(activity.polyline), [activity.polyline]);
+  const activityId = activity.id;
+  const hasTrack = coordinates.length > 0;
+
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label={t(hasTrack ? 'activities.detail.share' : 'activities.detail.shareAsStory')}
+        accessibilityLabel={t('activities.detail.shareAsStory')}
+        icon="share-outline"
+        variant="secondary"
+        onPress={() => navigation.navigate('StoryPreview', { activityId })}
+        style={styles.action}
+      />
+      {hasTrack && (
+        <Button
+          label={t('activities.detail.replay', { context: getWordingContext(activity.sport) })}
+          icon="play"
+          onPress={() => navigation.navigate('Replay', { activityId })}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t(`common.sport.${activity.sport}`)}
+          trailing={<ActivityMenu activity={activity} />}
+        />
+      }
+      bottomBar={actions}
+    >
+      <ActivityHeading activity={activity} coordinates={coordinates} />
+      <SummaryCard activity={activity} />
+      <ScoreCard activity={activity} />
+      <TrainingLoadCard activity={activity} />
+      {medals.status === 'ready' && (
+        <MedalCard medals={medals.data.filter((medal) => medal.activityId === activityId)} />
+      )}
+      <StreamSections activity={activity} coordinates={coordinates}>
+        <ZonesCard activity={activity} />
+        <ClimbsCard activity={activity} />
+      </StreamSections>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasErrorCode } from '@tornante/core/api/AppError';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ErrorState } from '../../components/common/ErrorState';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
+import type { ResourceView } from '../../hooks/useResource';
+import { RADII } from '../../theme/tokens';
+import { TRACK_MAP_HEIGHT } from './TrackMap';
+
+interface ActivityFallbackProps {
+  title: string;
+  resource: ResourceView<unknown>;
+}
+
+/** The whole screen while its activity is loading, has failed to load, or has been deleted. */
+export function ActivityFallback({ title, resource }: ActivityFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function renderContent(): ReactElement {
+    if (resource.status !== 'error') {
+      return (
+        <Skeleton>
+          <SkeletonBlock height={TRACK_MAP_HEIGHT} radius={RADII.card} />
+          <SkeletonBlock height={24} width="60%" />
+          <SkeletonLine width="35%" />
+          <Card>
+            <SkeletonBlock height={52} width="50%" />
+            <SkeletonBlock height={44} />
+            <SkeletonBlock height={44} />
+          </Card>
+        </Skeleton>
+      );
+    }
+    if (!hasErrorCode(resource.error, 'notFound')) {
+      return <ErrorState error={resource.error} onRetry={resource.refresh} />;
+    }
+    return (
+      <EmptyState
+        icon="trash-outline"
+        tone="neutral"
+        title={t('activities.detail.missingTitle')}
+        description={t('activities.detail.missingDescription')}
+        action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
+      />
+    );
+  }
+
+  return <Screen header={<ScreenHeader title={title} />}>{renderContent()}</Screen>;
+}

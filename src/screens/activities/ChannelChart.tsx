@@ -1,0 +1,72 @@
+import type { RangeSummary } from '@tornante/core/analysis/rangeSummary';
+import { getSeriesValue } from '@tornante/core/numeric/evenSeries';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SeriesChart, type ChartInteractionProps } from '../../components/charts/SeriesChart';
+import { AppText } from '../../components/common/AppText';
+import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import type { ChartChannel } from './chartChannels';
+
+const CHART_HEIGHT = 72;
+
+interface ChannelChartProps extends ChartInteractionProps {
+  channel: ChartChannel;
+  /** The range whose average the title row shows. */
+  rangeSummary: RangeSummary;
+  /** The position whose value the title row shows. */
+  readoutX?: number;
+  formatX?: (x: number) => string;
+}
+
+/** A chart under a title row with its current value and average. */
+export function ChannelChart({
+  channel: { name, metric, series, axis, unit, formatValue, formatSummary },
+  rangeSummary,
+  readoutX,
+  ...chartProps
+}: ChannelChartProps): ReactElement {
+  const { t } = useTranslation();
+  const color = useTheme().colors.metric[metric];
+  const label = t(`activities.charts.channels.${name}`);
+  const formatWithUnit = (value: number): string => `${formatValue(value)} ${unit}`;
+  const values = series.values.filter(Number.isFinite);
+  return (
+    <View style={styles.chart}>
+      <View style={styles.titleRow}>
+        <AppText variant="label" style={{ color }}>
+          {label}
+        </AppText>
+        <AppText variant="label" style={styles.readout}>
+          {readoutX !== undefined && formatWithUnit(getSeriesValue(series, readoutX))}
+        </AppText>
+        <AppText variant="label" color="textSecondary">
+          {t(name === 'elevation' ? 'activities.charts.gain' : 'activities.charts.average', {
+            value: formatSummary(rangeSummary),
+          })}
+        </AppText>
+      </View>
+      <SeriesChart
+        series={series}
+        color={color}
+        height={CHART_HEIGHT}
+        formatValue={formatValue}
+        summary={t('activities.charts.summary', {
+          label,
+          min: formatWithUnit(Math.min(...values)),
+          max: formatWithUnit(Math.max(...values)),
+        })}
+        {...axis}
+        {...chartProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 6 },
+  titleRow: { flexDirection: 'row', gap: SPACING.sm },
+  readout: { flex: 1, fontWeight: '800', fontVariant: ['tabular-nums'] },
+});
