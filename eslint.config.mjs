@@ -29,7 +29,7 @@ function restrictImports(files, patterns) {
 }
 
 export default defineConfig(
-  { ignores: ['artifacts', 'functions/lib', 'dev/.data', '**/.expo'] },
+  { ignores: ['**/artifacts', 'functions/lib', 'dev/.data', '**/.expo'] },
   eslint.configs.recommended,
   {
     files: ['**/*.js'],

@@ -4,6 +4,8 @@ import type { FirebaseConnection } from '../../src/services/firebaseConnection';
 import type { LocalAddresses } from '../backend/localAddresses';
 import { closeLocalConnection, createLocalUser, openLocalConnection } from '../backend/localUser';
 import type { DemoAthletes, DemoContext } from './demoContext';
+import { seedAthletes } from './seedAthletes';
+import { seedSocial } from './seedSocial';
 
 export interface DemoData extends DemoAthletes {
   /** The group that the rider owns. */
@@ -22,15 +24,9 @@ export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData>
     },
   };
   try {
-    const newcomer = await context.createUser('new@example.com', {});
-    return {
-      rider: newcomer,
-      subscriber: newcomer,
-      runner: newcomer,
-      newcomer,
-      members: [],
-      groupId: '',
-    };
+    const athletes = await seedAthletes(context);
+    const { groupId } = await seedSocial(context, athletes);
+    return { ...athletes, groupId };
   } finally {
     await Promise.all(connections.map(closeLocalConnection));
   }

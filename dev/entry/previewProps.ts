@@ -1,11 +1,11 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { browserSourceAuthorization } from '../../src/adapters/sourceAuthorization';
 import type { AppProps } from '../../src/App';
 import { createFirebaseConnection } from '../../src/services/firebaseConnection';
 import { previewFilePicker, previewFileSharing } from '../adapters/previewFiles';
 import { PreviewMapView } from '../adapters/previewMap/PreviewMapView';
 import { previewNetworkStatus } from '../adapters/previewNetworkStatus';
+import { previewSourceAuthorization } from '../adapters/previewSourceAuthorization';
 import { connectToEmulators, getEmulatorOptions } from '../backend/emulatorConnection';
 import { createPreviewControls } from './previewControls';
 import { createStandInAdapters, getAddressesFromHost } from './standInAdapters';
@@ -25,7 +25,7 @@ export function createAppProps(): AppProps {
       filePicker: previewFilePicker,
       fileSharing: previewFileSharing,
       networkStatus: previewNetworkStatus,
-      sourceAuthorization: browserSourceAuthorization,
+      sourceAuthorization: previewSourceAuthorization,
     },
   };
 }

@@ -57,22 +57,34 @@ export const scenes: Scene[] = [
   },
   {
     name: 'settings',
-    email: DEMO_EMAILS.newcomer,
+    email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 1500,
+    fullHeight: 1700,
     open: ({ page }) => openScreen(page, 'Settings'),
     prepare: ({ page }) => waitForText(page, 'Delete my data'),
   },
   {
     name: 'settings-delete',
-    email: DEMO_EMAILS.newcomer,
+    email: DEMO_EMAILS.rider,
     open: ({ page }) => openScreen(page, 'Settings'),
     prepare: ({ page }) => clickControl(page, 'Delete my data'),
   },
   {
     name: 'settings-thresholds',
-    email: DEMO_EMAILS.newcomer,
+    email: DEMO_EMAILS.rider,
     open: ({ page }) => openScreen(page, 'EditThresholds', { field: 'ftpW' }),
     prepare: ({ page }) => waitForText(page, 'All history'),
+  },
+  {
+    name: 'settings-zones',
+    email: DEMO_EMAILS.rider,
+    fullHeight: 1500,
+    open: ({ page }) => openScreen(page, 'EditZones'),
+    prepare: ({ page }) => waitForText(page, 'All history'),
+  },
+  {
+    name: 'settings-drawer',
+    email: DEMO_EMAILS.rider,
+    prepare: ({ page }) => clickControl(page, 'Open menu'),
   },
 ];

@@ -44,7 +44,7 @@ function listAs(uid: string | null, collectionPath: string) {
 }
 
 // The user "owner" also owns the public group, and is a friend of "other".
-beforeEach(async () => {
+beforeAll(async () => {
   await seedDocument('groups/club', { private: false, ownerId: 'owner' });
   await seedDocument('groups/club/memberships/owner', { role: 'owner' });
   await seedDocument('users/owner/friendships/other', { status: 'accepted' });

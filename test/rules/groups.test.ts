@@ -19,7 +19,7 @@ function readGroup(uid: string | null, groupId: string) {
   return getDocFromServer(doc(getClient(uid), 'groups', groupId));
 }
 
-beforeEach(async () => {
+beforeAll(async () => {
   await seedDocument('groups/public', { private: false, ownerId: 'owner' });
   await seedDocument('groups/private', { private: true, ownerId: 'owner' });
   await seedDocument('groups/private/memberships/owner', { role: 'owner' });

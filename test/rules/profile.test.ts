@@ -13,7 +13,7 @@ import {
 import { buildNewUser } from '../../dev/backend/localUser';
 import { setUpRules } from './rulesEnvironment';
 
-const { getClient, seedDocument } = setUpRules('profile');
+const { getClient, clearDatabase, seedDocument } = setUpRules('profile');
 const PROFILE_PATH = 'users/owner';
 
 const SERVER_FIELDS = [
@@ -39,6 +39,8 @@ function createProfile(uid: string | null, fields = {}) {
 function updateProfile(uid: string | null, fields: object) {
   return updateDoc(doc(getClient(uid), PROFILE_PATH), fields);
 }
+
+beforeEach(clearDatabase);
 
 describe('creating a profile', () => {
   test('is allowed for its owner', () => assertSucceeds(createProfile('owner')));

@@ -9,6 +9,7 @@ import { getLocalAddresses } from '../../dev/backend/localAddresses';
 export interface RulesFixture {
   /** A client signed in as `uid`, or signed out for null. */
   getClient(uid: string | null): Firestore;
+  clearDatabase(): Promise<void>;
   seedDocument(path: string, data: DocumentData): Promise<void>;
 }
 
@@ -26,7 +27,6 @@ export function setUpRules(name: string): RulesFixture {
       firestore: { host, port: ports.firestore, rules: readFileSync('firestore.rules', 'utf8') },
     });
   });
-  beforeEach(() => environment.clearFirestore());
   afterAll(() => environment.cleanup());
 
   return {
@@ -39,6 +39,7 @@ export function setUpRules(name: string): RulesFixture {
       }
       return clientsByUid.get(uid)!;
     },
+    clearDatabase: () => environment.clearFirestore(),
     seedDocument: (path, data) =>
       environment.withSecurityRulesDisabled((context) =>
         setDoc(doc(context.firestore(), path), data),

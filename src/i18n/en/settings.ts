@@ -33,7 +33,8 @@ export const settings = {
     fromToday: 'From today',
     fromTodayDescription: 'Earlier activities keep the values they had.',
     allHistory: 'All history',
-    allHistoryDescription: 'Analyses every activity again with these values.',
+    allHistoryDescription:
+      'Analyses every activity again with what you changed, or with all these values if you changed nothing.',
     footer: 'A value you set for the first time also fills in earlier activities.',
   },
   zoneEditor: {
@@ -43,11 +44,12 @@ export const settings = {
       powerZoneBoundsPct: 'Where each zone ends, as a share of your FTP.',
       hrZoneBoundsPct: 'Where each zone ends, as a share of your maximum heart rate.',
     },
-    zone: 'Z{{number}}',
+    upTo: 'Up to {{max}} {{unit}}',
+    between: '{{min}}–{{max}} {{unit}}',
+    from: '{{min}} {{unit}} and above',
     field: '{{title}}: end of zone {{number}}',
-    openEnd: 'and above',
     invalid: 'Enter whole percentages from {{min}} to {{max}}, each higher than the one before.',
-    reset: 'Reset',
+    reset: 'Use defaults',
   },
   discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
 } as const;

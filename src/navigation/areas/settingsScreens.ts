@@ -1,6 +1,7 @@
 import type { ThresholdField } from '@tornante/core/users/user';
 
 import { EditThresholdsScreen } from '../../screens/settings/EditThresholdsScreen';
+import { EditZonesScreen } from '../../screens/settings/EditZonesScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import type { ScreenComponents } from '../screenComponents';
 
@@ -13,4 +14,5 @@ export type SettingsParamList = {
 export const settingsScreens: ScreenComponents<SettingsParamList> = {
   Settings: SettingsScreen,
   EditThresholds: EditThresholdsScreen,
+  EditZones: EditZonesScreen,
 };

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
+import { SourceLinkButtons } from '../../components/sources/SourceLinkButtons';
 import { useSportWording } from '../../hooks/useSportWording';
 import { setProfileTransition } from '../../stores/sessionStore';
 import { OnboardingStep } from './OnboardingStep';
@@ -9,6 +10,7 @@ import { OnboardingStep } from './OnboardingStep';
 export function SourcesStep(): ReactElement {
   const { t } = useTranslation();
   const context = useSportWording();
+  const [hasLinked, setHasLinked] = useState(false);
   return (
     <OnboardingStep
       stepNumber={3}
@@ -17,13 +19,13 @@ export function SourcesStep(): ReactElement {
       bottomBar={
         <Button
           size="large"
-          variant="secondary"
-          label={t('account.onboarding.sources.skip')}
+          variant={hasLinked ? 'primary' : 'secondary'}
+          label={t(`account.onboarding.sources.${hasLinked ? 'finish' : 'skip'}`)}
           onPress={() => setProfileTransition('none')}
         />
       }
     >
-      {null}
+      <SourceLinkButtons onLinked={() => setHasLinked(true)} />
     </OnboardingStep>
   );
 }

@@ -36,6 +36,7 @@ export function EditThresholdsScreen({ route }: ScreenProps<'EditThresholds'>): 
     <ThresholdEditor
       title={t('settings.thresholds.title')}
       hasChanges={isDirty}
+      storedValues={Object.fromEntries(fields.map((field) => [field, user[field]]))}
       onSubmit={(saveChanges) => handleSubmit((values) => saveChanges(selectChanges(values)))()}
     >
       <ThresholdFields

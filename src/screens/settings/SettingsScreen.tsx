@@ -8,6 +8,7 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { LinkedSourcesSection } from '../../components/sources/LinkedSourcesSection';
 import { APP_VERSION } from '../../config/appVersion';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUser } from '../../stores/sessionStore';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement {
     >
       <ProfileSection />
       <TrainingSection />
+      <LinkedSourcesSection />
       <PremiumSection />
       <DisplaySection />
       <AccountSection />

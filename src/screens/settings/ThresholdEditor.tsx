@@ -18,6 +18,8 @@ const SCOPES: ThresholdScope[] = ['fromToday', 'allHistory'];
 interface ThresholdEditorProps {
   title: string;
   hasChanges: boolean;
+  /** The stored values of the form's fields, which "All history" applies if none was changed. */
+  storedValues: Partial<Thresholds>;
   /** Validates the form and, if it is valid, passes the changed values to `saveChanges`. */
   onSubmit: (saveChanges: (changes: Partial<Thresholds>) => void) => void;
   children: ReactNode;
@@ -27,6 +29,7 @@ interface ThresholdEditorProps {
 export function ThresholdEditor({
   title,
   hasChanges,
+  storedValues,
   onSubmit,
   children,
 }: ThresholdEditorProps): ReactElement {
@@ -37,7 +40,7 @@ export function ThresholdEditor({
   const discardGuard = useDiscardGuard(hasChanges && !isSaved);
   const save = useAction(
     async (changes: Partial<Thresholds>) => {
-      await updateThresholds(changes, scope);
+      await updateThresholds(hasChanges ? changes : storedValues, scope);
       setIsSaved(true);
     },
     { successMessage: t('settings.saved') },
