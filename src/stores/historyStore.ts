@@ -8,6 +8,7 @@ import {
   watchHistoryStatus,
   watchMedals,
 } from '../services/historyService';
+import { updateUserThresholds } from '../services/userService';
 import { createLiveResourceStore, type ResourceStore } from './resources/resourceStore';
 
 /** A store that loads once per history revision: reopening an unchanged screen costs one read. */
@@ -64,3 +65,8 @@ export const trainingOverviewStore = createHistoryStore('trainingOverview', (uid
 export const powerHistoryStore = createHistoryStore('powerHistory', (uid) =>
   fetchPowerHistory(uid, getDeviceDate(new Date())),
 );
+
+export function acceptSuggestedFtp(ftpW: number): Promise<void> {
+  const today = getDeviceDate(new Date());
+  return updateUserThresholds({ changes: { ftpW }, today, appliesTo: 'fromToday' });
+}

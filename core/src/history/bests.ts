@@ -49,7 +49,7 @@ export function findRecords(
 }
 
 /** The row's best average power over `durationSec`, or null if it has none. */
-export function getMeanMaxPowerW(row: SummaryRow, durationSec: CurveDurationSec): number | null {
+export function getMeanMaxPowerW(row: Pick<SummaryRow, 'powerCurveW'>, durationSec: CurveDurationSec): number | null {
   return row.powerCurveW?.[POWER_CURVE_DURATIONS_SEC.indexOf(durationSec)] ?? null;
 }
 

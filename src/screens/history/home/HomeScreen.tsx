@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { ErrorState } from '../../../components/common/ErrorState';
+import { Screen } from '../../../components/common/Screen';
+import { useToday } from '../../../hooks/useNow';
+import { useResource } from '../../../hooks/useResource';
+import type { TrainingOverview } from '../../../services/historyService';
+import { trainingOverviewStore } from '../../../stores/historyStore';
+import { FitnessCard } from './FitnessCard';
+import { Greeting } from './Greeting';
+import { HomeHeader } from './HomeHeader';
+import { HomeSkeleton } from './HomeSkeleton';
+import { NewMedals } from './NewMedals';
+import { NoActivitiesCard } from './NoActivitiesCard';
+import { RecentActivities } from './RecentActivities';
+import { WeekCard } from './WeekCard';
+
+function HomeContent({ rows, recentActivities }: TrainingOverview): ReactElement {
+  const today = useToday();
+  if (recentActivities.length === 0) {
+    return (
+      <>
+        <NoActivitiesCard />
+        <FitnessCard rows={rows} today={today} />
+      </>
+    );
+  }
+  return (
+    <>
+      <FitnessCard rows={rows} today={today} />
+      <WeekCard rows={rows} today={today} />
+      <NewMedals today={today} />
+      <RecentActivities activities={recentActivities} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const overview = useResource(trainingOverviewStore);
+  return (
+    <Screen header={<HomeHeader />} onRefresh={overview.refresh} isRefreshing={overview.isRefreshing}>
+      <Greeting />
+      {overview.status === 'loading' && <HomeSkeleton />}
+      {overview.status === 'error' && <ErrorState error={overview.error} onRetry={overview.refresh} />}
+      {overview.status === 'ready' && <HomeContent {...overview.data} />}
+    </Screen>
+  );
+}
