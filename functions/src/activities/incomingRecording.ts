@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 
 import { NO_ANALYSIS_EDITS } from '@tornante/core/analysis/activityAnalysis';
-import { MAX_ACTIVITY_NAME_LENGTH, type SourceProvider } from '@tornante/core/history/activity';
+import type { SourceProvider } from '@tornante/core/history/activity';
+import { cleanActivityName } from '@tornante/core/history/activityName';
 import { getRecordedSpan, getRecordingQuality } from '@tornante/core/history/duplicates';
 import type { Recording, Stream } from '@tornante/core/imports/recording';
 import { encodeStream } from '@tornante/core/imports/streamCodec';
@@ -41,7 +42,7 @@ export function prepareRecording(
 ): IncomingRecording {
   const { stream, ...metadata } = recording;
   const streamData = encodeStream(stream);
-  const name = metadata.name?.trim().slice(0, MAX_ACTIVITY_NAME_LENGTH) || null;
+  const name = cleanActivityName(metadata.name);
   const input: ActivityInput = {
     id: firestore.collection(getUserCollectionPath(uid, 'activities')).doc().id,
     userId: uid,

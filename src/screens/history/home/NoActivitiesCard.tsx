@@ -6,6 +6,7 @@ import { SPORT_ICONS } from '../../../components/activities/sportIcons';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { SourceLinkButtons } from '../../../components/sources/SourceLinkButtons';
 import { useSportWording } from '../../../hooks/useSportWording';
 import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
@@ -24,7 +25,8 @@ export function NoActivitiesCard(): ReactElement {
         description={t('history.home.emptyDescription', { context })}
         style={styles.emptyState}
       >
-        <Button {...importAction} />
+        <Button {...importAction} style={styles.importButton} />
+        <SourceLinkButtons />
       </EmptyState>
     </Card>
   );
@@ -32,4 +34,5 @@ export function NoActivitiesCard(): ReactElement {
 
 const styles = StyleSheet.create({
   emptyState: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xl },
+  importButton: { marginBottom: SPACING.xs },
 });

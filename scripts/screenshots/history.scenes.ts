@@ -1,0 +1,56 @@
+import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import { clickControl, openScreen, waitForText, type Scene } from './scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'home',
+    email: DEMO_EMAILS.rider,
+    hasAllStates: true,
+    fullHeight: 1760,
+    prepare: ({ page }) => waitForText(page, 'Recent activities'),
+  },
+  {
+    name: 'home-selected-day',
+    email: DEMO_EMAILS.rider,
+    prepare: ({ page }) => clickControl(page, /^Fitness curve/, 'slider'),
+  },
+  {
+    name: 'home-runner',
+    email: DEMO_EMAILS.runner,
+    fullHeight: 1760,
+    prepare: ({ page }) => waitForText(page, 'Recent activities'),
+  },
+  {
+    name: 'home-empty',
+    email: DEMO_EMAILS.newcomer,
+    fullHeight: 1000,
+    prepare: ({ page }) => waitForText(page, /^Link /),
+  },
+  {
+    name: 'power-bests',
+    email: DEMO_EMAILS.rider,
+    hasAllStates: true,
+    fullHeight: 1120,
+    open: ({ page }) => openScreen(page, 'PowerBests'),
+    prepare: ({ page }) => waitForText(page, 'Best efforts'),
+  },
+  {
+    name: 'power-bests-empty',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openScreen(page, 'PowerBests'),
+    prepare: ({ page }) => waitForText(page, 'No power bests yet'),
+  },
+  {
+    name: 'medals',
+    email: DEMO_EMAILS.rider,
+    hasAllStates: true,
+    open: ({ page }) => openScreen(page, 'Medals'),
+    prepare: ({ page }) => waitForText(page, 'medals earned'),
+  },
+  {
+    name: 'medals-empty',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openScreen(page, 'Medals'),
+    prepare: ({ page }) => waitForText(page, 'No medals yet'),
+  },
+];
