@@ -1,4 +1,5 @@
 import type { Activity } from '@tornante/core/history/activity';
+import { createStore, type StoreApi } from 'zustand';
 
 import {
   fetchActivitiesAfter,
@@ -6,7 +7,7 @@ import {
   type ActivityCursor,
   type ActivityFilter,
 } from '../services/activityService';
-import { createAccountScopedStore, getUid } from './accountStore';
+import { getUid } from './accountStore';
 import { reportIfUnexpected } from './crashReporting';
 import { createLiveResourceStore } from './resources/resourceStore';
 
@@ -28,56 +29,45 @@ export interface OlderActivitiesQuery {
   historyRevision: string | null;
 }
 
-interface OlderActivitiesState {
-  query: OlderActivitiesQuery | null;
+export interface OlderActivitiesState {
   activities: Activity[];
   hasMore: boolean;
   error: unknown;
-  /** Identifies the newest request; the response to any other is dropped. */
-  requestToken: symbol | null;
+  /**
+   * Brings the store to `activityCount` activities: by appending if `query` is unchanged, and
+   * otherwise by replacing them all at once, so that a list keeps its scroll position.
+   */
+  loadActivities: (query: OlderActivitiesQuery, activityCount: number) => Promise<void>;
 }
 
-/** The pages after the first, for the filter on screen. */
-export const olderActivitiesStore = createAccountScopedStore<OlderActivitiesState>(() => ({
-  query: null,
-  activities: [],
-  hasMore: true,
-  error: null,
-  requestToken: null,
-}));
+/** The pages after the first, for one list. They are kept only while that list is mounted. */
+export function createOlderActivitiesStore(): StoreApi<OlderActivitiesState> {
+  let loadedQueryJson: string | null = null;
+  let latestRequestId = 0;
 
-/**
- * Brings the store to `activityCount` activities: by appending if `query` is the stored one, and
- * otherwise by replacing them all, so that the list keeps its scroll position. Never rejects.
- */
-export async function loadOlderActivities(
-  query: OlderActivitiesQuery,
-  activityCount: number,
-): Promise<void> {
-  const state = olderActivitiesStore.getState();
-  const isSameQuery = JSON.stringify(state.query) === JSON.stringify(query);
-  const keptActivities = isSameQuery ? state.activities : [];
-  const missingCount = activityCount - keptActivities.length;
-  const requestToken = Symbol();
-  olderActivitiesStore.setState({ requestToken, error: null });
-  if (missingCount <= 0 || (isSameQuery && !state.hasMore)) return;
+  return createStore<OlderActivitiesState>((set, get) => ({
+    activities: [],
+    hasMore: true,
+    error: null,
+    async loadActivities(query, activityCount) {
+      const requestId = ++latestRequestId;
+      const queryJson = JSON.stringify(query);
+      const isSameQuery = queryJson === loadedQueryJson;
+      const keptActivities = isSameQuery ? get().activities : [];
+      const missingCount = activityCount - keptActivities.length;
+      set({ error: null });
+      if (missingCount <= 0 || (isSameQuery && !get().hasMore)) return;
 
-  const isCurrent = (): boolean => olderActivitiesStore.getState().requestToken === requestToken;
-  try {
-    const cursor = keptActivities[keptActivities.length - 1] ?? query.cursor;
-    const page = await fetchActivitiesAfter(getUid(), query.filter, cursor, missingCount);
-    if (!isCurrent()) return;
-    olderActivitiesStore.setState({
-      query,
-      activities: [...keptActivities, ...page],
-      hasMore: page.length === missingCount,
-    });
-  } catch (error) {
-    reportIfUnexpected(error);
-    if (isCurrent()) olderActivitiesStore.setState({ error });
-  }
-}
-
-export function clearOlderActivities(): void {
-  olderActivitiesStore.setState(olderActivitiesStore.getInitialState(), true);
+      try {
+        const cursor = keptActivities[keptActivities.length - 1] ?? query.cursor;
+        const page = await fetchActivitiesAfter(getUid(), query.filter, cursor, missingCount);
+        if (requestId !== latestRequestId) return;
+        loadedQueryJson = queryJson;
+        set({ activities: [...keptActivities, ...page], hasMore: page.length === missingCount });
+      } catch (error) {
+        reportIfUnexpected(error);
+        if (requestId === latestRequestId) set({ error });
+      }
+    },
+  }));
 }

@@ -44,6 +44,8 @@ interface SeriesChartProps extends ChartInteractionProps, AxisOptions {
   formatX?: (x: number) => string;
   /** What a screen reader says in place of the picture. */
   summary: string;
+  /** Names the plot `<testID>-plot` and its gesture `<testID>-drag`. */
+  testID?: string;
 }
 
 export function SeriesChart({
@@ -54,6 +56,7 @@ export function SeriesChart({
   formatValue,
   formatX,
   summary,
+  testID = 'chart',
   minSpan,
   startsAtZero,
   isInverted,
@@ -75,6 +78,7 @@ export function SeriesChart({
   const getX = (offset: number): number =>
     startX + Math.min(1, Math.max(0, offset / width)) * (endX - startX);
   const panGesture = Gesture.Pan()
+    .withTestId(`${testID}-drag`)
     .enabled(onScrub !== undefined)
     .runOnJS(true)
     .activeOffsetX([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
@@ -107,7 +111,11 @@ export function SeriesChart({
       </View>
       <View style={styles.plotColumn}>
         <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
-          <View style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+          <View
+            testID={`${testID}-plot`}
+            style={{ height }}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          >
             {width > 0 && (
               <View style={styles.layers}>
                 {highlight && (

@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/paramLists';
 import { activityStore } from '../../stores/activityStore';
 import { medalStore } from '../../stores/historyStore';
 import { SPACING } from '../../theme/tokens';
-import { ActivityFallback } from './ActivityFallback';
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
 import { ActivityHeading } from './detail/ActivityHeading';
 import { ActivityMenu } from './detail/ActivityMenu';
 import { ClimbsCard } from './detail/ClimbsCard';

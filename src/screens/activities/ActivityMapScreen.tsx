@@ -11,8 +11,8 @@ import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { activityStore } from '../../stores/activityStore';
-import { ActivityFallback } from './ActivityFallback';
-import { TrackMap } from './TrackMap';
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
+import { TrackMap } from '../../components/map/TrackMap';
 
 export function ActivityMapScreen({ route }: ScreenProps<'ActivityMap'>): ReactElement {
   const { t } = useTranslation();

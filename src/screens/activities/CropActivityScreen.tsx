@@ -19,14 +19,14 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { updateActivity } from '../../stores/activityStore';
 import { SPACING } from '../../theme/tokens';
-import { ActivityFallback } from './ActivityFallback';
-import { ChannelChart } from './ChannelChart';
-import { buildChartChannels } from './chartChannels';
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
+import { ChannelChart } from '../../components/charts/ChannelChart';
+import { buildChartChannels } from '../../components/charts/chartChannels';
 import { CROP_EDGES, moveCropEdge, type CropEdge } from './crop/cropRange';
 import { CropSlider } from './crop/CropSlider';
 import { CropStepper } from './crop/CropStepper';
 import { selectMapCoordinates } from './streamSelection';
-import { TrackMap } from './TrackMap';
+import { TrackMap } from '../../components/map/TrackMap';
 
 export function CropActivityScreen({ route }: ScreenProps<'CropActivity'>): ReactElement {
   const { t } = useTranslation();

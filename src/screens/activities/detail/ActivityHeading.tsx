@@ -16,7 +16,7 @@ import { Tag } from '../../../components/common/Tag';
 import { formatDay, formatTime } from '../../../i18n/dateFormat';
 import { getWordingContext } from '../../../i18n/sportWording';
 import { SPACING } from '../../../theme/tokens';
-import { TrackMap } from '../TrackMap';
+import { TrackMap } from '../../../components/map/TrackMap';
 
 function listTags({ isPrivate, polyline, edits, recording, sport }: Activity) {
   const isRide = !isFootSport(sport);

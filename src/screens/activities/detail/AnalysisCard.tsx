@@ -13,10 +13,10 @@ import { renderMapDot } from '../../../components/map/routeOverlays';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { ChannelChart } from '../ChannelChart';
-import { buildChartChannels } from '../chartChannels';
+import { ChannelChart } from '../../../components/charts/ChannelChart';
+import { buildChartChannels } from '../../../components/charts/chartChannels';
 import { selectMapCoordinates } from '../streamSelection';
-import { TrackMap } from '../TrackMap';
+import { TrackMap } from '../../../components/map/TrackMap';
 import { useChartSelection } from './useChartSelection';
 
 interface AnalysisCardProps {

@@ -14,7 +14,7 @@ import { formatDay } from '../../../i18n/dateFormat';
 import type { ActivityFilter } from '../../../services/activityService';
 import { primeActivity } from '../../../stores/activityStore';
 import { SPACING } from '../../../theme/tokens';
-import { useActivityPages } from './useActivityPages';
+import { useActivityPages } from '../../../hooks/useActivityPages';
 
 function groupByDate(activities: Activity[]): [LocalDate, Activity[]][] {
   const activitiesByDate = new Map<LocalDate, Activity[]>();

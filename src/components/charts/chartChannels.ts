@@ -11,8 +11,8 @@ import {
 } from '@tornante/core/units/conversion';
 import { secondsInMinute } from 'date-fns/constants';
 
-import { CHART_POINT_COUNT, type AxisOptions } from '../../components/charts/chartGeometry';
-import { MIN_ELEVATION_SPAN_M } from '../../components/charts/ElevationProfile';
+import { CHART_POINT_COUNT, type AxisOptions } from './chartGeometry';
+import { MIN_ELEVATION_SPAN_M } from './ElevationProfile';
 import type { Formatters } from '../../hooks/useFormatters';
 import type { Palette } from '../../theme/palettes';
 

@@ -3,15 +3,15 @@ import { hasErrorCode } from '@tornante/core/api/AppError';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/common/Card';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ErrorState } from '../../components/common/ErrorState';
-import { Screen } from '../../components/common/Screen';
-import { ScreenHeader } from '../../components/common/ScreenHeader';
-import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { Screen } from '../common/Screen';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../common/Skeleton';
 import type { ResourceView } from '../../hooks/useResource';
 import { RADII } from '../../theme/tokens';
-import { TRACK_MAP_HEIGHT } from './TrackMap';
+import { TRACK_MAP_HEIGHT } from '../map/TrackMap';
 
 interface ActivityFallbackProps {
   title: string;

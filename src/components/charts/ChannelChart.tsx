@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SeriesChart, type ChartInteractionProps } from '../../components/charts/SeriesChart';
-import { AppText } from '../../components/common/AppText';
+import { SeriesChart, type ChartInteractionProps } from './SeriesChart';
+import { AppText } from '../common/AppText';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { ChartChannel } from './chartChannels';
@@ -49,6 +49,7 @@ export function ChannelChart({
         </AppText>
       </View>
       <SeriesChart
+        testID={name}
         series={series}
         color={color}
         height={CHART_HEIGHT}

@@ -1,15 +1,11 @@
 import type { Activity } from '@tornante/core/history/activity';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 
-import { useHistoryRevision } from '../../../hooks/useHistoryRevision';
-import type { ActivityFilter } from '../../../services/activityService';
-import {
-  ACTIVITY_PAGE_SIZE,
-  clearOlderActivities,
-  loadOlderActivities,
-  olderActivitiesStore,
-} from '../../../stores/activityListStore';
-import { useIsOffline } from '../../../stores/networkStore';
+import { useHistoryRevision } from './useHistoryRevision';
+import type { ActivityFilter } from '../services/activityService';
+import { ACTIVITY_PAGE_SIZE, createOlderActivitiesStore } from '../stores/activityListStore';
+import { useIsOffline } from '../stores/networkStore';
 
 export interface ActivityPages {
   activities: Activity[];
@@ -26,7 +22,8 @@ export interface ActivityPages {
 export function useActivityPages(filter: ActivityFilter, firstPage: Activity[]): ActivityPages {
   const historyRevision = useHistoryRevision();
   const isOffline = useIsOffline();
-  const older = olderActivitiesStore();
+  const [olderStore] = useState(createOlderActivitiesStore);
+  const older = useStore(olderStore);
   const [requestedCount, setRequestedCount] = useState(0);
   const lastOfFullPage: Activity | undefined = firstPage[ACTIVITY_PAGE_SIZE - 1];
   const isExtended = lastOfFullPage !== undefined && requestedCount > 0;
@@ -35,12 +32,11 @@ export function useActivityPages(filter: ActivityFilter, firstPage: Activity[]):
     if (!isExtended) return;
     const { localDate, startAt, id } = lastOfFullPage;
     const query = { filter, cursor: { localDate, startAt, id }, historyRevision };
-    void loadOlderActivities(query, requestedCount);
-  }, [isExtended, lastOfFullPage, filter, historyRevision, requestedCount]);
+    void olderStore.getState().loadActivities(query, requestedCount);
+  }, [olderStore, isExtended, lastOfFullPage, filter, historyRevision, requestedCount]);
 
   // `isOffline` repeats a failed request when the connection returns.
   useEffect(loadRequestedActivities, [loadRequestedActivities, isOffline]);
-  useEffect(() => clearOlderActivities, []);
 
   const activities = useMemo(() => {
     if (!isExtended) return firstPage;

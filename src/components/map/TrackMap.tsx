@@ -3,8 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { MapViewProps } from '../../adapters/mapView';
-import { MapView } from '../../components/map/MapView';
-import { buildEndpointMarkers, buildRouteLines } from '../../components/map/routeOverlays';
+import { MapView } from './MapView';
+import { buildEndpointMarkers, buildRouteLines } from './routeOverlays';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 

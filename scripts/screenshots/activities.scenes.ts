@@ -1,0 +1,130 @@
+import type { Activity } from '@tornante/core/history/activity';
+import { getUserCollectionPath } from '@tornante/core/paths';
+
+import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import {
+  clickControl,
+  openScreen,
+  openTab,
+  waitForText,
+  type Scene,
+  type SceneContext,
+} from './scene';
+
+type ActivityPredicate = (activity: Activity) => boolean;
+
+const hasClimb: ActivityPredicate = (activity) => activity.climbs.length > 0;
+
+/** Opens the newest matching activity of a demo athlete on `screenName`. */
+function createOpener(
+  athlete: 'rider' | 'runner',
+  isMatch: ActivityPredicate,
+  screenName = 'ActivityDetail',
+): Scene['open'] {
+  return async ({ page, demo }) => {
+    const { firestore } = await import('../../functions/src/common/firebaseApp');
+    const snapshot = await firestore
+      .collection(getUserCollectionPath(demo[athlete].uid, 'activities'))
+      .orderBy('startAt', 'desc')
+      .get();
+    const activity = snapshot.docs.find((document) => isMatch(document.data() as Activity));
+    await openScreen(page, screenName, { activityId: activity?.id });
+  };
+}
+
+function waitForCharts({ page }: SceneContext): Promise<void> {
+  return waitForText(page, /Drag across a chart/);
+}
+
+async function dragAcrossChart(context: SceneContext): Promise<void> {
+  const { page } = context;
+  await waitForCharts(context);
+  await page.getByTestId('speed-plot').scrollIntoViewIfNeeded();
+  const box = await page.getByTestId('power-plot').boundingBox();
+  if (!box) throw new Error('The power chart is not visible');
+  await page.mouse.move(box.x + box.width * 0.2, box.y + box.height / 2);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width * 0.45, box.y + box.height / 2, { steps: 8 });
+  await page.mouse.up();
+}
+
+function defineDetailScene(name: string, buttonNames: (string | RegExp)[]): Scene {
+  return {
+    name,
+    email: DEMO_EMAILS.rider,
+    open: createOpener('rider', hasClimb),
+    async prepare({ page }) {
+      for (const buttonName of buttonNames) await clickControl(page, buttonName);
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'activities',
+    email: DEMO_EMAILS.rider,
+    hasAllStates: true,
+    open: ({ page }) => openTab(page, 'Activities'),
+    prepare: ({ page }) => page.getByLabel('Your activities').waitFor(),
+  },
+  {
+    name: 'activities-empty',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openTab(page, 'Activities'),
+    prepare: ({ page }) => waitForText(page, /appear here/),
+  },
+  {
+    name: 'activities-dates',
+    email: DEMO_EMAILS.runner,
+    open: ({ page }) => openTab(page, 'Activities'),
+    prepare: ({ page }) => clickControl(page, 'Any time'),
+  },
+  {
+    name: 'activities-custom-dates',
+    email: DEMO_EMAILS.runner,
+    open: ({ page }) => openTab(page, 'Activities'),
+    async prepare({ page }) {
+      await clickControl(page, 'Any time');
+      await clickControl(page, 'Choose dates', 'radio');
+    },
+  },
+  {
+    name: 'activity-ride',
+    email: DEMO_EMAILS.rider,
+    hasAllStates: true,
+    fullHeight: 3200,
+    open: createOpener('rider', hasClimb),
+    prepare: waitForCharts,
+  },
+  {
+    name: 'activity-run',
+    email: DEMO_EMAILS.runner,
+    fullHeight: 2600,
+    open: createOpener('runner', (activity) => activity.sport === 'run'),
+    prepare: waitForCharts,
+  },
+  {
+    name: 'activity-indoor',
+    email: DEMO_EMAILS.rider,
+    fullHeight: 2400,
+    open: createOpener('rider', (activity) => activity.polyline === ''),
+    prepare: waitForCharts,
+  },
+  {
+    name: 'activity-range',
+    email: DEMO_EMAILS.rider,
+    open: createOpener('rider', hasClimb),
+    prepare: dragAcrossChart,
+  },
+  {
+    name: 'activity-crop',
+    email: DEMO_EMAILS.rider,
+    open: createOpener('rider', hasClimb, 'CropActivity'),
+    prepare: ({ page }) => page.getByLabel('End earlier').click({ clickCount: 60 }),
+  },
+  defineDetailScene('activity-map', ['Open the full map']),
+  defineDetailScene('activity-metric', [/^TSS/]),
+  defineDetailScene('activity-menu', ['More actions']),
+  defineDetailScene('activity-rename', ['More actions', 'Rename']),
+  defineDetailScene('activity-delete', ['More actions', 'Delete ride']),
+];

@@ -1,0 +1,143 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getUserDocumentPath } from '@tornante/core/paths';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { showImportedActivity } from '../../support/activityFlows';
+import { fillField, openScreen, pressControl } from '../../support/renderApp';
+import { readAsAdmin } from '../../support/testBackend';
+
+const SHORT_RIDE = { durationSec: 600, speedMPerSec: 10, powerW: 200 };
+
+async function chooseAction(label: string) {
+  await pressControl('More actions');
+  await pressControl(label);
+}
+
+describe('reading an activity', () => {
+  test('dragging across a chart shows the averages of that stretch', async () => {
+    await showImportedActivity({ ...SHORT_RIDE, powerW: (tSec) => (tSec < 300 ? 100 : 300) });
+    fireEvent(await screen.findByTestId('power-plot'), 'layout', {
+      nativeEvent: { layout: { width: 100 } },
+    });
+
+    fireGestureHandler(getByGestureTestId('power-drag'), [
+      { x: 60, translationX: 0 },
+      { x: 70, translationX: 10 },
+      { x: 90, translationX: 30 },
+    ]);
+
+    expect(await screen.findByText('avg 300 W')).toBeOnTheScreen();
+  });
+
+  test('a climb shows its score, time, power and VAM', async () => {
+    await showImportedActivity({ durationSec: 600, speedMPerSec: 4, gradePct: 6, powerW: 260 });
+
+    expect(screen.getByRole('button', { name: /^Climb 1/ })).toHaveAccessibleName(
+      /2\.4 km at 6\.0%.*Score 8\d\d, Time \d+:\d\d, Power 260, VAM m\/h 86\d/,
+    );
+  });
+
+  test('an indoor ride has charts, and neither a map nor a replay', async () => {
+    await showImportedActivity({ ...SHORT_RIDE, hasGps: false });
+
+    expect(await screen.findByLabelText(/^Power chart/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/map|replay/i)).toBeNull();
+  });
+
+  test('a runner who uses miles gets mile splits', async () => {
+    await showImportedActivity(
+      { sport: 'run', durationSec: 900, speedMPerSec: 4 },
+      { sport: 'run', units: 'imperial' },
+    );
+
+    expect(await screen.findAllByLabelText(/^mi \d, Pace 6:42/)).toHaveLength(2);
+  });
+
+  test('an empty TSS prompts for the FTP, and is filled in once it is saved', async () => {
+    await showImportedActivity({ durationSec: 3600, powerW: 200 }, { ftpW: null, maxHr: null });
+
+    await pressControl('Add FTP');
+    await fillField('FTP', '200');
+    await pressControl('Save');
+
+    expect(await screen.findByLabelText('TSS: 100')).toBeOnTheScreen();
+  });
+
+  test('an activity that does not exist says so', async () => {
+    await showImportedActivity(SHORT_RIDE);
+
+    await openScreen('ActivityDetail', { activityId: 'missing' });
+
+    expect(await screen.findByText('This activity is gone')).toBeOnTheScreen();
+  });
+});
+
+describe('editing an activity', () => {
+  test('renaming changes the title', async () => {
+    await showImportedActivity(SHORT_RIDE);
+
+    await chooseAction('Rename');
+    await fillField('Name', '  Col du Télégraphe ');
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Col du Télégraphe' })).toBeOnTheScreen();
+  });
+
+  test('correcting the sport to a run shows pace', async () => {
+    await showImportedActivity({ ...SHORT_RIDE, speedMPerSec: 4 });
+
+    await chooseAction('Correct the sport');
+    await pressControl('Run', 'radio');
+
+    expect(await screen.findByLabelText('Avg pace: 4:10 /km')).toBeOnTheScreen();
+  });
+
+  test('cropping the start shortens the moving time', async () => {
+    await showImportedActivity(SHORT_RIDE);
+
+    await chooseAction('Crop');
+    await pressControl('Start later');
+    await pressControl('Save crop');
+
+    expect(await screen.findByLabelText('Moving time: 9:50')).toBeOnTheScreen();
+  });
+
+  test('ignoring power removes the power figures', async () => {
+    await showImportedActivity(SHORT_RIDE);
+
+    await chooseAction('Ignore power');
+
+    expect(await screen.findByText('Power ignored')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^(NP|Power chart)/)).toBeNull();
+  });
+
+  test('making it private shows the Private tag', async () => {
+    await showImportedActivity(SHORT_RIDE);
+
+    await chooseAction('Make private');
+
+    expect(await screen.findByText('Private')).toBeOnTheScreen();
+  });
+
+  test('an edit while offline is refused', async () => {
+    const { setConnected } = await showImportedActivity(SHORT_RIDE);
+    setConnected(false);
+
+    await chooseAction('Make private');
+
+    expect(await screen.findByText('You’re offline. Connect and try again.')).toBeOnTheScreen();
+  });
+
+  test('a confirmed deletion removes the activity and closes its screen', async () => {
+    const { user, activityId } = await showImportedActivity(SHORT_RIDE);
+
+    await chooseAction('Delete ride');
+    await pressControl('Delete');
+
+    await screen.findByText('Activity deleted');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
+    expect(
+      await readAsAdmin(getUserDocumentPath(user.uid, 'activities', activityId)),
+    ).toBeUndefined();
+  });
+});
