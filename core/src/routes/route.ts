@@ -18,6 +18,9 @@ export const MAX_ROUTE_DISTANCE_M: Record<Sport, number> = {
   walk: 100_000,
 };
 
+/** Routes derive from OpenStreetMap, whose licence asks for a credit with this link. */
+export const OSM_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+
 export const SURFACES = ['road', 'gravel', 'trail'] as const;
 export type Surface = (typeof SURFACES)[number];
 
@@ -89,4 +92,15 @@ export interface Route extends RouteRequest, RoutePlan {
   createdAt: string;
   /** When the path was last saved. Renaming leaves it as it is. */
   updatedAt: string;
+}
+
+/** What a list shows of a route. */
+export type RouteSummary = Omit<
+  Route,
+  'waypoints' | 'polyline' | 'elevationProfile' | 'surfaceSections' | 'cues'
+>;
+
+export function summarizeRoute(route: Route): RouteSummary {
+  const { waypoints, polyline, elevationProfile, surfaceSections, cues, ...summary } = route;
+  return summary;
 }

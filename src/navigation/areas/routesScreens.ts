@@ -1,3 +1,6 @@
+import { RouteDetailScreen } from '../../screens/routes/detail/RouteDetailScreen';
+import { RoutesScreen } from '../../screens/routes/list/RoutesScreen';
+import { RoutePlannerScreen } from '../../screens/routes/planner/RoutePlannerScreen';
 import type { ScreenComponents } from '../screenComponents';
 
 export type RoutesTabParamList = { Routes: undefined };
@@ -7,6 +10,7 @@ export type RoutesParamList = {
   RoutePlanner: { routeId?: string } | undefined;
 };
 
-export const routesTabScreens: ScreenComponents<RoutesTabParamList> = {};
+export const routesTabScreens: ScreenComponents<RoutesTabParamList> = { Routes: RoutesScreen };
 
-export const routesScreens: ScreenComponents<RoutesParamList> = {};
+export const routesScreens: ScreenComponents<RoutesParamList> = {
+ RouteDetail: RouteDetailScreen, RoutePlanner: RoutePlannerScreen };

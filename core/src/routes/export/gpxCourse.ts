@@ -1,4 +1,4 @@
-import type { Cue, Route } from '../route';
+import { OSM_COPYRIGHT_URL, type Cue, type Route } from '../route';
 import { buildRouteTrack, findNearestPointIndex, type RouteTrack } from '../routeTrack';
 import { sanitizeText } from './exportText';
 import { TURN_DIRECTIONS } from './turnDirection';
@@ -40,7 +40,7 @@ export function encodeGpxCourse(route: Route): Uint8Array {
     '<metadata>',
     formatElement('name', route.name),
     '<copyright author="OpenStreetMap contributors">',
-    formatElement('license', 'https://www.openstreetmap.org/copyright'),
+    formatElement('license', OSM_COPYRIGHT_URL),
     '</copyright>',
     formatElement('time', route.updatedAt),
     '</metadata>',

@@ -1,4 +1,6 @@
+import { computeRises } from '@tornante/core/numeric/rises';
 import { interpolateSeries } from '@tornante/core/numeric/sortedSearch';
+import { roundToDecimals, sumValues } from '@tornante/core/numeric/statistics';
 import type { RoutePlan } from '@tornante/core/routes/route';
 import simplify from 'simplify-js';
 
@@ -20,23 +22,8 @@ function smoothAltitudes(altM: number[]): number[] {
   });
 }
 
-/** The sum of the rises from a low to a high, ignoring reversals below `HYSTERESIS_M`. */
 function computeGainM(altM: number[]): number {
-  let gainM = 0;
-  let extremeM = altM[0];
-  let isClimbing = false;
-  for (const sampleM of altM) {
-    const changeM = sampleM - extremeM;
-    if (changeM >= (isClimbing ? 0 : HYSTERESIS_M)) {
-      gainM += changeM;
-      extremeM = sampleM;
-      isClimbing = true;
-    } else if (-changeM >= (isClimbing ? HYSTERESIS_M : 0)) {
-      extremeM = sampleM;
-      isClimbing = false;
-    }
-  }
-  return gainM;
+  return Math.round(sumValues(computeRises(altM, HYSTERESIS_M)));
 }
 
 /** Joins the legs' samples into one evenly spaced series. */
@@ -67,11 +54,11 @@ export function summarizeElevation(
     true,
   );
   return {
-    elevGainM: Math.round(computeGainM(altM)),
-    elevLossM: Math.round(computeGainM([...altM].reverse())),
+    elevGainM: computeGainM(altM),
+    elevLossM: computeGainM([...altM].reverse()),
     elevationProfile: {
       distanceM: points.map(({ x }) => Math.round(x)),
-      altM: points.map(({ y }) => Math.round(y * 10) / 10),
+      altM: points.map(({ y }) => roundToDecimals(y, 1)),
     },
   };
 }

@@ -1,10 +1,11 @@
 import { computeDistanceM, type Coordinate } from '@tornante/core/geometry/coordinate';
 import { encodePolyline } from '@tornante/core/geometry/polyline';
+import { roundToDecimals } from '@tornante/core/numeric/statistics';
 
 /** Exports carry one altitude per point, so a long straight needs points along it. */
 const MAX_POINT_SPACING_M = 100;
 
-const STORED_UNITS_PER_DEGREE = 1e5;
+const STORED_DECIMAL_COUNT = 5;
 
 export interface RouteGeometry {
   polyline: string;
@@ -13,17 +14,13 @@ export interface RouteGeometry {
   shapeDistancesM: number[];
 }
 
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * STORED_UNITS_PER_DEGREE) / STORED_UNITS_PER_DEGREE;
-}
-
 /** Measures the line at its stored precision, so that the app's distances agree with the cues. */
 export function buildGeometry(shapePoints: Coordinate[]): RouteGeometry {
   const points: Coordinate[] = [];
   let distanceM = 0;
 
   function appendPoint(lat: number, lng: number): void {
-    const point = { lat: roundDegrees(lat), lng: roundDegrees(lng) };
+    const point = { lat: roundToDecimals(lat, STORED_DECIMAL_COUNT), lng: roundToDecimals(lng, STORED_DECIMAL_COUNT) };
     const previous = points.at(-1);
     if (previous?.lat === point.lat && previous.lng === point.lng) return;
     distanceM += previous ? computeDistanceM(previous, point) : 0;

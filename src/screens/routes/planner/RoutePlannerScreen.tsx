@@ -1,0 +1,123 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { AppError } from '@tornante/core/api/AppError';
+import type { Route } from '@tornante/core/routes/route';
+import { isRoutable, reduceDraft, type RouteDraft } from '@tornante/core/routes/routeDraft';
+import type { Sport } from '@tornante/core/users/user';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { useResource } from '../../../hooks/useResource';
+import type { ScreenProps } from '../../../navigation/paramLists';
+import { routeStore } from '../../../stores/routeStore';
+import { useUser } from '../../../stores/sessionStore';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { PendingRoute } from '../plan/PendingRoute';
+import { usePlanView } from '../plan/usePlanView';
+import { DiscardGuard } from './DiscardGuard';
+import { MapControls } from './MapControls';
+import { PlannerMap } from './PlannerMap';
+import { PlannerSheet } from './PlannerSheet';
+import { PlannerTools } from './PlannerTools';
+import { SaveRouteButton } from './SaveRouteButton';
+import { SurfacePicker } from './SurfacePicker';
+import { useRoutePlan, type PlanState } from './useRoutePlan';
+
+const SURFACE_PICKER_HEIGHT = 60;
+
+export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): ReactElement {
+  const { t } = useTranslation();
+  const routeId = route.params?.routeId ?? null;
+  const resource = useResource(routeStore, routeId);
+  if (routeId === null) return <RoutePlanner savedRoute={null} />;
+  if (resource.status === 'ready') return <RoutePlanner savedRoute={resource.data} />;
+  return <PendingRoute title={t('routes.planner.editTitle')} resource={resource} />;
+}
+
+function createDraft(savedRoute: Route | null, defaultSport: Sport): RouteDraft {
+  const { waypoints = [], surface = 'road', sport = defaultSport } = savedRoute ?? {};
+  return { request: { waypoints, surface, sport }, undoStack: [] };
+}
+
+function getFaultIndex(state: PlanState): number | null {
+  if (state.status !== 'error' || !(state.error instanceof AppError)) return null;
+  const { waypointNumber } = state.error.parameters;
+  return typeof waypointNumber === 'number' ? waypointNumber - 1 : null;
+}
+
+function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const [draft, dispatch] = useReducer(reduceDraft, createDraft(savedRoute, useUser().sport));
+  const { request } = draft;
+  const state = useRoutePlan(request, savedRoute);
+  const view = usePlanView(state.plan);
+  const [isSheetExpanded, setIsSheetExpanded] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [savedRouteId, setSavedRouteId] = useState<string | null>(null);
+  const isEditing = savedRoute !== null;
+  const hasDetails = isSheetExpanded && state.plan !== null;
+  const hasChanges = isEditing ? draft.undoStack.length > 0 : isRoutable(request);
+
+  // An effect, so that the discard guard is off by the time the screen closes.
+  useEffect(() => {
+    if (savedRouteId === null) return;
+    if (isEditing) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('RouteDetail', { routeId: savedRouteId }));
+  }, [savedRouteId, isEditing, navigation]);
+
+  const saveButton = (
+    <SaveRouteButton
+      savedRoute={savedRoute}
+      request={request}
+      plan={state.status === 'ready' ? state.plan : null}
+      onSaved={setSavedRouteId}
+    />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={t(isEditing ? 'routes.planner.editTitle' : 'routes.newRoute')} trailing={saveButton} />}
+      bottomBar={<PlannerTools draft={draft} dispatch={dispatch} />}
+    >
+      <PlannerMap
+        savedRoute={savedRoute}
+        request={request}
+        dispatch={dispatch}
+        view={view}
+        faultIndex={getFaultIndex(state)}
+        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheetHeight }}
+      />
+      <SurfacePicker request={request} dispatch={dispatch} />
+      <View style={styles.overlay}>
+        <MapControls view={view} hasButtons={!hasDetails} />
+        <View
+          onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
+          style={[styles.sheet, hasDetails && styles.expandedSheet]}
+        >
+          <PlannerSheet
+            request={request}
+            state={state}
+            view={view}
+            isExpanded={hasDetails}
+            onExpandedChange={setIsSheetExpanded}
+            onRetry={state.retry}
+          />
+        </View>
+      </View>
+      <DiscardGuard
+        isActive={hasChanges && savedRouteId === null}
+        title={t(isEditing ? 'routes.planner.discardChangesTitle' : 'routes.planner.discardTitle')}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card, ...shadows.large },
+  expandedSheet: { height: '62%' },
+}));
