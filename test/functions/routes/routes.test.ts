@@ -1,5 +1,5 @@
-import { getUserCollectionPath, getUserDocumentPath, getUserPath } from '@tornante/core/paths';
-import { SURFACES, type Route } from '@tornante/core/routes/route';
+import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
+import { SURFACES } from '@tornante/core/routes/route';
 import {
   GET_ROUTING_REGION,
   PLAN_ROUTE,
@@ -11,25 +11,13 @@ import type { LocalUser } from '../../../dev/backend/localUser';
 import { getVillageCoordinates } from '../../../dev/region/villageCoordinates';
 import { storeRoute } from '../../../functions/src/routes/routeStorage';
 import { buildZigzagRoute } from '../../support/routeFixtures';
-import { createTestUser, listAsAdmin, mergeAsAdmin, readAsAdmin } from '../../support/testBackend';
+import { createUserWithRoutes, listRoutes } from '../../support/storedRoutes';
+import { createTestUser, mergeAsAdmin, readAsAdmin } from '../../support/testBackend';
 
 const waypoints = getVillageCoordinates('Borgo Serino', 'Montelume', 'Valdorna');
 
 function buildSaveRequest(routeId: string, name = 'Hill loop'): SaveRouteRequest {
   return { routeId, name, waypoints, surface: 'gravel', sport: 'ride' };
-}
-
-async function createUserWithRoutes(routeCount: number): Promise<LocalUser> {
-  const user = await createTestUser();
-  for (let index = 0; index < routeCount; index++) {
-    const id = `route${index}`;
-    await mergeAsAdmin(getUserDocumentPath(user.uid, 'routes', id), buildZigzagRoute({ id }));
-  }
-  return user;
-}
-
-function listRoutes(user: LocalUser): Promise<Route[]> {
-  return listAsAdmin<Route>(getUserCollectionPath(user.uid, 'routes'));
 }
 
 describe('planRoute', () => {

@@ -7,8 +7,10 @@ import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useResource } from '../../../hooks/useResource';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { routeStore } from '../../../stores/routeStore';
@@ -16,13 +18,13 @@ import { useUser } from '../../../stores/sessionStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { PendingRoute } from '../plan/PendingRoute';
 import { usePlanView } from '../plan/usePlanView';
-import { DiscardGuard } from './DiscardGuard';
 import { MapControls } from './MapControls';
 import { PlannerMap } from './PlannerMap';
 import { PlannerSheet } from './PlannerSheet';
 import { PlannerTools } from './PlannerTools';
 import { SaveRouteButton } from './SaveRouteButton';
 import { SurfacePicker } from './SurfacePicker';
+import { usePlannerSheet } from './usePlannerSheet';
 import { useRoutePlan, type PlanState } from './useRoutePlan';
 
 const SURFACE_PICKER_HEIGHT = 60;
@@ -55,12 +57,11 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   const { request } = draft;
   const state = useRoutePlan(request, savedRoute);
   const view = usePlanView(state.plan);
-  const [isSheetExpanded, setIsSheetExpanded] = useState(false);
-  const [sheetHeight, setSheetHeight] = useState(0);
+  const sheet = usePlannerSheet(state.plan !== null, view.showWholeRoute);
   const [savedRouteId, setSavedRouteId] = useState<string | null>(null);
   const isEditing = savedRoute !== null;
-  const hasDetails = isSheetExpanded && state.plan !== null;
   const hasChanges = isEditing ? draft.undoStack.length > 0 : isRoutable(request);
+  const discardGuard = useDiscardGuard(hasChanges && savedRouteId === null);
 
   // An effect, so that the discard guard is off by the time the screen closes.
   useEffect(() => {
@@ -80,7 +81,12 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t(isEditing ? 'routes.planner.editTitle' : 'routes.newRoute')} trailing={saveButton} />}
+      header={
+        <ScreenHeader
+          title={t(isEditing ? 'routes.planner.editTitle' : 'routes.newRoute')}
+          trailing={saveButton}
+        />
+      }
       bottomBar={<PlannerTools draft={draft} dispatch={dispatch} />}
     >
       <PlannerMap
@@ -89,27 +95,31 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
         dispatch={dispatch}
         view={view}
         faultIndex={getFaultIndex(state)}
-        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheetHeight }}
+        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheet.height }}
       />
       <SurfacePicker request={request} dispatch={dispatch} />
       <View style={styles.overlay}>
-        <MapControls view={view} hasButtons={!hasDetails} />
+        <MapControls view={view} hasButtons={!sheet.isExpanded} />
         <View
-          onLayout={({ nativeEvent }) => setSheetHeight(nativeEvent.layout.height)}
-          style={[styles.sheet, hasDetails && styles.expandedSheet]}
+          onLayout={sheet.handleLayout}
+          style={[styles.sheet, sheet.isExpanded && styles.expandedSheet]}
         >
           <PlannerSheet
             request={request}
             state={state}
             view={view}
-            isExpanded={hasDetails}
-            onExpandedChange={setIsSheetExpanded}
+            isExpanded={sheet.isExpanded}
+            onExpandedChange={sheet.setExpanded}
             onRetry={state.retry}
           />
         </View>
       </View>
-      <DiscardGuard
-        isActive={hasChanges && savedRouteId === null}
+      <ConfirmDialog
+        {...discardGuard}
+        isDestructive
+        message={t('routes.planner.discardMessage')}
+        confirmLabel={t('routes.planner.discard')}
+        cancelLabel={t('routes.planner.keepEditing')}
         title={t(isEditing ? 'routes.planner.discardChangesTitle' : 'routes.planner.discardTitle')}
       />
     </Screen>
@@ -118,6 +128,11 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.card, ...shadows.large },
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    ...shadows.large,
+  },
   expandedSheet: { height: '62%' },
 }));
