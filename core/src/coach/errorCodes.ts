@@ -1,1 +1,6 @@
-export type CoachErrorCode = never;
+export type CoachErrorCode =
+  | 'coachUnavailable'
+  | 'coachFailed'
+  | 'coachStillAnswering'
+  | 'coachQuotaReached'
+  | 'coachDailyCapReached';

@@ -20,6 +20,8 @@ export interface Subscription {
   isAcknowledged: boolean;
   /** Makes the store's server API answer 503 for this subscription. */
   hasOutage: boolean;
+  /** Signs the App Store receipt under a root certificate that the server does not trust. */
+  isForged: boolean;
 }
 
 export type SubscriptionOrder = Pick<Subscription, 'store' | 'storeAccountId' | 'accountToken'> &

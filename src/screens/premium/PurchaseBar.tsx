@@ -1,0 +1,85 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PremiumOffer } from '../../adapters/billing';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
+import { showToast } from '../../hooks/toasts';
+import { useAction } from '../../hooks/useAction';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { useIsOffline } from '../../stores/networkStore';
+import { purchasePremium, restorePremium, type BillingOutcome } from '../../stores/premiumStore';
+
+type Result = { outcome: BillingOutcome } | { error: unknown };
+
+const NOTICE_STYLES = {
+  pending: { tone: 'warning', icon: 'time' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+  failed: { tone: 'error', icon: 'alert-circle' },
+  nothingToRestore: { tone: 'neutral', icon: 'information-circle' },
+} as const;
+
+function ResultNotice({ result }: { result: Result }): ReactNode {
+  const { t } = useTranslation();
+  if ('error' in result) {
+    return (
+      <Notice
+        {...NOTICE_STYLES.failed}
+        title={t('premium.notices.errorTitle')}
+        message={getErrorMessage(result.error)}
+      />
+    );
+  }
+  const { outcome } = result;
+  if (outcome === 'active') return null;
+  return (
+    <Notice
+      {...NOTICE_STYLES[outcome]}
+      title={t(`premium.notices.${outcome}.title`)}
+      message={t(`premium.notices.${outcome}.message`)}
+    />
+  );
+}
+
+export function PurchaseBar({ offer }: { offer: PremiumOffer }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [result, setResult] = useState<Result | null>(null);
+
+  async function showOutcome(request: Promise<BillingOutcome>): Promise<void> {
+    setResult(null);
+    const outcome = await request;
+    setResult({ outcome });
+    if (outcome === 'active') showToast('success', t('premium.unlocked'));
+  }
+
+  const options = { onError: (error: unknown) => setResult({ error }) };
+  const purchase = useAction(() => showOutcome(purchasePremium(offer.store)), options);
+  const restore = useAction(() => showOutcome(restorePremium()), options);
+  const isAwaitingPayment = result !== null && 'outcome' in result && result.outcome === 'pending';
+
+  return (
+    <>
+      {result && <ResultNotice result={result} />}
+      <Button
+        size="large"
+        label={t('premium.subscribe', { price: offer.monthlyPrice })}
+        isLoading={purchase.isPending}
+        isDisabled={isOffline || restore.isPending || isAwaitingPayment}
+        onPress={purchase.run}
+      />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('premium.renewal', { store: t(`premium.stores.${offer.store}`) })}
+      </AppText>
+      <Button
+        variant="text"
+        size="small"
+        label={t('premium.restore')}
+        isLoading={restore.isPending}
+        isDisabled={isOffline || purchase.isPending}
+        onPress={restore.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../components/common/Chip';
+import { ChipRow } from '../../components/common/ChipRow';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ErrorState } from '../../components/common/ErrorState';
+import { IconButton } from '../../components/common/IconButton';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { useResource } from '../../hooks/useResource';
+import { getWordingContext } from '../../i18n/sportWording';
+import { openTab } from '../../navigation/navigationRef';
+import type { ScreenProps } from '../../navigation/paramLists';
+import { joinedGroupsStore } from '../../stores/groupStore';
+import { useUser } from '../../stores/sessionStore';
+import { GroupTerritory } from './GroupTerritory';
+import { RulesSheet } from './RulesSheet';
+import { TerritorySkeleton } from './TerritorySkeleton';
+
+export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const joinedGroups = useResource(joinedGroupsStore);
+  const [selectedGroupId, setSelectedGroupId] = useState(route.params?.groupId);
+  const [areRulesOpen, setAreRulesOpen] = useState(false);
+  const groups = joinedGroups.status === 'ready' ? joinedGroups.data : [];
+  const group = groups.find(({ groupId }) => groupId === selectedGroupId) ?? groups.at(0);
+  const context = getWordingContext(group?.sport ?? user.sport);
+  const openRules = (): void => setAreRulesOpen(true);
+
+  function renderContent(): ReactElement {
+    if (joinedGroups.status === 'loading') return <TerritorySkeleton />;
+    if (joinedGroups.status === 'error')
+      return <ErrorState error={joinedGroups.error} onRetry={joinedGroups.refresh} />;
+    if (group) return <GroupTerritory key={group.groupId} group={group} onOpenRules={openRules} />;
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('territories.noGroups.title')}
+        description={t('territories.noGroups.description', { context })}
+        action={{ label: t('territories.noGroups.action'), onPress: () => openTab('SocialTab') }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={t('territories.title')}
+          subtitle={group?.name}
+          trailing={
+            <IconButton
+              icon="help-circle-outline"
+              label={t('territories.rules.title')}
+              onPress={openRules}
+            />
+          }
+        />
+      }
+    >
+      {groups.length > 1 && (
+        <ChipRow>
+          {groups.map(({ groupId, name }) => (
+            <Chip
+              key={groupId}
+              label={name}
+              isSelected={groupId === group?.groupId}
+              onPress={() => setSelectedGroupId(groupId)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {renderContent()}
+      <RulesSheet
+        isVisible={areRulesOpen}
+        context={context}
+        onClose={() => setAreRulesOpen(false)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+import { getUserPath } from '@tornante/core/paths';
+import { PREPARE_PURCHASE } from '@tornante/core/premium/premiumCallables';
+import { randomUUID } from 'node:crypto';
+
+import { createFakeBilling, type FakeBillingOptions } from '../../../dev/adapters/fakeBilling';
+import type { LocalUser } from '../../../dev/backend/localUser';
+import { unavailableBilling, type Billing } from '../../../src/adapters/billing';
+import { openFromDrawer, pressControl, renderApp } from '../../support/renderApp';
+import { createTestUser, mergeAsAdmin, testAddresses } from '../../support/testBackend';
+
+function createBilling(options?: FakeBillingOptions) {
+  return createFakeBilling(testAddresses, { storeAccountId: randomUUID(), ...options });
+}
+
+async function openPremium(billing: Billing, user?: LocalUser) {
+  await renderApp({ user: user ?? (await createTestUser()), adapters: { billing } });
+  await openFromDrawer('Premium');
+}
+
+/** A purchase whose receipt has not reached the server. */
+async function purchaseOutsideApp(billing: Billing, user: LocalUser) {
+  const { accountToken } = await user.call(PREPARE_PURCHASE, { store: 'appStore' });
+  await billing.purchase(accountToken);
+}
+
+test('subscribing unlocks premium', async () => {
+  await openPremium(createBilling({ store: 'googlePlay' }));
+
+  await pressControl('Subscribe for €4.99 a month');
+
+  expect(await screen.findByText('You’re Premium')).toBeOnTheScreen();
+});
+
+test.each([
+  ['pending', 'Waiting for the store'],
+  ['cancelled', 'Purchase cancelled'],
+  ['failed', 'The payment didn’t go through'],
+] as const)('a %s purchase is explained', async (purchaseStatus, expectedText) => {
+  await openPremium(createBilling({ purchaseStatus }));
+
+  await pressControl(/^Subscribe/);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('restore finds the user’s subscription among those of the store account', async () => {
+  const [user, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
+  const billing = createBilling();
+  await purchaseOutsideApp(billing, user);
+  await purchaseOutsideApp(billing, otherUser);
+  await openPremium(billing, user);
+
+  await pressControl('Restore purchases');
+
+  expect(await screen.findByText('You’re Premium')).toBeOnTheScreen();
+});
+
+test('a payment that cleared while the app was closed unlocks premium at the start', async () => {
+  const user = await createTestUser();
+  const billing = createBilling();
+  await purchaseOutsideApp(billing, user);
+
+  await openPremium(billing, user);
+
+  expect(await screen.findByText('You’re Premium')).toBeOnTheScreen();
+});
+
+test('an expired subscription shows when it ended', async () => {
+  const user = await createTestUser();
+  await mergeAsAdmin(getUserPath(user.uid), { premiumUntil: '2020-03-05T12:00:00.000Z' });
+
+  await openPremium(createBilling(), user);
+
+  expect(await screen.findByText(/^Your Premium ended on .*2020/)).toBeOnTheScreen();
+});
+
+test('a build without a store adapter says that purchases are unavailable', async () => {
+  await openPremium(unavailableBilling);
+
+  expect(await screen.findByText('Purchases are unavailable in this build')).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+
+import type { LocalUser } from '../../../dev/backend/localUser';
+import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecording';
+import { importRecording } from '../../support/importRecording';
+import { openFromDrawer, pressControl, renderApp } from '../../support/renderApp';
+import { createTestGroup } from '../../support/socialFixtures';
+import { createTestUser } from '../../support/testBackend';
+
+function importRide(user: LocalUser) {
+  const startAt = subDays(new Date(), 1).toISOString();
+  return importRecording(user, buildSteadyRecording({ startAt, durationSec: 600 }));
+}
+
+test('a member’s new tiles appear live, and a tile says what it takes to win it', async () => {
+  const [user, rival] = await Promise.all([
+    createTestUser(),
+    createTestUser({ displayName: 'Ines Riva' }),
+  ]);
+  await createTestGroup(user, [rival]);
+  await renderApp({ user });
+  await openFromDrawer('Territories');
+  await screen.findByText('The map is wide open');
+
+  await importRide(rival);
+  const [polygon] = await screen.findAllByTestId('map-polygon');
+  await userEvent.press(polygon);
+
+  expect(await screen.findByText('Ines Riva holds this tile')).toBeOnTheScreen();
+  expect(screen.getByText('2 more rides through here take it.')).toBeOnTheScreen();
+});
+
+test('switching the group shows that group’s ranking', async () => {
+  const [user, rival] = await Promise.all([
+    createTestUser(),
+    createTestUser({ displayName: 'Ines Riva' }),
+  ]);
+  await createTestGroup(user, [], { name: 'Empty Club' });
+  await createTestGroup(rival, [user], { name: 'Valley Club' });
+  await importRide(rival);
+  await renderApp({ user });
+  await openFromDrawer('Territories');
+
+  await pressControl('Valley Club');
+  await pressControl('Ranking');
+
+  expect(await screen.findByRole('button', { name: /Ines Riva.* \d+ tiles/ })).toBeOnTheScreen();
+});
