@@ -1,5 +1,6 @@
-import type { SourceProvider } from '@tornante/core/history/activity';
-import { getUserDocumentPath } from '@tornante/core/paths';
+import type { Activity, SourceProvider } from '@tornante/core/history/activity';
+import { getUserCollectionPath, getUserDocumentPath } from '@tornante/core/paths';
+import { SYNC_SOURCE } from '@tornante/core/sources/sourceCallables';
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
 
 import type { LocalUser } from '../../dev/backend/localUser';
@@ -9,7 +10,7 @@ import {
   type SourceAccount,
 } from '../../dev/standIns/sources/controlClient';
 import type { AccountFaults, StandInActivity } from '../../dev/standIns/sources/standInAccount';
-import { readAsAdmin, testAddresses } from './testBackend';
+import { listAsAdmin, readAsAdmin, testAddresses } from './testBackend';
 import { waitUntil } from './waitUntil';
 
 export function createTestSourceAccount(
@@ -49,4 +50,29 @@ export function waitForSourceLink(
     expect(link).toMatchObject(expectedFields);
     return link as SourceLink;
   });
+}
+
+/** Links a new account and waits until its first sync is complete. */
+export async function linkAndSyncTestSource(
+  user: LocalUser,
+  provider: SourceProvider,
+  activities: StandInActivity[],
+): Promise<SourceAccount> {
+  const account = await linkTestSource(user, provider, activities);
+  await waitForSourceLink(user, provider, { status: 'linked' });
+  return account;
+}
+
+/** Requests a sync and waits until it has completed, paused or failed. */
+export async function runTestSync(user: LocalUser, provider: SourceProvider): Promise<SourceLink> {
+  await user.call(SYNC_SOURCE, { provider });
+  return waitUntil(async () => {
+    const link = (await readSourceLink(user, provider)) as SourceLink;
+    expect(link).not.toMatchObject({ status: 'syncing', pauseReason: null });
+    return link;
+  });
+}
+
+export function listActivities({ uid }: LocalUser): Promise<Activity[]> {
+  return listAsAdmin<Activity>(getUserCollectionPath(uid, 'activities'));
 }

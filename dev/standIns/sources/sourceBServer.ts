@@ -41,14 +41,12 @@ function buildWorkout(activity: StandInActivity, filesUrl: string): object {
   const { id, startAt, variant } = activity;
   const recording = getRecording(activity);
   const { distanceM, movingSec } = computeTotals(recording);
-  const fileUrl = new URL(`${filesUrl}/${id}.fit`);
-  if (variant === 'unlistedOrigin') fileUrl.hostname = 'localhost';
   const summary = {
     distance_accum: distanceM.toFixed(1),
     duration_active_accum: movingSec.toFixed(1),
     time_zone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     manual: variant === 'manual',
-    file: { url: variant === 'manual' ? null : fileUrl.href },
+    file: { url: variant === 'manual' ? null : `${filesUrl}/${id}.fit` },
   };
   return {
     id,

@@ -11,9 +11,7 @@ export type ActivityVariant =
   /** The download succeeds with content that cannot be decoded. */
   | 'corrupt'
   /** The download always returns status 500. */
-  | 'failing'
-  /** Source B only: the file's URL names the stand-in by an origin that is not configured. */
-  | 'unlistedOrigin';
+  | 'failing';
 
 export interface StandInActivity extends ActivityPlan {
   id: number;

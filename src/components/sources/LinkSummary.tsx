@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { IconDisc } from '../common/IconDisc';
 import { StatGrid } from '../common/StatGrid';
-import { describeLinkStatus, hasSyncCounts, isSyncRunning } from './linkStatus';
+import { describeLinkStatus, describeSyncCounts, hasSyncCounts, isSyncRunning } from './linkStatus';
 
 const DISC_SIZE = 36;
 
@@ -60,12 +60,20 @@ interface LinkSummaryProps {
   /** Replaces the description of the link's status. */
   statusText?: string;
   trailing?: ReactNode;
+  /** Shows the counts as one line of text. */
+  isCompact?: boolean;
 }
 
 /** A linked source's name and status, with the counts of its running or last sync. */
-export function LinkSummary({ link, statusText, trailing }: LinkSummaryProps): ReactElement {
+export function LinkSummary({
+  link,
+  statusText,
+  trailing,
+  isCompact = false,
+}: LinkSummaryProps): ReactElement {
   const styles = useStyles();
   const now = useNow();
+  const isCountVisible = hasSyncCounts(link) && link.status !== 'revoked';
   return (
     <View style={styles.summary}>
       <View style={styles.header}>
@@ -75,10 +83,13 @@ export function LinkSummary({ link, statusText, trailing }: LinkSummaryProps): R
           <AppText variant="detail" color="textSecondary" aria-live="polite">
             {statusText ?? describeLinkStatus(link, now)}
           </AppText>
+          {isCountVisible && isCompact && (
+            <AppText variant="label">{describeSyncCounts(link)}</AppText>
+          )}
         </View>
         {trailing}
       </View>
-      {hasSyncCounts(link) && link.status !== 'revoked' && <SyncCounts link={link} />}
+      {isCountVisible && !isCompact && <SyncCounts link={link} />}
     </View>
   );
 }

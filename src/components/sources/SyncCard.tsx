@@ -1,5 +1,5 @@
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../common/Card';
@@ -10,28 +10,30 @@ import { LinkSummary } from './LinkSummary';
 
 interface SyncCardProps {
   link: SourceLink;
+  isCompact?: boolean;
   /** Offered once the sync is complete. */
   onDismiss?: () => void;
 }
 
 /** The progress or the result of one source's sync. */
-export function SyncCard({ link, onDismiss }: SyncCardProps): ReactElement {
+export function SyncCard({ link, isCompact, onDismiss }: SyncCardProps): ReactElement {
   const { t } = useTranslation();
-  if (link.status !== 'linked') {
-    return (
-      <Card padding="compact">
-        <LinkSummary link={link} />
-        {link.status !== 'syncing' && <LinkAction link={link} />}
-      </Card>
-    );
+  const isComplete = link.status === 'linked';
+  const resultText = t(hasSyncCounts(link) ? 'sources.status.complete' : 'sources.status.upToDate');
+
+  function renderAction(): ReactNode {
+    if (link.status === 'revoked') return <LinkAction link={link} />;
+    const label = t('sources.dismissResult', { name: link.displayName });
+    return isComplete && onDismiss && <IconButton icon="close" label={label} onPress={onDismiss} />;
   }
-  const dismissLabel = t('sources.dismissResult', { name: link.displayName });
+
   return (
     <Card padding="compact">
       <LinkSummary
         link={link}
-        statusText={t(hasSyncCounts(link) ? 'sources.status.complete' : 'sources.status.upToDate')}
-        trailing={onDismiss && <IconButton icon="close" label={dismissLabel} onPress={onDismiss} />}
+        isCompact={isCompact}
+        statusText={isComplete ? resultText : undefined}
+        trailing={renderAction()}
       />
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
+import { formatNumber } from '@tornante/core/units/numberFormat';
 import { isSameDay } from 'date-fns';
 
 import { i18n } from '../../i18n';
@@ -15,6 +16,13 @@ export function canRequestSync(link: SourceLink): boolean {
 
 export function hasSyncCounts({ counts }: SourceLink): boolean {
   return counts.importedCount + counts.skippedCount + counts.failedCount > 0;
+}
+
+export function describeSyncCounts({ counts }: SourceLink): string {
+  return (['importedCount', 'skippedCount', 'failedCount'] as const)
+    .filter((name) => counts[name] > 0)
+    .map((name) => i18n.t(`sources.inlineCounts.${name}`, { total: formatNumber(counts[name]) }))
+    .join(' · ');
 }
 
 /** No pause lasts longer than a day. */

@@ -36,6 +36,11 @@ export const sources = {
   },
   resumeTime: { soon: 'in a moment', today: 'at {{time}}', tomorrow: 'tomorrow at {{time}}' },
   counts: { imported: 'Imported', skipped: 'Skipped', failed: 'Failed' },
+  inlineCounts: {
+    importedCount: '{{total}} imported',
+    skippedCount: '{{total}} skipped',
+    failedCount: '{{total}} failed',
+  },
   skippedHint: 'Skipped: already here, deleted by you, or another sport.',
   failedHint: 'Failed: couldn’t be read from {{name}}.',
 } as const;

@@ -29,7 +29,12 @@ const COUNT_BY_OUTCOME = {
   rejected: 'failedCount',
 } as const satisfies Record<string, keyof SyncCounts>;
 
-function isDeferrable({ state }: SyncLease, { externalId }: ListedActivity): boolean {
+function isDeferrable(
+  { state }: SyncLease,
+  { externalId }: ListedActivity,
+  error: unknown,
+): boolean {
+  if (isSourceError(error, 'rateLimited', 'grantRejected')) return false;
   return (
     state.failureCount >= MAX_OUTAGE_ATTEMPT_COUNT ||
     state.deferredActivities.some((deferred) => deferred.externalId === externalId)
@@ -50,10 +55,7 @@ async function downloadActivities(
       logger.warn(`Downloading externalId ${activity.externalId} failed: ${error}`, lease.key);
       if (isSourceError(error, 'unreadable', 'notFound')) {
         downloads.unreadable.push(activity);
-      } else if (
-        isSourceError(error, 'unavailable', 'scopeMissing') &&
-        isDeferrable(lease, activity)
-      ) {
+      } else if (isDeferrable(lease, activity, error)) {
         downloads.deferred.push(activity);
       } else {
         downloads.interruption ??= error;

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+
+import type { SourceProvider } from '@tornante/core/history/activity';
+import { getUserDocumentPath } from '@tornante/core/paths';
+import type { SourceLink } from '@tornante/core/sources/sourceLink';
+import { addMinutes, subMinutes } from 'date-fns';
+
+import {
+  closeLocalConnection,
+  createLocalUser,
+  LOCAL_PASSWORD,
+  openLocalConnection,
+} from '../../dev/backend/localUser';
+import { SOURCE_DISPLAY_NAMES } from '../../dev/standIns/sources/controlClient';
+import { firestore } from '../../functions/src/common/firebaseApp';
+import {
+  clickControl,
+  openScreen,
+  openTab,
+  waitForText,
+  type Scene,
+  type SceneContext,
+} from './scene';
+
+type LinkStates = Partial<Record<SourceProvider, Partial<SourceLink>>>;
+
+const COUNTS = { importedCount: 1240, skippedCount: 37, failedCount: 2 };
+const RUNNING: Partial<SourceLink> = { status: 'syncing', lastSyncAt: null, counts: COUNTS };
+const PAUSED: Partial<SourceLink> = { ...RUNNING, pauseReason: 'rateLimited' };
+
+/** Linking changes an account, so these scenes leave the demo accounts alone. */
+async function signInAsNewUser(
+  { page, addresses }: SceneContext,
+  links: LinkStates = {},
+): Promise<void> {
+  const connection = openLocalConnection(addresses);
+  const { uid, email } = await createLocalUser(connection, `${randomUUID()}@example.com`);
+  await closeLocalConnection(connection);
+  for (const [provider, fields] of Object.entries(links) as [SourceProvider, object][]) {
+    const link: SourceLink = {
+      id: provider,
+      userId: uid,
+      provider,
+      displayName: SOURCE_DISPLAY_NAMES[provider],
+      externalAthleteId: '1',
+      status: 'linked',
+      lastSyncAt: subMinutes(new Date(), 20).toISOString(),
+      nextSyncAt: addMinutes(new Date(), 40).toISOString(),
+      pauseReason: null,
+      counts: { importedCount: 0, skippedCount: 0, failedCount: 0 },
+      ...fields,
+    };
+    await firestore.doc(getUserDocumentPath(uid, 'sourceLinks', provider)).set(link);
+  }
+  await page.evaluate((login) => window.previewControls.signIn(login.email, login.password), {
+    email,
+    password: LOCAL_PASSWORD,
+  });
+  await page.waitForFunction(() => window.previewControls.isNavigationReady());
+}
+
+async function openLinkSheet(context: SceneContext): Promise<void> {
+  await signInAsNewUser(context);
+  await openTab(context.page, 'Activities');
+  await clickControl(context.page, 'Sync');
+  await context.page.getByRole('dialog').getByText('Link Ridelog').waitFor();
+}
+
+async function openConsentPage(context: SceneContext): Promise<void> {
+  await openLinkSheet(context);
+  await context.page.getByRole('dialog').getByText('Link Ridelog').click();
+  await context.page.frameLocator('iframe').getByText('Allow').waitFor();
+}
+
+async function openSettings(context: SceneContext, links: LinkStates): Promise<void> {
+  await signInAsNewUser(context, links);
+  await openScreen(context.page, 'Settings');
+  await context.page
+    .getByText(/^New activities arrive/)
+    .evaluate((footer) => footer.parentElement?.scrollIntoView({ block: 'center' }));
+}
+
+function defineScene(name: string, prepare: Scene['prepare']): Scene {
+  return { name: `sources-${name}`, email: null, prepare };
+}
+
+export const scenes: Scene[] = [
+  defineScene('link-sheet', openLinkSheet),
+  defineScene('sync-result', async (context) => {
+    await openConsentPage(context);
+    await context.page.frameLocator('iframe').getByText('Allow').click();
+    await waitForText(context.page, 'Sync complete');
+    await context.page
+      .getByRole('button', { name: /Score \d+/ })
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+  }),
+  defineScene('home-syncing', async (context) => {
+    await signInAsNewUser(context, { activitySourceA: RUNNING });
+    await context.page.getByText('Imported').scrollIntoViewIfNeeded();
+  }),
+  defineScene('activities-interrupted-320', async (context) => {
+    await context.page.setViewportSize({ width: 320, height: 640 });
+    await signInAsNewUser(context, {
+      activitySourceA: PAUSED,
+      activitySourceB: { status: 'revoked' },
+    });
+    await openTab(context.page, 'Activities');
+    await waitForText(context.page, '1,240 imported · 37 skipped · 2 failed');
+  }),
+  defineScene('settings-linked', (context) =>
+    openSettings(context, { activitySourceA: { counts: COUNTS } }),
+  ),
+  defineScene('settings-interrupted', (context) =>
+    openSettings(context, {
+      activitySourceA: { status: 'error' },
+      activitySourceB: { status: 'revoked' },
+    }),
+  ),
+  defineScene('unlink', async (context) => {
+    await openSettings(context, { activitySourceA: {} });
+    await clickControl(context.page, 'Unlink Ridelog');
+    await waitForText(context.page, 'Unlink Ridelog?');
+  }),
+];
