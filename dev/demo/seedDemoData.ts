@@ -5,6 +5,7 @@ import type { LocalAddresses } from '../backend/localAddresses';
 import { closeLocalConnection, createLocalUser, openLocalConnection } from '../backend/localUser';
 import type { DemoAthletes, DemoContext } from './demoContext';
 import { seedAthletes } from './seedAthletes';
+import { seedRoutes } from './seedRoutes';
 import { seedSocial } from './seedSocial';
 
 export interface DemoData extends DemoAthletes {
@@ -26,6 +27,7 @@ export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData>
   try {
     const athletes = await seedAthletes(context);
     const { groupId } = await seedSocial(context, athletes);
+    await seedRoutes(context, athletes);
     return { ...athletes, groupId };
   } finally {
     await Promise.all(connections.map(closeLocalConnection));

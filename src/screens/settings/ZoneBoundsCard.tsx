@@ -1,4 +1,3 @@
-import type { ZoneRange } from '@tornante/core/analysis/zones';
 import { ZONE_BOUND_RANGES_PCT } from '@tornante/core/users/thresholdCallables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,11 +26,9 @@ export function ZoneBoundsCard({ field, texts, onChange }: ZoneBoundsCardProps):
   const boundsPct = parseZoneBounds(field, texts);
   const ranges = getZoneRanges(field, boundsPct, useUser());
 
-  function describeRange({ min, max }: ZoneRange): string {
-    if (min === null) return t('settings.zoneEditor.upTo', { max, unit });
-    return max === null
-      ? t('settings.zoneEditor.from', { min, unit })
-      : t('settings.zoneEditor.between', { min, max, unit });
+  function describeZone(index: number): string | undefined {
+    const range = ranges?.[index];
+    return range && `${range.min ?? 0}–${range.max} ${unit}`;
   }
 
   return (
@@ -45,32 +42,34 @@ export function ZoneBoundsCard({ field, texts, onChange }: ZoneBoundsCardProps):
       <AppText variant="detail" color="textSecondary">
         {t(`settings.zoneEditor.description.${field}`)}
       </AppText>
-      {colors[palette].map((color, index) => (
-        <View key={color} style={styles.row}>
-          <View style={[styles.badge, { backgroundColor: color }]}>
+      <View aria-hidden style={styles.strip}>
+        {colors[palette].map((color, index) => (
+          <View key={color} style={[styles.zone, { backgroundColor: color }]}>
             <AppText variant="label" color="onPrimary">
               {t('components.zoneNumber', { number: index + 1 })}
             </AppText>
           </View>
-          <AppText variant="figureSmall" style={styles.range}>
-            {ranges && describeRange(ranges[index])}
-          </AppText>
-          {index < texts.length && (
-            <TextField
-              aria-label={t('settings.zoneEditor.field', { title, number: index + 1 })}
-              value={texts[index]}
-              onChangeText={(text) =>
-                onChange(texts.map((other, otherIndex) => (otherIndex === index ? text : other)))
-              }
-              keyboardType="number-pad"
-              maxLength={4}
-              selectTextOnFocus
-              suffix="%"
-              containerStyle={styles.field}
-            />
-          )}
-        </View>
-      ))}
+        ))}
+      </View>
+      <View style={styles.fields}>
+        {texts.map((text, index) => (
+          <TextField
+            key={index}
+            label={t('settings.zoneEditor.bound', { number: index + 1 })}
+            aria-label={t('settings.zoneEditor.field', { title, number: index + 1 })}
+            hint={describeZone(index)}
+            value={text}
+            onChangeText={(newText) =>
+              onChange(texts.map((other, otherIndex) => (otherIndex === index ? newText : other)))
+            }
+            keyboardType="number-pad"
+            maxLength={4}
+            selectTextOnFocus
+            suffix="%"
+            containerStyle={styles.field}
+          />
+        ))}
+      </View>
       {boundsPct === null && (
         <AppText role="alert" variant="label" color="error">
           {t('settings.zoneEditor.invalid', ZONE_BOUND_RANGES_PCT[field])}
@@ -81,8 +80,13 @@ export function ZoneBoundsCard({ field, texts, onChange }: ZoneBoundsCardProps):
 }
 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  badge: { minWidth: 36, paddingVertical: 6, alignItems: 'center', borderRadius: radii.thumbnail },
-  range: { flex: 1 },
-  field: { width: 96 },
+  strip: {
+    flexDirection: 'row',
+    gap: spacing.xxs,
+    borderRadius: radii.thumbnail,
+    overflow: 'hidden',
+  },
+  zone: { flex: 1, alignItems: 'center', paddingVertical: 6 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  field: { flexBasis: '40%', flexGrow: 1 },
 }));
