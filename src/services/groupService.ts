@@ -1,8 +1,10 @@
+import { AppError } from '@tornante/core/api/AppError';
 import {
   getGroupCollectionPath,
   getGroupDocumentPath,
   getGroupPath,
   getUserCollectionPath,
+  getUserDocumentPath,
   GROUPS_PATH,
 } from '@tornante/core/paths';
 import { ACCESS_CODE_LENGTH, encodeAccessCode } from '@tornante/core/social/accessCode';
@@ -41,6 +43,14 @@ export function watchJoinedGroups(uid: string, observer: Observer<JoinedGroup[]>
   return watchDocuments(path, [orderBy('joinedAt')], observer);
 }
 
+export function watchJoinedGroup(
+  uid: string,
+  groupId: string,
+  observer: Observer<JoinedGroup | null>,
+): Unsubscribe {
+  return watchDocument(getUserDocumentPath(uid, 'groupMemberships', groupId), observer);
+}
+
 export function watchGroup(groupId: string, observer: Observer<Group | null>): Unsubscribe {
   return watchDocument(getGroupPath(groupId), observer);
 }
@@ -50,8 +60,14 @@ export function watchMemberships(groupId: string, observer: Observer<Membership[
   return watchDocuments(path, [orderBy('joinedAt')], observer);
 }
 
-export function watchInvite(groupId: string, observer: Observer<GroupInvite | null>): Unsubscribe {
-  return watchDocument(getGroupDocumentPath(groupId, 'invites', GROUP_INVITE_ID), observer);
+export function watchInviteCode(groupId: string, observer: Observer<string>): Unsubscribe {
+  return watchDocument<GroupInvite>(getGroupDocumentPath(groupId, 'invites', GROUP_INVITE_ID), {
+    onData: (invite) =>
+      invite
+        ? observer.onData(invite.inviteCode)
+        : observer.onError(new AppError('notFound', `Group ${groupId} has no invite`)),
+    onError: observer.onError,
+  });
 }
 
 /** The public groups whose name starts with `searchText`; the largest ones if it is blank. */

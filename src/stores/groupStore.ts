@@ -1,11 +1,12 @@
-import type { Group, GroupInvite, JoinedGroup, Membership } from '@tornante/core/social/group';
+import type { Group, JoinedGroup, Membership } from '@tornante/core/social/group';
 import type { GroupPreview } from '@tornante/core/social/socialCallables';
 
 import {
   previewInviteCode,
   searchPublicGroups,
   watchGroup,
-  watchInvite,
+  watchInviteCode,
+  watchJoinedGroup,
   watchJoinedGroups,
   watchMemberships,
 } from '../services/groupService';
@@ -27,6 +28,13 @@ export const joinedGroupsStore = createLiveResourceStore<JoinedGroup[]>({
   subscribe: (uid, _key, observer) => watchJoinedGroups(uid, observer),
 });
 
+/** By group ID; null unless the user is a member. */
+export const joinedGroupStore = createLiveResourceStore<JoinedGroup | null, string>({
+  name: 'joinedGroup',
+  retention: 'evictable',
+  subscribe: watchJoinedGroup,
+});
+
 /** By group ID. */
 export const groupStore = createLiveResourceStore<Group | null, string>({
   name: 'group',
@@ -42,10 +50,10 @@ export const groupMembersStore = createLiveResourceStore<Membership[], string>({
 });
 
 /** By group ID. */
-export const groupInviteStore = createLiveResourceStore<GroupInvite | null, string>({
-  name: 'groupInvite',
+export const inviteCodeStore = createLiveResourceStore<string, string>({
+  name: 'inviteCode',
   retention: 'evictable',
-  subscribe: (_uid, groupId, observer) => watchInvite(groupId, observer),
+  subscribe: (_uid, groupId, observer) => watchInviteCode(groupId, observer),
 });
 
 /** By search text. */

@@ -42,7 +42,7 @@ export const onSocialChangeRecorded = onDocumentCreated(
     retry: true,
     timeoutSeconds: 540,
   },
-  ({ data }) => data && deliverChange(data),
+  ({ document }) => deliverChange(document),
 );
 
 export const getFriendCode = createUserCallable(GET_FRIEND_CODE, {}, async (user) => ({

@@ -1,8 +1,9 @@
 // A change records its event in its own transaction, and a retrying trigger publishes it. Other
 // features therefore always learn that they must remove their copies of a user's data.
 import { getGroupPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
-import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
+import { readDocument } from '../common/documents';
 import { publishEvent } from '../common/domainEvents';
 import { firestore } from '../common/firebaseApp';
 
@@ -34,9 +35,12 @@ async function publishChange(change: SocialChange): Promise<void> {
   }
 }
 
-export async function deliverChange(record: DocumentSnapshot): Promise<void> {
-  await publishChange(record.data() as SocialChange);
-  await record.ref.delete();
+/** Does nothing if the record at `path` has already been delivered. */
+export async function deliverChange(path: string): Promise<void> {
+  const change = await readDocument<SocialChange>(path);
+  if (!change) return;
+  await publishChange(change);
+  await firestore.doc(path).delete();
 }
 
 /** Delivers the undelivered changes that concern `uid` without waiting for the trigger. */
@@ -45,5 +49,5 @@ export async function deliverChangesOfUser(uid: string): Promise<void> {
     .collection(SERVER_COLLECTIONS.socialOutbox)
     .where('uids', 'array-contains', uid)
     .get();
-  for (const record of records.docs) await deliverChange(record);
+  for (const record of records.docs) await deliverChange(record.ref.path);
 }

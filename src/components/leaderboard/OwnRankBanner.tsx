@@ -6,7 +6,7 @@ import { getTint } from '../../theme/colorUtils';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../common/AppText';
 
-interface OwnRankBannerProps {
+export interface OwnRankBannerProps {
   /** Null while the user has no result. */
   rank: number | null;
   entrantCount: number;

@@ -30,7 +30,11 @@ export function RankingRow({ item, isUnranked, onPress, trailing }: RankingRowPr
     <View style={[styles.row, item.isOwn && styles.ownRow]}>
       <Container
         accessible
-        aria-label={describeRankingItem(item)}
+        aria-label={
+          isUnranked
+            ? t('social.ranking.unrankedItem', { name: item.name })
+            : describeRankingItem(item)
+        }
         accessibilityHint={item.detail}
         {...(onPress && { onPress: () => onPress(item) })}
         style={styles.content}

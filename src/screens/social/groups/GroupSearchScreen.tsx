@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAX_GROUP_NAME_LENGTH, type Group } from '@tornante/core/social/group';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ErrorState } from '../../../components/common/ErrorState';
+import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { SectionTitle } from '../../../components/common/SectionTitle';
+import { TextField } from '../../../components/common/TextField';
+import { useResource } from '../../../hooks/useResource';
+import { groupSearchStore } from '../../../stores/groupStore';
+import { SPACING } from '../../../theme/tokens';
+import { describeGroup } from './describeGroup';
+import { GroupCard } from './GroupCard';
+import { JoinButton } from './JoinButton';
+
+const SEARCH_DEBOUNCE_MS = 300;
+
+export function GroupSearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [inputText, setInputText] = useState('');
+  const [searchText, setSearchText] = useState('');
+  const results = useResource(groupSearchStore, searchText);
+  const groups = results.status === 'ready' ? results.data : [];
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSearchText(inputText.trim()), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [inputText]);
+
+  return (
+    <Screen isScrollable={false} header={<ScreenHeader title={t('social.groups.find')} />}>
+      <TextField
+        icon="search"
+        label={t('social.groups.name')}
+        placeholder={t('social.groups.searchPlaceholder')}
+        returnKeyType="search"
+        autoCorrect={false}
+        maxLength={MAX_GROUP_NAME_LENGTH}
+        value={inputText}
+        onChangeText={setInputText}
+        containerStyle={styles.field}
+      />
+      <FlatList
+        data={groups}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SearchResult group={item} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          searchText === '' && groups.length > 0 ? (
+            <SectionTitle variant="overline" title={t('social.groups.largest')} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <>
+            {results.status === 'loading' && <ListSkeleton rowCount={4} />}
+            {results.status === 'error' && (
+              <ErrorState error={results.error} onRetry={results.refresh} />
+            )}
+            {results.status === 'ready' && (
+              <EmptyState
+                icon="search-outline"
+                title={t('social.groups.noResultsTitle')}
+                description={t('social.groups.noResultsDescription')}
+                action={{
+                  label: t('social.groups.create'),
+                  onPress: () => navigation.navigate('CreateGroup'),
+                }}
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function SearchResult({ group }: { group: Group }): ReactElement {
+  const navigation = useNavigation();
+  const { id: groupId, name, sport, memberCount } = group;
+  return (
+    <GroupCard
+      groupId={groupId}
+      name={name}
+      description={describeGroup({ sport, memberCount })}
+      trailing={
+        <JoinButton
+          size="small"
+          group={group}
+          target={{ groupId }}
+          onOpen={() => navigation.navigate('Group', { groupId })}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  content: { ...LIST_CONTENT_STYLE, gap: SPACING.md },
+});

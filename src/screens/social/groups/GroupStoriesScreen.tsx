@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import type { ScreenProps } from '../../../navigation/paramLists';
+import { MembershipGate } from './MembershipGate';
+
+export function GroupStoriesScreen({ route }: ScreenProps<'GroupStories'>): ReactElement {
+  const { t } = useTranslation();
+  const title = t('social.sections.stories');
+  return (
+    <MembershipGate groupId={route.params.groupId} title={title} skeleton={<ListSkeleton />}>
+      {({ groupId, name }) => (
+        <Screen isScrollable={false} header={<ScreenHeader title={title} subtitle={name} />}>
+          {null}
+        </Screen>
+      )}
+    </MembershipGate>
+  );
+}

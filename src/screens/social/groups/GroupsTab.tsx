@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import type { JoinedGroup } from '@tornante/core/social/group';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ErrorState } from '../../../components/common/ErrorState';
+import { Icon } from '../../../components/common/Icon';
+import { ListGroup } from '../../../components/common/ListGroup';
+import { ListRow } from '../../../components/common/ListRow';
+import { ListSkeleton } from '../../../components/common/ListSkeleton';
+import { LIST_CONTENT_STYLE } from '../../../components/common/Screen';
+import { useResource } from '../../../hooks/useResource';
+import { useSportWording } from '../../../hooks/useSportWording';
+import { groupStore, joinedGroupsStore } from '../../../stores/groupStore';
+import { SPACING } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { AccessCodeDialog } from '../AccessCodeDialog';
+import { describeGroup } from './describeGroup';
+import { GroupCard } from './GroupCard';
+
+export function GroupsTab(): ReactElement {
+  const { t } = useTranslation();
+  const context = useSportWording();
+  const groups = useResource(joinedGroupsStore);
+  return (
+    <FlatList
+      data={groups.status === 'ready' ? groups.data : []}
+      keyExtractor={({ groupId }) => groupId}
+      renderItem={({ item }) => <JoinedGroupCard joinedGroup={item} />}
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        <>
+          {groups.status === 'loading' && <ListSkeleton rowCount={2} />}
+          {groups.status === 'error' && (
+            <ErrorState error={groups.error} onRetry={groups.refresh} />
+          )}
+          {groups.status === 'ready' && (
+            <EmptyState
+              icon="flag-outline"
+              title={t('social.groups.emptyTitle')}
+              description={t('social.groups.emptyDescription', { context })}
+            />
+          )}
+        </>
+      }
+      ListFooterComponent={GroupActions}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
+
+function JoinedGroupCard({ joinedGroup }: { joinedGroup: JoinedGroup }): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { groupId, name } = joinedGroup;
+  const group = useResource(groupStore, groupId);
+  return (
+    <GroupCard
+      groupId={groupId}
+      name={name}
+      description={describeGroup(group.status === 'ready' && group.data ? group.data : joinedGroup)}
+      trailing={<Icon name="chevron-forward" size={18} color={colors.textTertiary} />}
+      onPress={() => navigation.navigate('Group', { groupId })}
+    />
+  );
+}
+
+function GroupActions(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isEnteringCode, setIsEnteringCode] = useState(false);
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          icon="search"
+          title={t('social.groups.find')}
+          description={t('social.groups.findHint')}
+          onPress={() => navigation.navigate('GroupSearch')}
+        />
+        <ListRow
+          icon="keypad"
+          title={t('social.groups.joinWithCode')}
+          description={t('social.groups.joinWithCodeHint')}
+          onPress={() => setIsEnteringCode(true)}
+        />
+        <ListRow
+          icon="add"
+          title={t('social.groups.create')}
+          description={t('social.groups.createHint')}
+          onPress={() => navigation.navigate('CreateGroup')}
+        />
+      </ListGroup>
+      <AccessCodeDialog
+        isVisible={isEnteringCode}
+        title={t('social.groups.joinWithCode')}
+        onSubmit={(inviteCode) => navigation.navigate('JoinGroup', { inviteCode })}
+        onClose={() => setIsEnteringCode(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...LIST_CONTENT_STYLE, gap: SPACING.md, paddingTop: SPACING.md },
+  footer: { marginTop: SPACING.md },
+});

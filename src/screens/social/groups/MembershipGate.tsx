@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { JoinedGroup } from '@tornante/core/social/group';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/common/EmptyState';
+import { ErrorState } from '../../../components/common/ErrorState';
+import { Screen } from '../../../components/common/Screen';
+import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { useResource } from '../../../hooks/useResource';
+import { joinedGroupStore } from '../../../stores/groupStore';
+
+interface MembershipGateProps {
+  groupId: string;
+  /** The header's title until the membership is known. */
+  title: string;
+  skeleton: ReactNode;
+  children: (joinedGroup: JoinedGroup) => ReactElement;
+}
+
+/** Renders a group's screen for a member, and replaces it as soon as the membership ends. */
+export function MembershipGate({
+  groupId,
+  title,
+  skeleton,
+  children,
+}: MembershipGateProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useResource(joinedGroupStore, groupId);
+  if (membership.status === 'ready' && membership.data) return children(membership.data);
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      {membership.status === 'loading' && skeleton}
+      {membership.status === 'error' && (
+        <ErrorState error={membership.error} onRetry={membership.refresh} />
+      )}
+      {membership.status === 'ready' && (
+        <EmptyState
+          icon="exit-outline"
+          tone="neutral"
+          title={t('social.group.goneTitle')}
+          description={t('social.group.goneDescription')}
+          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { listMetrics, type LeaderboardMetric } from '@tornante/core/social/leaderboard';
+import {
+  LEADERBOARD_PERIODS,
+  type LeaderboardPeriod,
+} from '@tornante/core/social/leaderboardPeriod';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { ErrorState } from '../../../components/common/ErrorState';
+import { LIST_CONTENT_STYLE } from '../../../components/common/Screen';
+import { SegmentedControl } from '../../../components/common/SegmentedControl';
+import { useBottomInset } from '../../../components/common/useBottomInset';
+import { LeaderboardPodium } from '../../../components/leaderboard/LeaderboardPodium';
+import { OwnRankBanner } from '../../../components/leaderboard/OwnRankBanner';
+import { RankingRow } from '../../../components/leaderboard/RankingRow';
+import { RankingSkeleton } from '../../../components/leaderboard/RankingSkeleton';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { SPACING } from '../../../theme/tokens';
+import { useOpenProfile } from '../useOpenProfile';
+import { MetricChips } from './MetricChips';
+import { PeriodStatus } from './PeriodStatus';
+import { useLeaderboard, type LeaderboardOptions } from './useLeaderboard';
+
+interface LeaderboardViewProps extends Pick<LeaderboardOptions, 'groupId' | 'sport'> {
+  /** Above the filters. */
+  header?: ReactNode;
+  /** Replaces a board on which the user has no opponent. */
+  emptyState?: ReactNode;
+}
+
+/** A live board that fills its parent, with the user's own rank pinned below it. */
+export function LeaderboardView({
+  groupId,
+  sport,
+  header,
+  emptyState,
+}: LeaderboardViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const openProfile = useOpenProfile();
+  const [chosenMetric, setMetric] = useState<LeaderboardMetric>('distance');
+  const [period, setPeriod] = useState<LeaderboardPeriod>('week');
+  const metric = listMetrics(sport).includes(chosenMetric) ? chosenMetric : 'distance';
+  const board = useLeaderboard({ groupId, sport, metric, period });
+
+  const metricChips = <MetricChips sport={sport} metric={metric} onChange={setMetric} />;
+  if (board.status !== 'ready' || (emptyState && board.data.entrantCount <= 1)) {
+    return (
+      <ScrollView contentContainerStyle={styles.content}>
+        {header}
+        {board.status === 'loading' && (
+          <View style={styles.header}>
+            {metricChips}
+            <RankingSkeleton />
+          </View>
+        )}
+        {board.status === 'error' && <ErrorState error={board.error} onRetry={board.refresh} />}
+        {board.status === 'ready' && emptyState}
+      </ScrollView>
+    );
+  }
+
+  const { range, podiumItems, rowItems, ownRank } = board.data;
+  return (
+    <>
+      <Animated.FlatList
+        data={rowItems}
+        keyExtractor={(item) => item.id}
+        itemLayoutAnimation={LinearTransition}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <RankingRow item={item} isUnranked={item.isUnranked} onPress={openProfile} />
+        )}
+        ListHeaderComponent={
+          <>
+            {header}
+            <View style={styles.header}>
+              {metricChips}
+              <Card padding="none" style={styles.podiumCard}>
+                <SegmentedControl
+                  variant="tabs"
+                  label={t('social.board.periodLabel')}
+                  options={LEADERBOARD_PERIODS.map((value) => ({
+                    value,
+                    label: t(`social.period.${value}`),
+                  }))}
+                  value={period}
+                  onChange={setPeriod}
+                />
+                <PeriodStatus range={range} />
+                <LeaderboardPodium items={podiumItems} onPressItem={openProfile} />
+              </Card>
+            </View>
+          </>
+        }
+        ListFooterComponent={
+          <AppText variant="detail" color="textTertiary" align="center" style={styles.rules}>
+            {t(`social.board.rules.${metric}`)}
+          </AppText>
+        }
+      />
+      {ownRank && (
+        <View style={[styles.ownRank, { paddingBottom: bottomInset + SPACING.sm }]}>
+          <OwnRankBanner {...ownRank} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { ...LIST_CONTENT_STYLE, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  header: { gap: spacing.sm, marginBottom: spacing.sm },
+  podiumCard: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  rules: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  ownRank: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+}));

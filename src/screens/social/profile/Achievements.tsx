@@ -1,0 +1,61 @@
+import type { MemberProfile } from '@tornante/core/social/memberProfile';
+import { isFootSport } from '@tornante/core/users/user';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/common/Card';
+import { SectionTitle } from '../../../components/common/SectionTitle';
+import { StatGrid } from '../../../components/common/StatGrid';
+import { MedalCard } from '../../../components/medals/MedalCard';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { SPACING } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+
+/** Power bests and the latest medals. Renders only the parts that the member has. */
+export function Achievements({ profile }: { profile: MemberProfile }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatEffortDuration, formatPower } = useFormatters();
+  const { sport, bests, recentMedalGroups } = profile;
+  return (
+    <>
+      {!isFootSport(sport) && bests.length > 0 && (
+        <View style={styles.section}>
+          <SectionTitle title={t('common.drawer.powerBests')} />
+          <Card padding="compact">
+            <StatGrid
+              stats={bests.map(({ durationSec, watts }) => ({
+                label: formatEffortDuration(durationSec),
+                color: colors.metric.power,
+                ...formatPower(watts),
+              }))}
+            />
+          </Card>
+        </View>
+      )}
+      {recentMedalGroups.length > 0 && (
+        <View style={styles.section}>
+          <SectionTitle title={t('social.profile.latestMedals')} />
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.carousel}
+            contentContainerStyle={styles.carouselContent}
+          >
+            {recentMedalGroups.map(({ activityId, medals }) => (
+              <MedalCard key={activityId} isCompact medals={medals} style={styles.medalCard} />
+            ))}
+          </ScrollView>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md },
+  carousel: { marginHorizontal: -SPACING.gutter },
+  carouselContent: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+  medalCard: { width: 256 },
+});

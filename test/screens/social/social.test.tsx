@@ -1,0 +1,174 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildGroupInviteLink } from '@tornante/core/appLinks';
+import { computeLeaderboardValues } from '@tornante/core/social/leaderboardValues';
+import { GET_FRIEND_CODE, REMOVE_GROUP_MEMBER } from '@tornante/core/social/socialCallables';
+import { getDeviceDate } from '@tornante/core/time/localDate';
+import { Share } from 'react-native';
+
+import type { LocalUser } from '../../../dev/backend/localUser';
+import {
+  buildLeaderboardEntry,
+  getFriendEntryPath,
+} from '../../../functions/src/social/socialDocuments';
+import { buildTestRow } from '../../support/buildTestRow';
+import { fillField, openScreen, pressControl, pressTab, renderApp } from '../../support/renderApp';
+import {
+  createFriendship,
+  createTestCode,
+  createTestGroup,
+  writeAsAdmin,
+} from '../../support/socialFixtures';
+import { createTestUser } from '../../support/testBackend';
+
+let anna: LocalUser;
+let ben: LocalUser;
+
+beforeEach(async () => {
+  [anna, ben] = await Promise.all([
+    createTestUser({ displayName: 'Anna' }),
+    createTestUser({ displayName: 'Ben' }),
+  ]);
+});
+
+describe('leaderboards', () => {
+  function setBensResult(distanceM: number) {
+    const row = buildTestRow({ localDate: getDeviceDate(new Date()), distanceM, elevGainM: 750 });
+    const entry = buildLeaderboardEntry(ben.profile, computeLeaderboardValues([row], new Date()));
+    return writeAsAdmin({ [getFriendEntryPath(anna.uid, ben.uid)]: entry });
+  }
+
+  async function openFriendsBoard() {
+    await createFriendship(anna, ben);
+    await setBensResult(30_000);
+    const app = await renderApp({ user: anna });
+    await pressTab('Social');
+    await screen.findByRole('button', { name: 'Rank 1, Ben, 30.0 km' });
+    return app;
+  }
+
+  test('changing the metric and period needs no connection', async () => {
+    const app = await openFriendsBoard();
+    await app.setConnected(false);
+
+    await pressControl('Elevation');
+    await pressTab('Year');
+
+    expect(screen.getByRole('button', { name: 'Rank 1, Ben, 750 m' })).toBeOnTheScreen();
+  });
+
+  test('a board catches up when the connection returns', async () => {
+    const app = await openFriendsBoard();
+    await app.setConnected(false);
+    await setBensResult(45_000);
+
+    await app.setConnected(true);
+
+    expect(await screen.findByRole('button', { name: 'Rank 1, Ben, 45.0 km' })).toBeOnTheScreen();
+  });
+
+  test('a running group has no power board', async () => {
+    await createTestGroup(anna, [ben], { name: 'Lake Runners', sport: 'run' });
+    await openFriendsBoard();
+
+    await pressControl('Compare with: Friends');
+    await pressControl('Lake Runners', 'radio');
+
+    await screen.findAllByText('No runs');
+    expect(screen.queryByRole('button', { name: 'Power' })).toBeNull();
+  });
+});
+
+describe('friends', () => {
+  test('a typed code leads to a request', async () => {
+    const { friendCode } = await ben.call(GET_FRIEND_CODE, {});
+    await renderApp({ user: anna });
+    await openScreen('Friends');
+
+    await pressControl('Enter a friend’s code');
+    await fillField('Code or link', friendCode.toLowerCase());
+    await pressControl('Continue');
+    await pressControl('Add friend');
+
+    expect(await screen.findByText(/Your request is waiting for Ben/)).toBeOnTheScreen();
+  });
+
+  test("accepting on a fellow member's profile reveals their activities", async () => {
+    await createTestGroup(ben, [anna]);
+    await createFriendship(ben, anna, 'pending');
+    await renderApp({ user: anna });
+    await openScreen('MemberProfile', { uid: ben.uid });
+    await screen.findByText('Only friends of Ben can see their activities.');
+
+    await pressControl('Accept Ben');
+
+    expect(await screen.findByText('Nothing shared yet.')).toBeOnTheScreen();
+  });
+});
+
+describe('groups', () => {
+  test('a new group can share its invite link', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderApp({ user: anna });
+    await openScreen('CreateGroup');
+
+    await fillField('Group name', 'Dawn Patrol');
+    await pressControl('Create group');
+    await pressControl('Invite');
+    await pressControl('Share link');
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringMatching(/^Join Dawn Patrol on Tornante: tornante:\/\/join\/\w{8}\n/),
+    });
+  });
+
+  test('a pasted invite link joins the group', async () => {
+    const { inviteCode } = await createTestGroup(ben, [], { name: 'Dawn Patrol' });
+    await renderApp({ user: anna });
+    await pressTab('Social');
+    await pressTab('Groups');
+
+    await pressControl('Join with a code');
+    await fillField('Code or link', buildGroupInviteLink(inviteCode));
+    await pressControl('Continue');
+    await pressControl('Join Dawn Patrol');
+
+    await screen.findByText('Distance this week');
+    expect(await screen.findByText('Cycling · Private · 2 members')).toBeOnTheScreen();
+  });
+
+  test('search ignores case and accents', async () => {
+    const suffix = createTestCode();
+    await createTestGroup(ben, [], { name: `Vélo ${suffix} Club`, private: false });
+    await renderApp({ user: anna });
+    await openScreen('GroupSearch');
+
+    await fillField('Group name', `VELO ${suffix}`);
+
+    await waitFor(() => {
+      expect(screen.queryByText('Largest groups')).toBeNull();
+      expect(screen.getByText(`Vélo ${suffix} Club`)).toBeOnTheScreen();
+    });
+  });
+
+  test('the owner removes a member', async () => {
+    const group = await createTestGroup(anna, [ben]);
+    await renderApp({ user: anna });
+    await openScreen('GroupMembers', { groupId: group.id });
+
+    await pressControl('Remove Ben from the group');
+    await pressControl('Remove');
+
+    expect(await screen.findByText('1 of 200 members')).toBeOnTheScreen();
+  });
+
+  test('an open group closes for a member who is removed', async () => {
+    const group = await createTestGroup(ben, [anna]);
+    await renderApp({ user: anna });
+    await openScreen('Group', { groupId: group.id });
+    await screen.findByText('Distance this week');
+
+    await ben.call(REMOVE_GROUP_MEMBER, { groupId: group.id, memberUid: anna.uid });
+
+    expect(await screen.findByText('You’re not in this group')).toBeOnTheScreen();
+  });
+});
