@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID || 'app.tornante';
+const BRAND_COLOR = '#FF7A33';
 const PAGE_COLORS = { light: '#FAFAFA', dark: '#050505' };
 
 const config: ExpoConfig = {
@@ -20,7 +21,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: PAGE_COLORS.dark,
+      backgroundColor: BRAND_COLOR,
     },
     // The offline cache holds tracks, which must not outlive a sign-out in a cloud backup.
     allowBackup: false,

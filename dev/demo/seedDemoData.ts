@@ -5,6 +5,8 @@ import type { LocalAddresses } from '../backend/localAddresses';
 import { closeLocalConnection, createLocalUser, openLocalConnection } from '../backend/localUser';
 import type { DemoAthletes, DemoContext } from './demoContext';
 import { seedAthletes } from './seedAthletes';
+import { seedCoach } from './seedCoach';
+import { seedPremium } from './seedPremium';
 import { seedRoutes } from './seedRoutes';
 import { seedSocial } from './seedSocial';
 
@@ -28,6 +30,8 @@ export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData>
     const athletes = await seedAthletes(context);
     const { groupId } = await seedSocial(context, athletes);
     await seedRoutes(context, athletes);
+    await seedPremium(context, athletes);
+    await seedCoach(athletes);
     return { ...athletes, groupId };
   } finally {
     await Promise.all(connections.map(closeLocalConnection));

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { syncTimeZone } from '../stores/profileActions';
+import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useIsOffline } from '../stores/networkStore';
+import { syncTimeZone } from '../stores/profileActions';
 import { activitiesScreens } from './areas/activitiesScreens';
 import { historyScreens } from './areas/historyScreens';
 import { importsScreens } from './areas/importsScreens';
@@ -32,6 +33,7 @@ const AppStack = createStack({
 });
 
 export function AppNavigator(): ReactElement {
+  useEntitlementSync();
   const isOffline = useIsOffline();
   useEffect(() => {
     if (!isOffline) syncTimeZone();
