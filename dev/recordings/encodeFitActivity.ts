@@ -32,8 +32,23 @@ function createField(
   return { number, baseType, size, value: Number.isNaN(rawValue) ? invalidValue : rawValue };
 }
 
-/** A FIT activity file as a bike computer writes it. FIT has no field for the name. */
-export function encodeFitActivity(recording: Recording): Uint8Array {
+/** Record fields that a current bike computer adds: speed, energy, pedal and GPS details. */
+const UNUSED_RECORD_FIELDS = [
+  createField(6, 'uint16', 8000),
+  createField(29, 'uint32', 100_000),
+  createField(33, 'uint16', 400),
+  createField(73, 'uint32', 8000),
+  ...[30, 31, 43, 44, 45, 46, 53].map((number) => createField(number, 'uint8', 50)),
+];
+
+/**
+ * A FIT activity file. FIT has no field for the name. `hasUnusedFields` makes the records as large,
+ * and as slow to decode, as those of a current bike computer.
+ */
+export function encodeFitActivity(
+  recording: Recording,
+  { hasUnusedFields = false } = {},
+): Uint8Array {
   const { stream, deviceTotals, utcOffsetMin } = recording;
   const startTimestamp = FitEncoder.toFitTimestamp(new Date(recording.startAt));
   const endSec = stream.tSec[stream.tSec.length - 1] ?? 0;
@@ -63,6 +78,7 @@ export function encodeFitActivity(recording: Recording): Uint8Array {
       createField(4, 'uint8', stream.cadence?.[index]),
       createField(5, 'uint32', stream.distanceM?.[index], 100),
       createField(7, 'uint16', stream.powerW?.[index]),
+      ...(hasUnusedFields ? UNUSED_RECORD_FIELDS : []),
     ]);
   });
   for (const pause of stream.pauses) {

@@ -2,7 +2,6 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { cropStream, findCropIndexes } from '../imports/cropStream';
 import { NO_DEVICE_TOTALS, type Recording, type Stream } from '../imports/recording';
-import { listCoordinates } from '../imports/streamChannels';
 import { roundToDecimals, sumValues } from '../numeric/statistics';
 import { isFootSport, type Sport, type Thresholds } from '../users/user';
 import {
@@ -33,7 +32,7 @@ function findMaximum(values: Float64Array | null): number | null {
   return values?.reduce((maximum, value) => (value > maximum ? value : maximum), 0) || null;
 }
 
-/** The samples that an activity's numbers come from: cropped, and without power that counts for nothing. */
+/** The samples behind an activity's numbers: cropped, and without power that does not count. */
 export function getAnalyzedStream(recording: Recording, edits: AnalysisEdits): Stream {
   const stream = cropStream(recording.stream, edits.crop);
   const isPowerExcluded =
@@ -133,7 +132,7 @@ export function analyzeRecording(
       startIdx: cropStartIdx + climb.startIdx,
       endIdx: cropStartIdx + climb.endIdx,
     })),
-    polyline: buildTrackPolyline(listCoordinates(stream)),
+    polyline: buildTrackPolyline(stream),
     unrankedReason: getUnrankedReason(recording, stream, sport),
   };
 }

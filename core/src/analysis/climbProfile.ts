@@ -1,5 +1,5 @@
 import type { Stream } from '../imports/recording';
-import { listPresentIndexes } from '../imports/streamChannels';
+import { listPresentIndexes, selectValues } from '../imports/streamChannels';
 import { computeCenteredMeans } from '../numeric/statistics';
 import { ALTITUDE_SMOOTHING_RADIUS_SEC, MAX_ALTITUDE_GAP_SEC } from './elevation';
 
@@ -9,49 +9,53 @@ const PROFILE_SMOOTHING_RADIUS_STEPS = 5;
 const STEP_TOLERANCE_M = 3;
 const MAX_GRADE = 0.5;
 
-function computeCenteredMedians(timesSec: number[], values: number[]): number[] {
-  const sortedWindow: number[] = [];
-  let start = 0;
-  let end = 0;
-  return timesSec.map((timeSec) => {
-    while (end < values.length && timesSec[end] <= timeSec + ALTITUDE_SMOOTHING_RADIUS_SEC) {
-      insertSorted(sortedWindow, values[end++]);
+function computeCenteredMedians(timesSec: Float64Array, values: Float64Array): Float64Array {
+  const medians = new Float64Array(values.length);
+  // Samples are at least 1 s apart, which bounds the window.
+  const sortedWindow = new Float64Array(2 * ALTITUDE_SMOOTHING_RADIUS_SEC + 1);
+  for (let index = 0, start = 0, end = 0; index < values.length; index++) {
+    for (; timesSec[start] < timesSec[index] - ALTITUDE_SMOOTHING_RADIUS_SEC; start++) {
+      removeSorted(sortedWindow, end - start, values[start]);
     }
-    while (timesSec[start] < timeSec - ALTITUDE_SMOOTHING_RADIUS_SEC) {
-      removeValue(sortedWindow, values[start++]);
+    const endSec = timesSec[index] + ALTITUDE_SMOOTHING_RADIUS_SEC;
+    for (; end < values.length && timesSec[end] <= endSec; end++) {
+      insertSorted(sortedWindow, end - start, values[end]);
     }
-    return sortedWindow[sortedWindow.length >> 1];
-  });
+    medians[index] = sortedWindow[(end - start) >> 1];
+  }
+  return medians;
 }
 
-// These two shift in place: `splice` allocates an array on each call.
-function insertSorted(sorted: number[], value: number): void {
-  let index = sorted.length;
+function insertSorted(sorted: Float64Array, count: number, value: number): void {
+  let index = count;
   for (; index > 0 && sorted[index - 1] > value; index--) sorted[index] = sorted[index - 1];
   sorted[index] = value;
 }
 
-function removeValue(values: number[], value: number): void {
-  for (let index = values.indexOf(value) + 1; index < values.length; index++) {
-    values[index - 1] = values[index];
+function removeSorted(sorted: Float64Array, count: number, value: number): void {
+  for (let index = 1; index < count; index++) {
+    if (sorted[index - 1] >= value) sorted[index - 1] = sorted[index];
   }
-  values.pop();
 }
 
 /** Altitude relative to the first sample, without the steps that were not ridden. */
-function removeFalseSteps(timesSec: number[], distancesM: number[], altM: number[]): number[] {
-  let heightM = 0;
-  return altM.map((altitudeM, index) => {
-    if (index === 0) return 0;
-    const stepM = altitudeM - altM[index - 1];
+function removeFalseSteps(
+  timesSec: Float64Array,
+  distancesM: Float64Array,
+  altM: Float64Array,
+): Float64Array {
+  const heightsM = new Float64Array(altM.length);
+  for (let index = 1; index < altM.length; index++) {
+    const stepM = altM[index] - altM[index - 1];
     const maxStepM = STEP_TOLERANCE_M + MAX_GRADE * (distancesM[index] - distancesM[index - 1]);
     const isAfterGap = timesSec[index] - timesSec[index - 1] > MAX_ALTITUDE_GAP_SEC;
-    if (!isAfterGap && Math.abs(stepM) <= maxStepM) heightM += stepM;
-    return heightM;
-  });
+    const isRidden = !isAfterGap && Math.abs(stepM) <= maxStepM;
+    heightsM[index] = heightsM[index - 1] + (isRidden ? stepM : 0);
+  }
+  return heightsM;
 }
 
-function resampleByDistance(distancesM: number[], heightsM: number[]): Float64Array {
+function resampleByDistance(distancesM: Float64Array, heightsM: Float64Array): Float64Array {
   const lastIndex = distancesM.length - 1;
   let index = 0;
   return new Float64Array(Math.floor(distancesM[lastIndex] / PROFILE_STEP_M) + 1).map((_, step) => {
@@ -67,10 +71,9 @@ function resampleByDistance(distancesM: number[], heightsM: number[]): Float64Ar
 export function buildClimbProfile({ tSec, distanceM, altM }: Stream): Float64Array {
   const indexes = altM ? listPresentIndexes(altM) : [];
   if (!distanceM || !altM || indexes.length === 0) return new Float64Array();
-  const selectValues = (values: Float64Array) => indexes.map((index) => values[index]);
-  const timesSec = selectValues(tSec);
-  const distancesM = selectValues(distanceM);
-  const medianAltM = computeCenteredMedians(timesSec, selectValues(altM));
+  const timesSec = selectValues(tSec, indexes);
+  const distancesM = selectValues(distanceM, indexes);
+  const medianAltM = computeCenteredMedians(timesSec, selectValues(altM, indexes));
   const profileM = resampleByDistance(
     distancesM,
     removeFalseSteps(timesSec, distancesM, medianAltM),

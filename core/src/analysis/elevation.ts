@@ -1,24 +1,13 @@
 import { isAltitudeJump, splitIntoRuns } from '../imports/outliers';
 import type { Stream } from '../imports/recording';
-import { listPresentIndexes } from '../imports/streamChannels';
+import { listPresentIndexes, selectValues } from '../imports/streamChannels';
+import { computeRises } from '../numeric/rises';
 import { computeCenteredMeans } from '../numeric/statistics';
 
 export const ALTITUDE_SMOOTHING_RADIUS_SEC = 5;
 /** A change of altitude across a longer gap was not climbed. */
 export const MAX_ALTITUDE_GAP_SEC = 60;
 const REVERSAL_THRESHOLD_M = 2;
-
-/** Adds to `gainsM` at `indexes` each rise, once it is confirmed by `REVERSAL_THRESHOLD_M`. */
-function recordGains(smoothedM: Float64Array, indexes: number[], gainsM: Float64Array): void {
-  let isRising = false;
-  let extremeM = smoothedM[0];
-  smoothedM.forEach((altitudeM, position) => {
-    const changeM = altitudeM - extremeM;
-    if (Math.abs(changeM) >= REVERSAL_THRESHOLD_M) isRising = changeM > 0;
-    if (isRising && changeM > 0) gainsM[indexes[position]] = changeM;
-    if (isRising === changeM > 0) extremeM = altitudeM;
-  });
-}
 
 /** The ascent since the previous sample, for each sample. */
 export function computeSampleGainsM({ tSec, altM }: Stream): Float64Array {
@@ -30,11 +19,12 @@ export function computeSampleGainsM({ tSec, altM }: Stream): Float64Array {
   });
   for (const indexes of runs) {
     const smoothedM = computeCenteredMeans(
-      indexes.map((index) => tSec[index]),
-      indexes.map((index) => altM[index]),
+      selectValues(tSec, indexes),
+      selectValues(altM, indexes),
       ALTITUDE_SMOOTHING_RADIUS_SEC,
     );
-    recordGains(smoothedM, indexes, gainsM);
+    const risesM = computeRises(smoothedM, REVERSAL_THRESHOLD_M);
+    indexes.forEach((index, position) => (gainsM[index] = risesM[position]));
   }
   return gainsM;
 }

@@ -1,21 +1,22 @@
-import { computePrefixSums } from '../numeric/statistics';
+import { computePrefixSums, sumValues } from '../numeric/statistics';
 import { POWER_CURVE_DURATIONS_SEC } from './activityAnalysis';
 import { getPowerHoldSec } from './sampleDurations';
 
 const NORMALIZED_POWER_WINDOW_SEC = 30;
 
 /** Power at 1 Hz: each sample repeated for its duration, and missing samples left out. */
-export function resamplePower(powerW: Float64Array, durationsSec: Float64Array): number[] {
-  const seriesW: number[] = [];
-  powerW.forEach((watts, index) => {
-    if (Number.isNaN(watts)) return;
-    for (let second = 0; second < durationsSec[index]; second++) seriesW.push(watts);
-  });
-  return seriesW;
+export function resamplePower(powerW: Float64Array, durationsSec: Float64Array): Float64Array {
+  const seriesW = new Float64Array(sumValues(durationsSec));
+  let length = 0;
+  for (let index = 0; index < powerW.length; index++) {
+    if (Number.isNaN(powerW[index])) continue;
+    for (let second = 0; second < durationsSec[index]; second++) seriesW[length++] = powerW[index];
+  }
+  return seriesW.subarray(0, length);
 }
 
 /** The fourth root of the mean fourth power of the 30 s rolling mean. Null below 30 s. */
-export function computeNormalizedPower(seriesW: ArrayLike<number>): number | null {
+export function computeNormalizedPower(seriesW: Float64Array): number | null {
   const windowCount = seriesW.length - NORMALIZED_POWER_WINDOW_SEC + 1;
   if (windowCount < 1) return null;
   const sums = computePrefixSums(seriesW);
@@ -35,23 +36,21 @@ export function computeNormalizedPower(seriesW: ArrayLike<number>): number | nul
  */
 export function computePowerCurve(tSec: Float64Array, powerW: Float64Array): number[] {
   // Only the seconds with power are listed, so a pause of a month costs nothing.
-  const poweredSeconds: number[] = [];
-  const seriesW: number[] = [];
-  powerW.forEach((watts, index) => {
-    const holdSec = watts > 0 ? getPowerHoldSec(tSec, index) : 0;
-    for (let second = 0; second < holdSec; second++) {
-      poweredSeconds.push(tSec[index] + second);
-      seriesW.push(watts);
+  const holdsSec = powerW.map((watts, index) => (watts > 0 ? getPowerHoldSec(tSec, index) : 0));
+  const workSumsJ = computePrefixSums(resamplePower(powerW, holdsSec));
+  const poweredSeconds = new Float64Array(workSumsJ.length - 1);
+  for (let index = 0, length = 0; index < tSec.length; index++) {
+    for (let second = 0; second < holdsSec[index]; second++) {
+      poweredSeconds[length++] = tSec[index] + second;
     }
-  });
-  const workSumsJ = computePrefixSums(seriesW);
+  }
   const coveredSec = tSec[tSec.length - 1] - tSec[0] + 1;
   return POWER_CURVE_DURATIONS_SEC.filter((durationSec) => durationSec <= coveredSec).map(
     (durationSec) => Math.round(findMaxWorkJ(poweredSeconds, workSumsJ, durationSec) / durationSec),
   );
 }
 
-function findMaxWorkJ(seconds: number[], workSumsJ: Float64Array, durationSec: number): number {
+function findMaxWorkJ(seconds: Float64Array, workSumsJ: Float64Array, durationSec: number): number {
   let maxWorkJ = 0;
   for (let start = 0, end = 0; end < seconds.length; end++) {
     while (seconds[end] - seconds[start] >= durationSec) start++;

@@ -1,5 +1,5 @@
 import type { Stream } from '../imports/recording';
-import { listPresentIndexes } from '../imports/streamChannels';
+import { listPresentIndexes, selectValues } from '../imports/streamChannels';
 import { computePrefixSums } from '../numeric/statistics';
 import { computeSampleDurationsSec } from './sampleDurations';
 
@@ -28,8 +28,8 @@ export function computeMovement(stream: Stream): Movement | null {
 
 /** The slope of `ys` over `xs` around each sample: across `radius`, and at least its neighbors. */
 function computeSlopes(
-  xs: ArrayLike<number>,
-  ys: ArrayLike<number>,
+  xs: Float64Array,
+  ys: Float64Array,
   radius: number,
   minSpan: number,
 ): Float64Array {
@@ -54,8 +54,8 @@ export function computeGradeSeries({ distanceM, altM }: Stream): Float64Array | 
   if (!distanceM || !altM) return null;
   const indexes = listPresentIndexes(altM);
   const slopes = computeSlopes(
-    indexes.map((index) => distanceM[index]),
-    indexes.map((index) => altM[index]),
+    selectValues(distanceM, indexes),
+    selectValues(altM, indexes),
     GRADE_RADIUS_M,
     MIN_GRADE_SPAN_M,
   );

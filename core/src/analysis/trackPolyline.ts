@@ -1,17 +1,20 @@
-import type { Coordinate } from '../geometry/coordinate';
 import { encodePolyline, simplifyLine } from '../geometry/polyline';
+import type { Stream } from '../imports/recording';
+import { listPresentIndexes } from '../imports/streamChannels';
 
 const MIN_TOLERANCE_M = 5;
 const MAX_POINT_COUNT = 800;
 /** Simplification is quadratic at worst, so a longer track is thinned first. */
-const MAX_INPUT_POINT_COUNT = 8000;
+const MAX_INPUT_POINT_COUNT = 6000;
 
 /** An encoded polyline that is detailed enough for a map and small enough for a list row. */
-export function buildTrackPolyline(coordinates: Coordinate[]): string {
-  const stride = Math.ceil(coordinates.length / MAX_INPUT_POINT_COUNT);
-  let line = coordinates.filter(
-    (_, index) => index % stride === 0 || index === coordinates.length - 1,
-  );
+export function buildTrackPolyline({ lat, lng }: Stream): string {
+  if (!lat || !lng) return '';
+  const indexes = listPresentIndexes(lat);
+  const stride = Math.ceil(indexes.length / MAX_INPUT_POINT_COUNT);
+  let line = indexes
+    .filter((_, position) => position % stride === 0 || position === indexes.length - 1)
+    .map((index) => ({ lat: lat[index], lng: lng[index] }));
   let toleranceM = MIN_TOLERANCE_M;
   do {
     line = simplifyLine(line, toleranceM);

@@ -5,6 +5,8 @@ import { listPresentIndexes } from './streamChannels';
 
 /** A straight line across a longer gap is not distance that the activity covered. */
 const MIN_UNBRIDGED_GAP_SEC = 30;
+/** An odometer that falls by more has restarted, as some do with each lap. */
+const MAX_ODOMETER_JITTER_M = 100;
 const MAX_TOTAL_DISTANCE_M = 10_000_000;
 
 export interface DistanceSources {
@@ -23,9 +25,9 @@ function computeOdometerSteps({ tSec, odometerM }: DistanceSources): Float64Arra
   for (const index of indexes) {
     const stepM = odometerM[index] - odometerM[referenceIndex];
     const isJump = isDistanceJump(stepM, tSec[index] - tSec[referenceIndex]);
-    const isRestart = odometerM[index] < odometerM[referenceIndex] / 2;
+    const isRestart = stepM < -MAX_ODOMETER_JITTER_M;
     if (stepM > 0 && !isJump) stepsM[index] = stepM;
-    if (stepM > 0 || isJump || isRestart) referenceIndex = index;
+    if (stepM > 0 || isRestart) referenceIndex = index;
   }
   return stepsM;
 }

@@ -1,6 +1,5 @@
 import { classifySport } from '../analysis/speedClassification';
 import { AppError, hasErrorCode } from '../api/AppError';
-import { MAX_ACTIVITY_NAME_LENGTH } from '../history/activity';
 import { detectFileFormat } from './fileFormat';
 import { gunzipActivityFile } from './formats/gunzip';
 import type { ParsedActivity } from './formats/parsedActivity';
@@ -39,12 +38,6 @@ function decompress(bytes: Uint8Array): Uint8Array {
   return gunzipActivityFile(bytes);
 }
 
-function cleanName(name: string | null): string | null {
-  const singleLine = (name ?? '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  const truncated = singleLine.slice(0, MAX_ACTIVITY_NAME_LENGTH).replace(/\p{Surrogate}/gu, '');
-  return truncated.trim().normalize() || null;
-}
-
 function buildRecording(activity: ParsedActivity): Recording {
   const { format, utcOffsetMin, deviceTotals } = activity;
   const sportLabel = activity.sportLabel.trim().slice(0, MAX_SPORT_LABEL_LENGTH);
@@ -59,7 +52,7 @@ function buildRecording(activity: ParsedActivity): Recording {
   return {
     format,
     sport: sport ?? classifySport(stream),
-    name: cleanName(activity.name),
+    name: activity.name,
     startAt,
     utcOffsetMin,
     isVirtual,

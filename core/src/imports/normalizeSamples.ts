@@ -82,14 +82,18 @@ function removeAltitudeFaults(tSec: Float64Array, altM: Float64Array): void {
   for (const index of outlierIndexes) altM[index] = NaN;
 }
 
-/** Rounds to the stored precision. A sensor that reported nothing but 0 was not connected. */
+/** Rounds in place to the stored precision. A sensor that reported nothing but 0 was not connected. */
 function finishChannel(channel: StreamChannel, values: Float64Array | null): Float64Array | null {
+  if (!values) return null;
   const scale = CHANNEL_SCALES[channel];
-  const rounded = values?.map((value) => Math.round(value * scale) / scale + 0);
   const isZeroData = channel === 'lat' || channel === 'lng';
-  return rounded?.some((value) => !Number.isNaN(value) && (isZeroData || value !== 0))
-    ? rounded
-    : null;
+  let hasData = false;
+  for (let index = 0; index < values.length; index++) {
+    // Adding 0 turns -0 into 0.
+    values[index] = Math.round(values[index] * scale) / scale + 0;
+    hasData ||= !Number.isNaN(values[index]) && (isZeroData || values[index] !== 0);
+  }
+  return hasData ? values : null;
 }
 
 /** Turns raw samples into a clean Stream that starts at its first sample. */

@@ -39,11 +39,21 @@ export function createEmptyStream(): Stream {
 
 /** The indexes at which `values` is not NaN. */
 export function listPresentIndexes(values: Float64Array): number[] {
-  const indexes: number[] = [];
+  const indexes = new Array<number>(values.length);
+  let count = 0;
   for (let index = 0; index < values.length; index++) {
-    if (!Number.isNaN(values[index])) indexes.push(index);
+    if (!Number.isNaN(values[index])) indexes[count++] = index;
   }
+  indexes.length = count;
   return indexes;
+}
+
+export function selectValues(values: Float64Array, indexes: number[]): Float64Array {
+  const selected = new Float64Array(indexes.length);
+  for (let position = 0; position < indexes.length; position++) {
+    selected[position] = values[indexes[position]];
+  }
+  return selected;
 }
 
 /** The positions of the samples that have one. */

@@ -25,8 +25,8 @@ export function computePercentile(values: ArrayLike<number>, percentile: number)
 
 /** The mean of the `values` whose position is within `radius` of each ascending position. */
 export function computeCenteredMeans(
-  positions: ArrayLike<number>,
-  values: ArrayLike<number>,
+  positions: Float64Array,
+  values: Float64Array,
   radius: number,
 ): Float64Array {
   const sums = computePrefixSums(values);

@@ -1,1 +1,1 @@
-export type StoriesErrorCode = never;
+export type StoriesErrorCode = 'activityIsPrivate';

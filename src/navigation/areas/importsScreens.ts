@@ -1,5 +1,8 @@
+import { ImportFilesScreen } from '../../screens/imports/ImportFilesScreen';
 import type { ScreenComponents } from '../screenComponents';
 
 export type ImportsParamList = { ImportFiles: undefined };
 
-export const importsScreens: ScreenComponents<ImportsParamList> = {};
+export const importsScreens: ScreenComponents<ImportsParamList> = {
+  ImportFiles: ImportFilesScreen,
+};

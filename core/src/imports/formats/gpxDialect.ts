@@ -1,7 +1,6 @@
 import { secondsInHour } from 'date-fns/constants';
 
 import { AppError } from '../../api/AppError';
-import { assertSampleCount } from '../importLimits';
 import type { RawField, RawSample } from '../normalizeSamples';
 import { splitIntoRuns } from '../outliers';
 import { createParsedActivity, createRawSample, type ParsedActivity } from './parsedActivity';
@@ -39,7 +38,7 @@ export function createGpxDialect(): XmlDialect {
 
   return {
     openElement(name, attributes) {
-      if (name === 'trkpt' || name === 'rtept') assertSampleCount(++pointCount);
+      if (name === 'trkpt' || name === 'rtept') pointCount++;
       if (name === 'trkpt') {
         sample = createRawSample();
         sample.lat = parseXmlNumber(attributes.lat);

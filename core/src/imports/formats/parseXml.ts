@@ -1,14 +1,13 @@
-import { Parser } from 'htmlparser2';
-
 import { AppError } from '../../api/AppError';
 import { FORMAT_DETECTION_BYTE_COUNT } from '../fileFormat';
+import { assertSampleCount } from '../importLimits';
 import { createGpxDialect } from './gpxDialect';
 import type { ParsedActivity } from './parsedActivity';
 import { createTcxDialect } from './tcxDialect';
 import type { XmlDialect } from './xmlDialect';
+import { readXmlElements } from './xmlElements';
 
-/** Real files nest about 10 deep. The parser's cost per tag grows with the depth. */
-const MAX_ELEMENT_DEPTH = 64;
+const POINT_END_TAGS = ['</trkpt>', '</Trackpoint>'];
 
 function detectEncoding(bytes: Uint8Array): string {
   if (bytes[0] === 0xfe || bytes[0] === 0) return 'utf-16be';
@@ -18,42 +17,32 @@ function detectEncoding(bytes: Uint8Array): string {
   return isSingleByte && bytes[0] !== 0xef ? 'windows-1252' : 'utf-8';
 }
 
+/** A text search refuses an oversized file in a fraction of the time that parsing would take. */
+function assertPointCount(xml: string): void {
+  for (const endTag of POINT_END_TAGS) {
+    let pointCount = 0;
+    for (let index = xml.indexOf(endTag); index !== -1; index = xml.indexOf(endTag, index + 1)) {
+      assertSampleCount(++pointCount);
+    }
+  }
+}
+
 function createDialect(rootName: string): XmlDialect {
   if (rootName === 'gpx') return createGpxDialect();
   if (rootName === 'trainingcenterdatabase') return createTcxDialect();
   throw new AppError('fileFormatUnsupported', 'The XML root element is neither GPX nor TCX');
 }
 
-/** Reads GPX or TCX in one pass, without building a tree. Document types are never expanded. */
+/** Reads GPX or TCX, whichever the root element names. */
 export function parseXml(bytes: Uint8Array): ParsedActivity[] {
+  const xml = new TextDecoder(detectEncoding(bytes)).decode(bytes);
+  assertPointCount(xml);
   let dialect: XmlDialect | undefined;
-  const openNames: string[] = [];
-  let text = '';
-  const parser = new Parser(
-    {
-      onopentag(qualifiedName, attributes) {
-        const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1).toLowerCase();
-        if (openNames.push(name) > MAX_ELEMENT_DEPTH) {
-          throw new AppError('fileDamaged', `XML element depth exceeds ${MAX_ELEMENT_DEPTH}`);
-        }
-        dialect ??= createDialect(name);
-        dialect.openElement(name, attributes);
-        text = '';
-      },
-      ontext(chunk) {
-        text += chunk;
-      },
-      onclosetag() {
-        const name = openNames.pop() ?? '';
-        dialect?.closeElement(name, text, openNames[openNames.length - 1] ?? '');
-        text = '';
-      },
-    },
-    { xmlMode: true },
-  );
-  // `parser.end()` would close the open elements of a truncated file, and so turn a number that
-  // was cut short into a value.
-  parser.write(new TextDecoder(detectEncoding(bytes)).decode(bytes));
+  readXmlElements(xml, {
+    openElement: (name, attributes) =>
+      (dialect ??= createDialect(name)).openElement(name, attributes),
+    closeElement: (name, text, parentName) => dialect?.closeElement(name, text, parentName),
+  });
   if (!dialect) throw new AppError('fileFormatUnsupported', 'The file has no XML element');
   return dialect.listActivities();
 }

@@ -1,5 +1,5 @@
 import { AppError } from '../../api/AppError';
-import { assertActivityCount, assertSampleCount } from '../importLimits';
+import { assertActivityCount } from '../importLimits';
 import type { RawField, RawSample } from '../normalizeSamples';
 import { NO_DEVICE_TOTALS } from '../recording';
 import { createParsedActivity, createRawSample, type ParsedActivity } from './parsedActivity';
@@ -31,13 +31,11 @@ export function createTcxDialect(): XmlDialect {
   const activities: ParsedActivity[] = [];
   let activity: ParsedActivity | null = null;
   let sample: RawSample | null = null;
-  let pointCount = 0;
   let hasCourse = false;
 
   return {
     openElement(name, attributes) {
       if (name === 'trackpoint') {
-        assertSampleCount(++pointCount);
         sample = createRawSample();
       } else if (name === 'lap') {
         activity?.lapStartsEpochSec.push(parseXmlTimestamp(attributes.StartTime).epochSec);

@@ -1,9 +1,7 @@
 import type { ParsedActivity } from './parsedActivity';
+import type { XmlElementHandler } from './xmlElements';
 
-/** Receives the elements of one XML format. Names are in lower case, without a namespace prefix. */
-export interface XmlDialect {
-  openElement(name: string, attributes: Record<string, string>): void;
-  /** `text` is the content after the element's last child. */
-  closeElement(name: string, text: string, parentName: string): void;
+/** Collects the activities of one XML format from the elements of one file. */
+export interface XmlDialect extends XmlElementHandler {
   listActivities(): ParsedActivity[];
 }

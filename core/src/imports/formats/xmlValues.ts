@@ -7,12 +7,15 @@ const TIMESTAMP_PATTERN =
 
 /** Accepts the decimal comma that some exporters take from the system's locale. */
 export function parseXmlNumber(text = ''): number | null {
-  const value = Number(text.includes(',') ? text.replace(',', '.') : text);
-  return Number.isFinite(value) && (value !== 0 || text.trim() !== '') ? value : null;
+  if (text === '') return null;
+  const value = Number(text);
+  if (Number.isNaN(value))
+    return /^\s*-?\d+,\d+\s*$/.test(text) ? Number(text.replace(',', '.')) : null;
+  return value === 0 && text.trim() === '' ? null : value;
 }
 
 export interface XmlTimestamp {
-  /** Whole seconds; NaN if the text is not a timestamp. */
+  /** NaN if the text is not a timestamp. */
   epochSec: number;
   /** Null for UTC, which says nothing about the local time. */
   utcOffsetMin: number | null;
@@ -20,6 +23,10 @@ export interface XmlTimestamp {
 
 /** A timestamp without a zone is UTC, as both GPX and TCX specify. */
 export function parseXmlTimestamp(text = ''): XmlTimestamp {
+  // Nearly every file writes UTC in the form that the engine parses fastest.
+  const utcMs = text[10] === 'T' && text.endsWith('Z') ? Date.parse(text) : NaN;
+  if (!Number.isNaN(utcMs)) return { epochSec: utcMs / millisecondsInSecond, utcOffsetMin: null };
+
   const [, date, time, sign, hours = 0, minutes = 0] = TIMESTAMP_PATTERN.exec(text.trim()) ?? [];
   const offsetMin = (sign === '-' ? -1 : 1) * (Number(hours) * minutesInHour + Number(minutes));
   return {

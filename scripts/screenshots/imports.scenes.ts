@@ -1,0 +1,90 @@
+import { zipSync } from 'fflate';
+import type { Page } from 'playwright-core';
+
+import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import { encodeFitActivity } from '../../dev/recordings/encodeFitActivity';
+import { encodeGpxActivity } from '../../dev/recordings/encodeGpxActivity';
+import { COURSES } from '../../dev/region/courses';
+import { simulateRecording } from '../../dev/region/simulateRecording';
+import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
+
+const IMPORT_REQUEST_PATTERN = '**/importActivityFile';
+
+/** Long before the demo history, so that importing it changes no recent figure. */
+function simulateOldRide(day: number) {
+  const startAt = new Date(Date.UTC(2021, 5, day, 8)).toISOString();
+  return simulateRecording({ course: COURSES.lakeLoop, startAt, seed: day, intensity: 0.5 });
+}
+
+async function chooseFiles(page: Page, bytesByName: Record<string, Uint8Array>): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickControl(page, 'Choose files'),
+  ]);
+  await chooser.setFiles(
+    Object.entries(bytesByName).map(([name, bytes]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
+
+function chooseArchive(page: Page): Promise<void> {
+  const fit = encodeFitActivity(simulateOldRide(1));
+  const entries = Array.from({ length: 24 }, (_, index) => [
+    `activities/${8231001 + index}.fit`,
+    fit,
+  ]);
+  return chooseFiles(page, {
+    'notes.txt': Buffer.from('notes'),
+    'export.zip': zipSync(Object.fromEntries(entries)),
+  });
+}
+
+const importScreen = {
+  email: DEMO_EMAILS.subscriber,
+  open: ({ page }: SceneContext) => openScreen(page, 'ImportFiles'),
+};
+
+export const scenes: Scene[] = [
+  {
+    ...importScreen,
+    name: 'import',
+    hasAllStates: true,
+    prepare: ({ page }) => waitForText(page, 'Bring in your rides'),
+  },
+  {
+    ...importScreen,
+    name: 'import-running',
+    async prepare({ page }) {
+      // The request is left unanswered, which holds the import at this file.
+      await page.route(IMPORT_REQUEST_PATTERN, () => {});
+      await chooseArchive(page);
+      await waitForText(page, 'Importing 2 of 25');
+    },
+  },
+  {
+    ...importScreen,
+    name: 'import-paused',
+    async prepare({ page }) {
+      await page.route(IMPORT_REQUEST_PATTERN, (route) => route.abort());
+      await chooseArchive(page);
+      await waitForText(page, 'Import paused');
+    },
+  },
+  {
+    ...importScreen,
+    name: 'import-finished',
+    async prepare({ page }) {
+      await chooseFiles(page, {
+        'Race poster.pdf': Buffer.from('%PDF-1.7'),
+        'Lake_loop.gpx': encodeGpxActivity({ ...simulateOldRide(2), name: 'Lake loop with Jonas' }),
+        '2021-06-02-10-00-00.fit': encodeFitActivity(simulateOldRide(2)),
+        '2021-06-02-10-00-00 copy.fit': encodeFitActivity(simulateOldRide(2)),
+        '2021-06-05-10-00-00.fit': encodeFitActivity(simulateOldRide(5)),
+      });
+      await waitForText(page, 'Import finished');
+    },
+  },
+];
