@@ -46,7 +46,7 @@ function LinkedSourceRow({ link }: { link: SourceLink }): ReactElement {
         isVisible={isConfirming}
         title={t('sources.unlinkTitle', { name })}
         message={t('sources.unlinkMessage')}
-        confirmLabel={t('sources.unlink')}
+        confirmLabel={t('sources.unlinkConfirm')}
         isDestructive
         isLoading={unlink.isPending}
         onConfirm={unlink.run}

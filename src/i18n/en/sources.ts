@@ -18,6 +18,7 @@ export const sources = {
   dismissResult: 'Dismiss the result from {{name}}',
   unlink: 'Unlink',
   unlinkSource: 'Unlink {{name}}',
+  unlinkConfirm: 'Yes, unlink',
   unlinkTitle: 'Unlink {{name}}?',
   unlinkMessage:
     'New activities will stop arriving. The ones you’ve already imported stay in Tornante.',

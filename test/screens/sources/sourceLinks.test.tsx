@@ -73,7 +73,7 @@ test('a confirmed unlink offers the source for linking again', async () => {
   await openScreen('Settings');
 
   await pressControl('Unlink Ridelog');
-  await pressControl('Unlink');
+  await pressControl('Yes, unlink');
 
   expect(await screen.findByRole('button', { name: 'Link Ridelog' })).toBeOnTheScreen();
 });
