@@ -9,6 +9,7 @@ import { seedCoach } from './seedCoach';
 import { seedPremium } from './seedPremium';
 import { seedRoutes } from './seedRoutes';
 import { seedSocial } from './seedSocial';
+import { seedStories } from './seedStories';
 
 export interface DemoData extends DemoAthletes {
   /** The group that the rider owns. */
@@ -29,6 +30,7 @@ export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData>
   try {
     const athletes = await seedAthletes(context);
     const { groupId } = await seedSocial(context, athletes);
+    await seedStories(athletes);
     await seedRoutes(context, athletes);
     await seedPremium(context, athletes);
     await seedCoach(athletes);

@@ -1,0 +1,79 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { getUserPath } from '@tornante/core/paths';
+
+import { fillField, openScreen, pressControl, renderApp } from '../../support/renderApp';
+import { createTestUser, readAsAdmin } from '../../support/testBackend';
+
+async function openSettings() {
+  const user = await createTestUser();
+  const device = await renderApp({ user });
+  await openScreen('Settings');
+  return { user, ...device };
+}
+
+test('a new FTP is shown after saving', async () => {
+  await openSettings();
+
+  await pressControl('FTP: 250 W');
+  await fillField('FTP', '275');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('button', { name: 'FTP: 275 W' })).toBeOnTheScreen();
+});
+
+test('leaving with an unsaved value asks first', async () => {
+  await openSettings();
+  await pressControl('FTP: 250 W');
+  await fillField('FTP', '275');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('edited zone bounds are stored', async () => {
+  const { user } = await openSettings();
+
+  await pressControl('Zones');
+  await fillField('Heart-rate zones: end of zone 2', '72');
+  await pressControl('Save');
+
+  await screen.findByText('Saved');
+  expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({
+    hrZoneBoundsPct: [60, 72, 80, 90],
+  });
+});
+
+test('choosing miles shows the weight in pounds', async () => {
+  await openSettings();
+
+  await pressControl('Miles', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Weight: 154.3 lb' })).toBeOnTheScreen();
+});
+
+test('a change made offline is refused and not sent on reconnecting', async () => {
+  const { user, setConnected } = await openSettings();
+  setConnected(false);
+
+  await pressControl('Miles', 'radio');
+  await screen.findByText('You’re offline. Connect and try again.');
+  setConnected(true);
+
+  await waitFor(() => expect(screen.queryByText('You’re offline. Showing saved data.')).toBeNull());
+  expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({ units: 'metric' });
+});
+
+test('signing out empties the offline cache', async () => {
+  await openSettings();
+
+  await pressControl('Sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(async () =>
+    expect(
+      (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('offlineCache')),
+    ).toEqual([]),
+  );
+});
