@@ -11,6 +11,7 @@ import type { TimeRange } from '../imports/recording';
  */
 const ZONE_RADIUS_M = 450;
 const MAX_OFFSET_M = 150;
+export const MAX_HIDDEN_DISTANCE_M = ZONE_RADIUS_M + MAX_OFFSET_M;
 
 const SHARED_LINE_TOLERANCE_M = 8;
 

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { compareEfforts } from '../segments/matchSegment';
 import type { Effort, Segment } from '../segments/segment';
+import { assignRanks } from '../social/ranking';
 import type { Sport } from '../users/user';
 
 export const MIN_GAUNTLET_NAME_LENGTH = 3;
@@ -85,9 +86,8 @@ export interface Standing extends GauntletEntry {
 /** Fastest first. Equal times share a rank, and the earlier effort is listed first. */
 export function rankEntries(entries: GauntletEntry[]): Standing[] {
   const sortedEntries = [...entries].sort(compareEfforts);
-  return sortedEntries.map((entry) => ({
+  return assignRanks(sortedEntries, ({ elapsedSec }) => elapsedSec).map((entry) => ({
     ...entry,
-    rank: sortedEntries.findIndex(({ elapsedSec }) => elapsedSec === entry.elapsedSec) + 1,
     gapSec: entry.elapsedSec - sortedEntries[0].elapsedSec,
   }));
 }

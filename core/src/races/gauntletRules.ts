@@ -1,8 +1,12 @@
-import { extractTrack } from '../geometry/track';
 import type { Activity } from '../history/activity';
 import type { Stream } from '../imports/recording';
-import { trimTrack, type PrivacyOffset } from '../privacy/privacyZones';
-import { findBestEffort, matchSegment } from '../segments/matchSegment';
+import type { PrivacyOffset } from '../privacy/privacyZones';
+import {
+  findOwnEfforts,
+  findSharedEfforts,
+  type RecordedActivity,
+} from '../segments/activityEfforts';
+import { findBestEffort } from '../segments/matchSegment';
 import { getEndMs, type Effort, type Segment, type TimeSpan } from '../segments/segment';
 import type { Gauntlet, GauntletWindow } from './gauntlet';
 
@@ -13,37 +17,7 @@ export type MissReason =
 export type Evaluation =
   { effort: Effort; missReason: null } | { effort: null; missReason: MissReason };
 
-type RecordedActivity = Pick<Activity, 'recording' | 'edits'>;
-
-/** Every effort of the activity, for its owner's eyes. */
-export function findOwnEfforts(
-  segment: Segment,
-  activity: RecordedActivity,
-  stream: Stream,
-): Effort[] {
-  return matchSegment(
-    segment,
-    extractTrack(stream, activity.edits.crop),
-    activity.recording.startAt,
-  );
-}
-
-/**
- * The efforts that others may see: those wholly outside the privacy zones. Otherwise a series of
- * segments could probe where the track ends.
- */
-export function findSharedEfforts(
-  segment: Segment,
-  activity: RecordedActivity,
-  stream: Stream,
-  offset: PrivacyOffset,
-): Effort[] {
-  return trimTrack(stream, activity.edits.crop, offset).flatMap((piece) =>
-    matchSegment(segment, piece, activity.recording.startAt),
-  );
-}
-
-export function isInsideWindow(span: TimeSpan, { startsAt, endsAt }: GauntletWindow): boolean {
+function isInsideWindow(span: TimeSpan, { startsAt, endsAt }: GauntletWindow): boolean {
   return Date.parse(span.startAt) >= Date.parse(startsAt) && getEndMs(span) <= Date.parse(endsAt);
 }
 

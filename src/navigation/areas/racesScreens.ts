@@ -1,3 +1,9 @@
+import { ClimbRaceScreen } from '../../screens/races/ClimbRaceScreen';
+import { CreateGauntletScreen } from '../../screens/races/CreateGauntletScreen';
+import { FriendReplayScreen } from '../../screens/races/FriendReplayScreen';
+import { GauntletReplayScreen } from '../../screens/races/GauntletReplayScreen';
+import { GauntletScreen } from '../../screens/races/GauntletScreen';
+import { ReplayScreen } from '../../screens/races/ReplayScreen';
 import type { ScreenComponents } from '../screenComponents';
 
 export type RacesParamList = {
@@ -5,6 +11,15 @@ export type RacesParamList = {
   FriendReplay: { friendUid: string; activityId: string };
   ClimbRace: { activityId: string; climbIndex: number };
   Gauntlet: { groupId: string; gauntletId: string };
+  GauntletReplay: { groupId: string; gauntletId: string; rivalUid?: string };
+  CreateGauntlet: { groupId: string };
 };
 
-export const racesScreens: ScreenComponents<RacesParamList> = {};
+export const racesScreens: ScreenComponents<RacesParamList> = {
+  Replay: ReplayScreen,
+  FriendReplay: FriendReplayScreen,
+  ClimbRace: ClimbRaceScreen,
+  Gauntlet: GauntletScreen,
+  GauntletReplay: GauntletReplayScreen,
+  CreateGauntlet: CreateGauntletScreen,
+};

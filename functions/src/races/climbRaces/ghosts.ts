@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Activity } from '@tornante/core/history/activity';
 import { getActivityKey, type ClimbRace, type Ghost } from '@tornante/core/races/climbRace';
-import { findOwnEfforts, findSharedEfforts } from '@tornante/core/races/gauntletRules';
+import { findOwnEfforts, findSharedEfforts } from '@tornante/core/segments/activityEfforts';
 import { compareEfforts, findBestEffort } from '@tornante/core/segments/matchSegment';
 import { areConcurrent } from '@tornante/core/segments/segment';
 import type { Transaction } from 'firebase-admin/firestore';

@@ -2,7 +2,7 @@ import { AppError } from '@tornante/core/api/AppError';
 import { extractTrack } from '@tornante/core/geometry/track';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import { getClimbRaceId, type ClimbKey, type ClimbRace } from '@tornante/core/races/climbRace';
-import { findOwnEfforts } from '@tornante/core/races/gauntletRules';
+import { findOwnEfforts } from '@tornante/core/segments/activityEfforts';
 import { MIN_SEGMENT_LENGTH_M } from '@tornante/core/segments/matchSegment';
 import { areConcurrent, buildSegment } from '@tornante/core/segments/segment';
 import type { User } from '@tornante/core/users/user';

@@ -1,7 +1,7 @@
 // Keeps stored races free of what their viewer may no longer see. New ghosts come from `openRace`.
 import { getUserCollectionPath } from '@tornante/core/paths';
 import { getActivityKey, type ClimbRace, type Ghost } from '@tornante/core/races/climbRace';
-import { findOwnEfforts } from '@tornante/core/races/gauntletRules';
+import { findOwnEfforts } from '@tornante/core/segments/activityEfforts';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 

@@ -1,0 +1,59 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Activity } from '@tornante/core/history/activity';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { useActivityStream } from '../../hooks/useActivityStream';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { ScreenProps } from '../../navigation/paramLists';
+import { ActivityStep } from './createGauntlet/ActivityStep';
+import { useGauntletForm } from './createGauntlet/gauntletForm';
+import { SegmentEditor } from './createGauntlet/SegmentEditor';
+import { StageFallback } from './StageFallback';
+
+export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { groupId } = route.params;
+  const form = useGauntletForm();
+  const [activity, setActivity] = useState<Activity | null>(null);
+  const [createdId, setCreatedId] = useState<string | null>(null);
+  const stream = useActivityStream(activity);
+  const discardGuard = useDiscardGuard(form.formState.isDirty && createdId === null);
+
+  // After the render that lifts the discard guard, which would otherwise hold this back.
+  useEffect(() => {
+    if (createdId !== null)
+      navigation.dispatch(StackActions.replace('Gauntlet', { groupId, gauntletId: createdId }));
+  }, [createdId, groupId, navigation]);
+
+  function renderStep(): ReactElement {
+    if (!activity) return <ActivityStep onSelect={setActivity} />;
+    if (stream.status !== 'ready')
+      return <StageFallback title={t('races.create.title')} resource={stream} />;
+    return (
+      <SegmentEditor
+        groupId={groupId}
+        activity={activity}
+        stream={stream.data}
+        form={form}
+        onBack={() => setActivity(null)}
+        onCreated={setCreatedId}
+      />
+    );
+  }
+
+  return (
+    <>
+      {renderStep()}
+      <ConfirmDialog
+        {...discardGuard}
+        title={t('races.create.discardTitle')}
+        confirmLabel={t('races.create.discard')}
+        cancelLabel={t('races.create.keepEditing')}
+        isDestructive
+      />
+    </>
+  );
+}

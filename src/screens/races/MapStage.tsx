@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapViewHandle, MapViewProps } from '../../adapters/mapView';
+import { AppText } from '../../components/common/AppText';
+import { IconButton } from '../../components/common/IconButton';
+import { MapPanel } from '../../components/common/MapPanel';
+import { MapView } from '../../components/map/MapView';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+
+const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
+
+interface MapStageProps {
+  title: string;
+  subtitle: string;
+  /** Null draws an empty map area, while loading. */
+  map: Omit<MapViewProps, 'isInteractive' | 'padding' | 'style' | 'ref'> | null;
+  /** Replaces the default, which is `navigation.goBack()`. */
+  onBack?: () => void;
+  /** Pinned below the panel's scrolling content. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A full-screen map under a floating title, with a panel along the bottom. */
+export function MapStage({
+  title,
+  subtitle,
+  map,
+  onBack,
+  footer,
+  children,
+}: MapStageProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  const mapRef = useRef<MapViewHandle>(null);
+  return (
+    <View style={styles.stage}>
+      <View style={styles.mapArea}>
+        {map && (
+          <MapView
+            ref={mapRef}
+            isInteractive
+            padding={{ top: top + TOP_BAR_HEIGHT, bottom: RADII.sheet }}
+            style={styles.fill}
+            {...map}
+          />
+        )}
+        <View style={[styles.topBar, { top: top + SPACING.sm }]}>
+          <IconButton
+            icon="chevron-back"
+            variant="floating"
+            label={t('common.back')}
+            onPress={onBack ?? navigation.goBack}
+          />
+          <MapPanel variant="overlay" style={styles.titles}>
+            <AppText role="heading" variant="rowTitle" color="onOverlay" numberOfLines={1}>
+              {title}
+            </AppText>
+            {subtitle !== '' && (
+              <AppText variant="caption" color="onOverlaySecondary" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            )}
+          </MapPanel>
+          <IconButton
+            icon="scan-outline"
+            variant="floating"
+            label={t('races.replay.recenter')}
+            isDisabled={!map}
+            onPress={() => map && mapRef.current?.fitBounds(map.bounds)}
+          />
+        </View>
+      </View>
+      <View style={[styles.panel, { paddingBottom: bottom + SPACING.md }]}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
+  stage: { flex: 1, backgroundColor: colors.card },
+  fill: { flex: 1 },
+  mapArea: { flex: 1, marginBottom: -radii.sheet, backgroundColor: colors.map.land },
+  topBar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  titles: {
+    flexShrink: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+  },
+  panel: {
+    maxHeight: '64%',
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.card,
+    ...shadows.large,
+  },
+  scroll: { flexGrow: 0 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  footer: { paddingHorizontal: spacing.gutter, borderTopWidth: 1, borderTopColor: colors.divider },
+}));

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppError } from '@tornante/core/api/AppError';
+import type { ErrorCode } from '@tornante/core/api/errorCodes';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '../../components/common/EmptyState';
+import { ErrorState } from '../../components/common/ErrorState';
+import { Screen } from '../../components/common/Screen';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
+import type { ResourceView } from '../../hooks/useResource';
+import { getErrorMessage } from '../../i18n/errorMessage';
+import { RADII, SPACING } from '../../theme/tokens';
+import { MapStage } from './MapStage';
+
+const REFUSAL_CODES: ErrorCode[] = [
+  'notFound',
+  'forbidden',
+  'notFriends',
+  'activityHasNoTrack',
+  'activityUnranked',
+  'segmentTooShort',
+  'segmentNotTimeable',
+  'trackFullyHidden',
+];
+
+/** Whether the server has said no, so that a retry cannot help. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof AppError && REFUSAL_CODES.includes(error.code);
+}
+
+interface StageFallbackProps {
+  title: string;
+  resource: ResourceView<unknown>;
+}
+
+/** The whole of a `MapStage` screen while its data is loading, or has failed to. */
+export function StageFallback({ title, resource }: StageFallbackProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (resource.status !== 'error') {
+    const footer = <SkeletonBlock height={56} radius={RADII.pill} style={styles.controls} />;
+    return (
+      <MapStage title={title} subtitle="" map={null} footer={footer}>
+        <Skeleton>
+          <SkeletonBlock height={48} width="45%" />
+          <SkeletonBlock height={56} radius={RADII.input} />
+          <SkeletonBlock height={72} radius={RADII.input} />
+          <SkeletonLine width="70%" />
+        </Skeleton>
+      </MapStage>
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      {isRefusal(resource.error) ? (
+        <EmptyState
+          icon="eye-off-outline"
+          tone="neutral"
+          title={t('races.replay.unavailableTitle')}
+          description={getErrorMessage(resource.error)}
+          action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
+        />
+      ) : (
+        <ErrorState error={resource.error} onRetry={resource.refresh} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { marginTop: SPACING.md } });

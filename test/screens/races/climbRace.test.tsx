@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { LocalUser } from '../../../dev/backend/localUser';
+import type { MapViewProps } from '../../../src/adapters/mapView';
+import { importRecording } from '../../support/importRecording';
+import { getInstant } from '../../support/raceFixtures';
+import { buildHairpinRide } from '../../support/raceTracks';
+import { openScreen, pressControl, renderApp } from '../../support/renderApp';
+import { createFriendship } from '../../support/socialFixtures';
+import { createTestUser } from '../../support/testBackend';
+
+const MapView = jest.fn((_props: MapViewProps) => null);
+
+let viewer: LocalUser;
+let activityId: string;
+
+// Vera loses 20 s on the ramp. Fred rode ahead of her without doing so, and she has four slower efforts.
+beforeAll(async () => {
+  const friend = await createTestUser({ displayName: 'Fred' });
+  viewer = await createTestUser({ displayName: 'Vera' });
+  await createFriendship(viewer, friend);
+  await importRecording(friend, buildHairpinRide({ startAt: getInstant(-5, -30) }));
+  for (const dayCount of [1, 2, 3, 4]) {
+    await importRecording(
+      viewer,
+      buildHairpinRide({ startAt: getInstant(-24 * dayCount), delaySec: 20 + 20 * dayCount }),
+    );
+  }
+  ({ activityId } = await importRecording(
+    viewer,
+    buildHairpinRide({ startAt: getInstant(-5), delaySec: 20 }),
+  ));
+});
+
+beforeEach(async () => {
+  await renderApp({ user: viewer, adapters: { MapView } });
+  await openScreen('ClimbRace', { activityId, climbIndex: 0 });
+  await screen.findByRole('button', { name: 'Fred: 30 s ahead' });
+});
+
+async function addThreeGhosts() {
+  await pressControl('Choose rivals');
+  for (const time of [/, 9:0\d$/, /, 9:2\d$/, /, 9:4\d$/]) await pressControl(time, 'checkbox');
+}
+
+test('says where the race was lost', () => {
+  expect(screen.getByText('You lost 20 s between 1.2 and 1.6 km, on the 8% ramp')).toBeVisible();
+});
+
+test('switches from clock time to a common start', async () => {
+  await pressControl('Start together', 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Fred: level' })).toBeVisible();
+});
+
+test('allows no fifth ghost', async () => {
+  await addThreeGhosts();
+
+  expect(screen.getByRole('checkbox', { checked: false })).toBeDisabled();
+});
+
+test('moves five markers without rendering the screen', async () => {
+  await addThreeGhosts();
+  await pressControl('Done');
+  await pressControl('Play');
+  const { movingMarkers = [] } = MapView.mock.lastCall![0];
+  const startLngs = movingMarkers.map(({ position }) => position.get()?.lng);
+  // The response of the ghost search and the keypress may each still cause one render.
+  const maxRenderCount = MapView.mock.calls.length + 2;
+
+  await screen.findByText(/^0\.2 of/);
+
+  await waitFor(() =>
+    expect(
+      movingMarkers.filter(({ position }, index) => position.get()?.lng !== startLngs[index]),
+    ).toHaveLength(5),
+  );
+  expect(MapView.mock.calls.length).toBeLessThanOrEqual(maxRenderCount);
+});
