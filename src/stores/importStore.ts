@@ -105,6 +105,14 @@ export async function resumeImport(): Promise<void> {
   if (isRunning()) importStore.setState({ runToken: null });
 }
 
+/** Gives up the file at which the import paused, in case the fault lies with that file. */
+export function skipCurrentFile(): void {
+  const { queue, pauseError } = importStore.getState();
+  if (!pauseError) return;
+  finishCurrentFile([{ fileName: queue[0].name, error: pauseError }]);
+  void resumeImport();
+}
+
 /** Opens the file picker, and replaces the last import with one of the chosen files. */
 export async function chooseAndImportFiles(): Promise<void> {
   const files = await getAdapters().filePicker.pickFiles();

@@ -20,6 +20,8 @@ export const imports = {
   chooseMore: 'Choose more files',
   stop: 'Stop importing',
   resume: 'Resume',
+  skip: 'Skip this file',
+  stopPaused: 'Stop',
   progress: {
     label: 'Import progress',
     running: 'Importing {{number, number}} of {{total, number}}',

@@ -12,7 +12,7 @@ export const stories = {
     moreMedals: '+{{count}} more',
   },
   feed: {
-    label: 'Stories',
+    label: 'Story feed',
     friends: 'Friends',
     group: 'Group',
     openProfile: 'Open {{name}}’s profile',

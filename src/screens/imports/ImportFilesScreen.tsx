@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
@@ -10,10 +11,12 @@ import {
   clearFinishedImport,
   importStore,
   resumeImport,
+  skipCurrentFile,
   stopImport,
   type ImportState,
 } from '../../stores/importStore';
 import { useIsOffline } from '../../stores/networkStore';
+import { SPACING } from '../../theme/tokens';
 import { ImportIntro } from './ImportIntro';
 import { ImportResultList } from './ImportResultList';
 
@@ -45,17 +48,32 @@ function ImportActions({ phase }: { phase: ImportPhase }): ReactElement {
       />
     );
   }
+  if (phase === 'running') {
+    return <Button label={t('imports.stop')} variant="secondary" onPress={stopImport} />;
+  }
   return (
     <>
-      {phase === 'paused' && (
+      <Button
+        label={t('imports.resume')}
+        icon="play"
+        isDisabled={isOffline}
+        onPress={() => void resumeImport()}
+      />
+      <View style={styles.row}>
         <Button
-          label={t('imports.resume')}
-          icon="play"
+          label={t('imports.skip')}
+          variant="secondary"
           isDisabled={isOffline}
-          onPress={() => void resumeImport()}
+          onPress={skipCurrentFile}
+          style={styles.rowButton}
         />
-      )}
-      <Button label={t('imports.stop')} variant="secondary" onPress={stopImport} />
+        <Button
+          label={t('imports.stopPaused')}
+          variant="secondary"
+          onPress={stopImport}
+          style={styles.rowButton}
+        />
+      </View>
     </>
   );
 }
@@ -74,3 +92,8 @@ export function ImportFilesScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  rowButton: { flexGrow: 1 },
+});

@@ -1,0 +1,57 @@
+import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecording';
+import { detectClimbs } from './climbs';
+import { createRangeSummarizer } from './rangeSummary';
+
+/** Rides the sections at 5 m/s and 280 W, between two flat kilometres. */
+function detectClimbsOf(...sections: [lengthM: number, gradePct: number][]) {
+  const gradesPct = [[1000, 0], ...sections, [1000, 0]].flatMap(([lengthM, gradePct]) =>
+    Array(lengthM).fill(gradePct),
+  );
+  const { stream } = buildSteadyRecording({
+    durationSec: gradesPct.length / 5,
+    speedMPerSec: 5,
+    powerW: 280,
+    gradePct: (distanceM) => gradesPct[distanceM] ?? 0,
+  });
+  return detectClimbs(stream, createRangeSummarizer(stream));
+}
+
+test('5 km at 6% is one climb with its gain, score, power and VAM', () => {
+  expect(detectClimbsOf([5000, 6])).toMatchObject([
+    {
+      startDistanceM: expect.closeTo(1000, -2),
+      lengthM: expect.closeTo(5000, -2),
+      gainM: expect.closeTo(300, -1),
+      avgGradePct: expect.closeTo(6, 0),
+      climbScore: expect.closeTo(1800, -2),
+      avgPowerW: 280,
+      vamMPerHour: expect.closeTo(1080, -2),
+    },
+  ]);
+});
+
+test('a gain under 20 m is no climb', () => {
+  expect(detectClimbsOf([300, 6])).toEqual([]);
+});
+
+test('a grade under 3% is no climb', () => {
+  expect(detectClimbsOf([5000, 2.8])).toEqual([]);
+});
+
+test('a short flat does not split a climb', () => {
+  expect(detectClimbsOf([3000, 7], [500, 0], [3000, 7])).toHaveLength(1);
+});
+
+test('a real descent splits a climb', () => {
+  expect(detectClimbsOf([3000, 7], [1000, -6], [3000, 7])).toHaveLength(2);
+});
+
+test('a long gentle approach is not part of the climb', () => {
+  expect(detectClimbsOf([3000, 2.2], [2000, 8])).toMatchObject([
+    { startDistanceM: expect.closeTo(4000, -2) },
+  ]);
+});
+
+test('a barometer correction is no climb', () => {
+  expect(detectClimbsOf([5, 700])).toEqual([]);
+});
