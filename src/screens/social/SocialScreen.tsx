@@ -9,6 +9,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { StoryFeed } from '../../components/stories/StoryFeed';
 import { useResource } from '../../hooks/useResource';
 import { friendshipsStore } from '../../stores/friendStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -41,6 +42,7 @@ export function SocialScreen(): ReactElement {
       />
       {section === 'leaderboards' && <LeaderboardsTab />}
       {section === 'groups' && <GroupsTab />}
+      {section === 'stories' && <StoryFeed />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
+import { GroupGauntlets } from '../../../components/gauntlets/GroupGauntlets';
 import { RankingSkeleton } from '../../../components/leaderboard/RankingSkeleton';
 import { useResource } from '../../../hooks/useResource';
 import type { ScreenProps } from '../../../navigation/paramLists';
@@ -78,6 +79,7 @@ function GroupOverview({ group }: { group: JoinedGroup }): ReactElement {
         </View>
       </View>
       <WeeklyBoard group={group} />
+      <GroupGauntlets groupId={groupId} isOwner={group.role === 'owner'} />
       <ListGroup>
         <ListRow
           icon="map"

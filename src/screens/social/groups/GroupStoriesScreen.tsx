@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { StoryFeed } from '../../../components/stories/StoryFeed';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { MembershipGate } from './MembershipGate';
 
@@ -14,7 +15,7 @@ export function GroupStoriesScreen({ route }: ScreenProps<'GroupStories'>): Reac
     <MembershipGate groupId={route.params.groupId} title={title} skeleton={<ListSkeleton />}>
       {({ groupId, name }) => (
         <Screen isScrollable={false} header={<ScreenHeader title={title} subtitle={name} />}>
-          {null}
+          <StoryFeed groupId={groupId} />
         </Screen>
       )}
     </MembershipGate>
