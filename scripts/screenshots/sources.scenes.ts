@@ -4,6 +4,7 @@ import type { SourceProvider } from '@tornante/core/history/activity';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
 import { addMinutes, subMinutes } from 'date-fns';
+import type { Locator } from 'playwright-core';
 
 import {
   closeLocalConnection,
@@ -59,16 +60,21 @@ async function signInAsNewUser(
   await page.waitForFunction(() => window.previewControls.isNavigationReady());
 }
 
+/** Home's empty state, which stays in the page, has the same button. */
+function locateSheetButton({ page }: SceneContext): Locator {
+  return page.locator('[aria-modal]').getByText('Link Ridelog');
+}
+
 async function openLinkSheet(context: SceneContext): Promise<void> {
   await signInAsNewUser(context);
   await openTab(context.page, 'Activities');
   await clickControl(context.page, 'Sync');
-  await context.page.getByRole('dialog').getByText('Link Ridelog').waitFor();
+  await locateSheetButton(context).waitFor();
 }
 
 async function openConsentPage(context: SceneContext): Promise<void> {
   await openLinkSheet(context);
-  await context.page.getByRole('dialog').getByText('Link Ridelog').click();
+  await locateSheetButton(context).click();
   await context.page.frameLocator('iframe').getByText('Allow').waitFor();
 }
 
@@ -76,7 +82,7 @@ async function openSettings(context: SceneContext, links: LinkStates): Promise<v
   await signInAsNewUser(context, links);
   await openScreen(context.page, 'Settings');
   await context.page
-    .getByText(/^New activities arrive/)
+    .getByText(/^We check for new/)
     .evaluate((footer) => footer.parentElement?.scrollIntoView({ block: 'center' }));
 }
 
@@ -86,6 +92,7 @@ function defineScene(name: string, prepare: Scene['prepare']): Scene {
 
 export const scenes: Scene[] = [
   defineScene('link-sheet', openLinkSheet),
+  defineScene('consent-page', openConsentPage),
   defineScene('sync-result', async (context) => {
     await openConsentPage(context);
     await context.page.frameLocator('iframe').getByText('Allow').click();
@@ -98,7 +105,7 @@ export const scenes: Scene[] = [
   }),
   defineScene('home-syncing', async (context) => {
     await signInAsNewUser(context, { activitySourceA: RUNNING });
-    await context.page.getByText('Imported').scrollIntoViewIfNeeded();
+    await waitForText(context.page, /^Bringing in your history/);
   }),
   defineScene('activities-interrupted-320', async (context) => {
     await context.page.setViewportSize({ width: 320, height: 640 });
@@ -107,7 +114,7 @@ export const scenes: Scene[] = [
       activitySourceB: { status: 'revoked' },
     });
     await openTab(context.page, 'Activities');
-    await waitForText(context.page, '1,240 imported · 37 skipped · 2 failed');
+    await waitForText(context.page, /^Paused/);
   }),
   defineScene('settings-linked', (context) =>
     openSettings(context, { activitySourceA: { counts: COUNTS } }),

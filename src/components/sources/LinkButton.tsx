@@ -23,12 +23,6 @@ export function LinkButton({ source, onLinked, ...buttonProps }: LinkButtonProps
     onLinked?.();
   });
   return (
-    <Button
-      icon="link"
-      onPress={link.run}
-      isLoading={link.isPending}
-      isDisabled={isOffline}
-      {...buttonProps}
-    />
+    <Button onPress={link.run} isLoading={link.isPending} isDisabled={isOffline} {...buttonProps} />
   );
 }

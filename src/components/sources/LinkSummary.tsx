@@ -48,7 +48,7 @@ function SyncCounts({ link: { counts, displayName } }: { link: SourceLink }): Re
       />
       {hints.length > 0 && (
         <AppText variant="caption" color="textSecondary" align="center">
-          {hints.join(' ')}
+          {hints.join('\n')}
         </AppText>
       )}
     </View>

@@ -35,6 +35,7 @@ export function SourceLinkButtons({ onLinked }: { onLinked?: () => void }): Reac
           key={source.provider}
           source={source}
           variant="outline"
+          icon="link"
           label={t('sources.linkSource', { name: source.displayName })}
           onLinked={onLinked}
         />

@@ -10,13 +10,12 @@ import { LinkSummary } from './LinkSummary';
 
 interface SyncCardProps {
   link: SourceLink;
-  isCompact?: boolean;
   /** Offered once the sync is complete. */
   onDismiss?: () => void;
 }
 
 /** The progress or the result of one source's sync. */
-export function SyncCard({ link, isCompact, onDismiss }: SyncCardProps): ReactElement {
+export function SyncCard({ link, onDismiss }: SyncCardProps): ReactElement {
   const { t } = useTranslation();
   const isComplete = link.status === 'linked';
   const resultText = t(hasSyncCounts(link) ? 'sources.status.complete' : 'sources.status.upToDate');
@@ -31,7 +30,7 @@ export function SyncCard({ link, isCompact, onDismiss }: SyncCardProps): ReactEl
     <Card padding="compact">
       <LinkSummary
         link={link}
-        isCompact={isCompact}
+        isCompact
         statusText={isComplete ? resultText : undefined}
         trailing={renderAction()}
       />

@@ -29,7 +29,6 @@ export function SyncProgress({ style }: { style?: StyleProp<ViewStyle> }): React
         <SyncCard
           key={link.provider}
           link={link}
-          isCompact
           onDismiss={() => dismissSyncResult(link.provider)}
         />
       ))}

@@ -2,7 +2,7 @@ import type { SourcesErrorCode } from '@tornante/core/sources/errorCodes';
 
 export const sources = {
   sectionTitle: 'Linked sources',
-  sectionFooter: 'New activities arrive by themselves about once an hour.',
+  sectionFooter: 'We check for new activities every hour.',
   sheetTitle: 'Link an activity source',
   sheetMessage: 'Bring in your whole history. Your newest activities appear first.',
   noneConfigured: 'Linking an activity source isn’t available yet. You can import files instead.',
@@ -25,12 +25,12 @@ export const sources = {
   unlinked: '{{name}} is unlinked',
   status: {
     notLinked: 'Not linked',
-    importing: 'Bringing in your history. You can close the app.',
+    importing: 'Bringing in your history. It carries on if you close the app.',
     syncing: 'Checking for new activities…',
     rateLimited: 'Paused: {{name}} is limiting requests. Resumes {{time}}.',
     unavailable: 'Paused: {{name}} isn’t answering. We’ll try again {{time}}.',
     error: 'The sync couldn’t finish. We’ll try again {{time}}.',
-    revoked: 'Access was withdrawn. Relink to keep syncing.',
+    revoked: 'Access was withdrawn',
     synced: 'Last sync: {{time}}',
     upToDate: 'Up to date. No new activities.',
     complete: 'Sync complete',
@@ -38,9 +38,9 @@ export const sources = {
   resumeTime: { soon: 'in a moment', today: 'at {{time}}', tomorrow: 'tomorrow at {{time}}' },
   counts: { imported: 'Imported', skipped: 'Skipped', failed: 'Failed' },
   inlineCounts: {
-    importedCount: '{{total}} imported',
-    skippedCount: '{{total}} skipped',
-    failedCount: '{{total}} failed',
+    importedCount: '{{total}}\u00A0imported',
+    skippedCount: '{{total}}\u00A0skipped',
+    failedCount: '{{total}}\u00A0failed',
   },
   skippedHint: 'Skipped: already here, deleted by you, or another sport.',
   failedHint: 'Failed: couldn’t be read from {{name}}.',
