@@ -7,8 +7,17 @@ const ES_MODULE_PACKAGES = [
 const REACT_NATIVE_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|@hookform';
 
+const BACKEND_SETUP_FILES = [
+  '<rootDir>/test/support/setup/disableKeepAlive.js',
+  '<rootDir>/test/support/setup/closeConnections.ts',
+];
+
 const SHARED_OPTIONS = {
-  modulePathIgnorePatterns: ['<rootDir>/artifacts', '<rootDir>/dev/.data'],
+  modulePathIgnorePatterns: [
+    '<rootDir>/artifacts',
+    '<rootDir>/dev/.data',
+    '<rootDir>/dev/artifacts',
+  ],
 };
 
 function defineNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
@@ -37,10 +46,7 @@ function definePhoneProject(platform, testMatch) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/setup/nativeModules.js',
     ],
-    setupFilesAfterEnv: [
-      '<rootDir>/test/support/setup/phoneTests.ts',
-      '<rootDir>/test/support/setup/closeConnections.ts',
-    ],
+    setupFilesAfterEnv: [...BACKEND_SETUP_FILES, '<rootDir>/test/support/setup/phoneTests.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES}))`,
       ...otherIgnorePatterns,
@@ -63,11 +69,7 @@ module.exports = {
   projects: [
     defineNodeProject('unit', ['<rootDir>/{core,functions,dev,scripts}/**/*.test.ts']),
     defineNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),
-    defineNodeProject(
-      'functions',
-      ['<rootDir>/test/functions/**/*.test.ts'],
-      ['<rootDir>/test/support/setup/closeConnections.ts'],
-    ),
+    defineNodeProject('functions', ['<rootDir>/test/functions/**/*.test.ts'], BACKEND_SETUP_FILES),
     definePhoneProject('ios', [
       ACCEPTANCE_TESTS,
       '<rootDir>/{src,test/screens}/**/*.test.{ts,tsx}',

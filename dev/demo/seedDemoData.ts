@@ -7,6 +7,7 @@ import type { DemoAthletes, DemoContext } from './demoContext';
 import { seedAthletes } from './seedAthletes';
 import { seedCoach } from './seedCoach';
 import { seedPremium } from './seedPremium';
+import { seedRaces } from './seedRaces';
 import { seedRoutes } from './seedRoutes';
 import { seedSocial } from './seedSocial';
 import { seedStories } from './seedStories';
@@ -30,6 +31,7 @@ export async function seedDemoData(addresses: LocalAddresses): Promise<DemoData>
   try {
     const athletes = await seedAthletes(context);
     const { groupId } = await seedSocial(context, athletes);
+    await seedRaces(context, athletes, groupId);
     await seedStories(athletes);
     await seedRoutes(context, athletes);
     await seedPremium(context, athletes);

@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
     name: 'account-onboarding-sources',
     email: null,
     open: ({ page }) => submitNumbers(page, '230'),
-    prepare: ({ page }) => waitForText(page, 'Skip'),
+    prepare: ({ page }) => waitForText(page, /^Link (?!a service)/),
   },
   {
     name: 'settings',

@@ -5,8 +5,10 @@ import {
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
 import { SPACING } from '../theme/tokens';
@@ -48,7 +50,7 @@ function TabButton({ children, style, onPress, ...props }: BottomTabBarButtonPro
       aria-label={props['aria-label']}
       aria-selected={props['aria-selected']}
       onPress={onPress}
-      style={style}
+      style={[style, styles.button]}
     >
       {children}
     </Touchable>
@@ -67,7 +69,17 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.textTertiary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        tabBarLabel: ({ children, focused }) => (
+          <AppText
+            variant="caption"
+            color={focused ? 'text' : 'textTertiary'}
+            maxFontSizeMultiplier={1.15}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {children}
+          </AppText>
+        ),
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + paddingBottom,
           paddingTop: SPACING.xs,
@@ -94,3 +106,8 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: 0 },
+  label: { fontWeight: '600' },
+});

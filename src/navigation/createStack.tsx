@@ -4,8 +4,7 @@ import type { ComponentType, ReactElement } from 'react';
 /** A stack of `screens` by route name, starting at the first. Screens draw their own headers. */
 export function createStack(screens: object): ComponentType {
   const Stack = createNativeStackNavigator();
-  return function ScreenStack(): ReactElement | null {
-    if (Object.keys(screens).length === 0) return null;
+  return function ScreenStack(): ReactElement {
     return (
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screens).map(([name, component]) => (
