@@ -1,12 +1,16 @@
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
-import { clickControl, openScreen, waitForText, type Scene } from './scene';
+import { clickControl, openScreen, openTab, waitForText, type Scene } from './scene';
 
 export const scenes: Scene[] = [
   {
     name: 'home',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 1760,
+    fullHeight: 1720,
+    async open({ page }) {
+      await openTab(page, 'Activities');
+      await openTab(page, 'Home');
+    },
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
   },
   {
@@ -17,20 +21,19 @@ export const scenes: Scene[] = [
   {
     name: 'home-runner',
     email: DEMO_EMAILS.runner,
-    fullHeight: 1760,
+    fullHeight: 1480,
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
   },
   {
     name: 'home-empty',
     email: DEMO_EMAILS.newcomer,
-    fullHeight: 1000,
     prepare: ({ page }) => waitForText(page, /^Link /),
   },
   {
     name: 'power-bests',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 1120,
+    fullHeight: 920,
     open: ({ page }) => openScreen(page, 'PowerBests'),
     prepare: ({ page }) => waitForText(page, 'Best efforts'),
   },

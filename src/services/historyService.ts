@@ -57,7 +57,7 @@ async function fetchSummaryRows(
   return decodeYearSummaries(await fetchDocuments<YearSummary>(path, constraints));
 }
 
-/** Reads at most three year summaries and five activities, however long the history is. */
+/** Reads two or three year summaries and five activities, however long the history is. */
 export async function fetchTrainingOverview(
   uid: string,
   today: LocalDate,

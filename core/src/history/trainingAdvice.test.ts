@@ -1,4 +1,4 @@
-import { assessForm } from './trainingAdvice';
+import { assessFitnessDay, assessForm } from './trainingAdvice';
 
 test.each([
   [26, 'detraining', 'push'],
@@ -11,4 +11,11 @@ test.each([
   [-31, 'overloaded', 'rest'],
 ])('TSB %d is %s, so the advice is %s', (tsb, band, advice) => {
   expect(assessForm(tsb)).toEqual({ band, advice });
+});
+
+test.each([
+  [0.2, 'push'],
+  [40, 'hold'],
+])('at TSB 2 and ATL %d, the advice is %s', (atl, expectedAdvice) => {
+  expect(assessFitnessDay({ atl, tsb: 2 }).advice).toBe(expectedAdvice);
 });

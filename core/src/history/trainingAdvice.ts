@@ -1,3 +1,5 @@
+import type { FitnessDay } from './fitness';
+
 export type TrainingAdvice = 'push' | 'hold' | 'rest';
 export type FormBand = 'detraining' | 'fresh' | 'neutral' | 'productive' | 'overloaded';
 
@@ -14,4 +16,9 @@ export function assessForm(tsb: number): FormAssessment {
   if (form >= -10) return { band: 'neutral', advice: 'hold' };
   if (form >= -30) return { band: 'productive', advice: 'hold' };
   return { band: 'overloaded', advice: 'rest' };
+}
+
+/** Like `assessForm`, except after a long break: TSB returns to zero as CTL and ATL both fade. */
+export function assessFitnessDay({ atl, tsb }: Pick<FitnessDay, 'atl' | 'tsb'>): FormAssessment {
+  return Math.round(atl) === 0 ? { band: 'detraining', advice: 'push' } : assessForm(tsb);
 }

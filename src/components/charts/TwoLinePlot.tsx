@@ -1,9 +1,10 @@
+import { formatNumber } from '@tornante/core/units/numberFormat';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { computeValueAxis, getPlotY } from './chartGeometry';
+import { computeValueAxis, getPlotY, type ValueAxis } from './chartGeometry';
 import { getPointX } from './IndexedChartFrame';
 import { ValueGrid } from './ValueGrid';
 
@@ -21,6 +22,21 @@ export interface PlotLines {
   /** Drawn in front, over a gradient. */
   primary: PlotLine;
   secondary: PlotLine;
+}
+
+function formatTick(tick: number): string {
+  return formatNumber(tick, Number.isInteger(tick) ? 0 : 1);
+}
+
+function computeZeroBasedAxis(values: number[], minSpan: number): ValueAxis {
+  const { top, ticks } = computeValueAxis(values, { minSpan, startsAtZero: true });
+  // One tick above zero is too few to read a value from.
+  const halfSteps = [0, 0.5, 1, 1.5].map((factor) => factor * ticks[1]);
+  return {
+    bottom: -top * BASELINE_FRACTION,
+    top,
+    ticks: ticks.length > 2 ? ticks : halfSteps.filter((tick) => tick <= top),
+  };
 }
 
 interface LinesProps {
@@ -71,7 +87,6 @@ interface TwoLinePlotProps {
   minSpan: number;
   width: number;
   height: number;
-  formatValue: (value: number) => string;
 }
 
 /** A plot for an `IndexedChartFrame`. The shorter line ends early. */
@@ -81,20 +96,18 @@ export function TwoLinePlot({
   minSpan,
   width,
   height,
-  formatValue,
 }: TwoLinePlotProps): ReactElement {
   const styles = useStyles();
   const { primary, secondary } = lines;
   const pointCount = Math.max(primary.values.length, secondary.values.length);
   const axis = useMemo(() => {
     const values = [...primary.values, ...secondary.values];
-    const zeroAxis = computeValueAxis(values, { minSpan, startsAtZero: true });
-    return { ...zeroAxis, bottom: -zeroAxis.top * BASELINE_FRACTION };
+    return computeZeroBasedAxis(values, minSpan);
   }, [primary, secondary, minSpan]);
 
   return (
     <View style={{ height }}>
-      <ValueGrid axis={axis} height={height} formatValue={formatValue} />
+      <ValueGrid axis={axis} height={height} formatValue={formatTick} />
       {width > 0 && (
         <Lines
           lines={lines}

@@ -4,7 +4,7 @@ import {
   getProvisionalEndDate,
   getRecentPeriodStart,
 } from '@tornante/core/history/fitness';
-import type { TrainingRow } from '@tornante/core/history/summaryRow';
+import { selectRowsBetween, type TrainingRow } from '@tornante/core/history/summaryRow';
 import type { LocalDate } from '@tornante/core/time/localDate';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,10 +22,12 @@ import { FormAdvice } from './FormAdvice';
 interface FitnessCardProps {
   rows: TrainingRow[];
   today: LocalDate;
+  /** `rows` can be empty although older activities exist. */
+  hasActivities: boolean;
 }
 
 /** The three numbers show today, or the day that is selected on the chart. */
-export function FitnessCard({ rows, today }: FitnessCardProps): ReactElement {
+export function FitnessCard({ rows, today, hasActivities }: FitnessCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -41,7 +43,8 @@ export function FitnessCard({ rows, today }: FitnessCardProps): ReactElement {
   const { date, tss, ctl, atl, tsb } = days[selectedIndex];
   const isToday = selectedIndex === todayIndex;
   const provisionalEndDate = getProvisionalEndDate(rows);
-  const isLoadMissing = rows.length > 0 && provisionalEndDate === null;
+  const hasRecentActivities = selectRowsBetween(rows, days[0].date, today).length > 0;
+  const isLoadMissing = hasRecentActivities && provisionalEndDate === null;
   const dayTitle = t('history.fitness.dayLoad', { day: formatDay(date), tss: formatNumber(tss) });
 
   return (
@@ -81,7 +84,10 @@ export function FitnessCard({ rows, today }: FitnessCardProps): ReactElement {
             : t('history.fitness.provisionalPastNote')}
         </AppText>
       )}
-      {days[todayIndex].ctl > 0 && <FormAdvice tsb={days[todayIndex].tsb} />}
+      {hasActivities && !hasRecentActivities && (
+<AppText variant="caption" color="textSecondary">{t('history.fitness.noRecentActivities')}</AppText>
+)}
+{hasActivities && !isLoadMissing && <FormAdvice day={days[todayIndex]} />}
       {isLoadMissing && (
         <Notice
           title={t('history.fitness.noLoadTitle')}

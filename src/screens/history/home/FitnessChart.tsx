@@ -1,5 +1,6 @@
 import type { FitnessDay } from '@tornante/core/history/fitness';
 import type { LocalDate } from '@tornante/core/time/localDate';
+import { format, parseISO } from 'date-fns';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -35,7 +36,7 @@ export function FitnessChart({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { formatDate, formatDay, formatNumber, formatSignedNumber } = useFormatters();
+  const { formatDay, formatNumber, formatSignedNumber } = useFormatters();
   const lines = useMemo(
     () => ({
       primary: { values: days.map((day) => day.ctl), color: colors.metric.fitness },
@@ -46,7 +47,7 @@ export function FitnessChart({
 
   const lastIndex = days.length - 1;
   const selectedDay = days[selectedIndex];
-  const isFlat = days[lastIndex].ctl === 0;
+  const isFlat = days.every((day) => Math.round(day.atl) === 0 && Math.round(day.ctl) === 0);
   const provisionalIndexes = days.flatMap(({ date, ctl }, index) =>
     provisionalEndDate !== null && ctl > 0 && date <= provisionalEndDate ? [index] : [],
   );
@@ -63,7 +64,7 @@ export function FitnessChart({
       selectedIndex={selectedIndex}
       onSelect={onSelect}
       xLabels={[
-        ...X_LABEL_INDEXES.map((index) => ({ index, text: formatDate(days[index].date) })),
+        ...X_LABEL_INDEXES.map((index) => ({ index, text: format(parseISO(days[index].date), 'd MMM') })),
         { index: lastIndex, text: t('components.today') },
       ]}
       label={summary}
@@ -93,7 +94,6 @@ export function FitnessChart({
             minSpan={MIN_LOAD_SPAN}
             width={width}
             height={isFlat ? FLAT_PLOT_HEIGHT : PLOT_HEIGHT}
-            formatValue={formatNumber}
           />
           {!isFlat && <FormBars days={days} width={width} />}
         </>

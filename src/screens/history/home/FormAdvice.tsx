@@ -1,4 +1,5 @@
-import { assessForm, type TrainingAdvice } from '@tornante/core/history/trainingAdvice';
+import type { FitnessDay } from '@tornante/core/history/fitness';
+import { assessFitnessDay, type TrainingAdvice } from '@tornante/core/history/trainingAdvice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,9 @@ const ADVICE_APPEARANCE: Record<TrainingAdvice, { icon: IconName; tone: Tone }> 
   rest: { icon: 'moon', tone: 'error' },
 };
 
-export function FormAdvice({ tsb }: { tsb: number }): ReactElement {
+export function FormAdvice({ day }: { day: FitnessDay }): ReactElement {
   const { t } = useTranslation();
-  const { band, advice } = assessForm(tsb);
+  const { band, advice } = assessFitnessDay(day);
   return (
     <Notice
       title={t(`history.advice.${advice}`)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Screen } from '../../../components/common/Screen';
+import { SyncProgress } from '../../../components/sources/SyncProgress';
 import { useToday } from '../../../hooks/useNow';
 import { useResource } from '../../../hooks/useResource';
 import type { TrainingOverview } from '../../../services/historyService';
@@ -21,13 +22,14 @@ function HomeContent({ rows, recentActivities }: TrainingOverview): ReactElement
     return (
       <>
         <NoActivitiesCard />
-        <FitnessCard rows={rows} today={today} />
+        <FitnessCard rows={rows} today={today} hasActivities={false} />
       </>
     );
   }
   return (
     <>
-      <FitnessCard rows={rows} today={today} />
+      <SyncProgress />
+<FitnessCard rows={rows} today={today} hasActivities />
       <WeekCard rows={rows} today={today} />
       <NewMedals today={today} />
       <RecentActivities activities={recentActivities} />

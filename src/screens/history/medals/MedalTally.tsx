@@ -1,4 +1,4 @@
-import { MEDAL_KINDS, type Medal, type MedalKind } from '@tornante/core/history/medal';
+import type { Medal, MedalKind } from '@tornante/core/history/medal';
 import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,8 @@ import { useUser } from '../../../stores/sessionStore';
 import { getTint } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
+const TALLY_KINDS: MedalKind[] = ['powerBest', 'distanceBest', 'climbBest', 'gauntletWin'];
+
 interface MedalTallyProps {
   medals: Medal[];
   selectedKind: MedalKind | null;
@@ -24,7 +26,7 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
   const { t } = useTranslation();
   const styles = useStyles();
   const { sport } = useUser();
-  const tallies = MEDAL_KINDS.map((kind) => ({
+  const tallies = TALLY_KINDS.map((kind) => ({
     kind,
     label: t(`history.medals.kind.${kind}`),
     count: medals.filter((medal) => medal.kind === kind).length,

@@ -1,6 +1,5 @@
-import { BEST_DURATIONS_SEC } from '@tornante/core/analysis/activityAnalysis';
 import { FTP_TEST_DURATION_SEC, type PowerCurvePoint } from '@tornante/core/history/bests';
-import { formatEffortDuration, formatNumber } from '@tornante/core/units/numberFormat';
+import { formatEffortDuration } from '@tornante/core/units/numberFormat';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,10 +12,11 @@ import { useTheme } from '../../../theme/useTheme';
 import { formatPowerIn, type PowerUnit } from './powerUnit';
 
 const PLOT_HEIGHT = 168;
+const LABELED_DURATIONS_SEC = [5, 60, 300, 1200, 7200];
 const MIN_SPANS: Record<PowerUnit, number> = { watts: 100, wattsPerKg: 3 };
 
 interface PowerCurveCardProps {
-  /** At least two points, and as many as `recentCurve`. */
+  /** At least two points, and no fewer than `recentCurve`. */
   allTimeCurve: PowerCurvePoint[];
   recentCurve: PowerCurvePoint[];
   unit: PowerUnit;
@@ -39,7 +39,7 @@ export function PowerCurveCard({ allTimeCurve, recentCurve, unit }: PowerCurveCa
   const allTime = formatPowerIn(unit, allTimeCurve[selectedIndex]);
   const recent = formatPowerIn(unit, recentCurve.at(selectedIndex));
   const xLabels = allTimeCurve.flatMap(({ durationSec }, index) =>
-    BEST_DURATIONS_SEC.some((bestSec) => bestSec === durationSec)
+    LABELED_DURATIONS_SEC.includes(durationSec)
       ? [{ index, text: formatEffortDuration(durationSec) }]
       : [],
   );
@@ -69,7 +69,6 @@ export function PowerCurveCard({ allTimeCurve, recentCurve, unit }: PowerCurveCa
             minSpan={MIN_SPANS[unit]}
             width={width}
             height={PLOT_HEIGHT}
-            formatValue={formatNumber}
           />
         )}
       </IndexedChartFrame>
