@@ -1,36 +1,8 @@
-import type { Activity } from '@tornante/core/history/activity';
-import { getUserCollectionPath } from '@tornante/core/paths';
-
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
-import {
-  clickControl,
-  openScreen,
-  openTab,
-  waitForText,
-  type Scene,
-  type SceneContext,
-} from './scene';
-
-type ActivityPredicate = (activity: Activity) => boolean;
+import { createActivityOpener, type ActivityPredicate } from './activityOpener';
+import { clickControl, openTab, waitForText, type Scene, type SceneContext } from './scene';
 
 const hasClimb: ActivityPredicate = (activity) => activity.climbs.length > 0;
-
-/** Opens the newest matching activity of a demo athlete on `screenName`. */
-function createOpener(
-  athlete: 'rider' | 'runner',
-  isMatch: ActivityPredicate,
-  screenName = 'ActivityDetail',
-): Scene['open'] {
-  return async ({ page, demo }) => {
-    const { firestore } = await import('../../functions/src/common/firebaseApp');
-    const snapshot = await firestore
-      .collection(getUserCollectionPath(demo[athlete].uid, 'activities'))
-      .orderBy('startAt', 'desc')
-      .get();
-    const activity = snapshot.docs.find((document) => isMatch(document.data() as Activity));
-    await openScreen(page, screenName, { activityId: activity?.id });
-  };
-}
 
 function waitForCharts({ page }: SceneContext): Promise<void> {
   return waitForText(page, /Drag across a chart/);
@@ -39,7 +11,9 @@ function waitForCharts({ page }: SceneContext): Promise<void> {
 async function dragAcrossChart(context: SceneContext): Promise<void> {
   const { page } = context;
   await waitForCharts(context);
-  await page.getByTestId('speed-plot').scrollIntoViewIfNeeded();
+  await page
+    .getByTestId('elevation-plot')
+    .evaluate((plot) => plot.scrollIntoView({ block: 'center' }));
   const box = await page.getByTestId('power-plot').boundingBox();
   if (!box) throw new Error('The power chart is not visible');
   await page.mouse.move(box.x + box.width * 0.2, box.y + box.height / 2);
@@ -52,7 +26,7 @@ function defineDetailScene(name: string, buttonNames: (string | RegExp)[]): Scen
   return {
     name,
     email: DEMO_EMAILS.rider,
-    open: createOpener('rider', hasClimb),
+    open: createActivityOpener('rider', hasClimb),
     async prepare({ page }) {
       for (const buttonName of buttonNames) await clickControl(page, buttonName);
     },
@@ -92,34 +66,34 @@ export const scenes: Scene[] = [
     name: 'activity-ride',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 3200,
-    open: createOpener('rider', hasClimb),
+    fullHeight: 2600,
+    open: createActivityOpener('rider', hasClimb),
     prepare: waitForCharts,
   },
   {
     name: 'activity-run',
     email: DEMO_EMAILS.runner,
     fullHeight: 2600,
-    open: createOpener('runner', (activity) => activity.sport === 'run'),
+    open: createActivityOpener('runner', (activity) => activity.sport === 'run'),
     prepare: waitForCharts,
   },
   {
     name: 'activity-indoor',
     email: DEMO_EMAILS.rider,
     fullHeight: 2400,
-    open: createOpener('rider', (activity) => activity.polyline === ''),
+    open: createActivityOpener('rider', (activity) => activity.polyline === ''),
     prepare: waitForCharts,
   },
   {
     name: 'activity-range',
     email: DEMO_EMAILS.rider,
-    open: createOpener('rider', hasClimb),
+    open: createActivityOpener('rider', hasClimb),
     prepare: dragAcrossChart,
   },
   {
     name: 'activity-crop',
     email: DEMO_EMAILS.rider,
-    open: createOpener('rider', hasClimb, 'CropActivity'),
+    open: createActivityOpener('rider', hasClimb, 'CropActivity'),
     prepare: ({ page }) => page.getByLabel('End earlier').click({ clickCount: 60 }),
   },
   defineDetailScene('activity-map', ['Open the full map']),

@@ -1,4 +1,4 @@
-import { addLocalDays, getDeviceDate, type LocalDate } from '@tornante/core/time/localDate';
+import { addLocalDays, getDeviceDate } from '@tornante/core/time/localDate';
 import {
   addMinutes,
   differenceInDays,
@@ -22,7 +22,7 @@ export function formatDate(isoDate: string, now = new Date()): string {
 /** "Today", "Yesterday" or "Thu 5 Mar". */
 export function formatDay(isoDate: string, now = new Date()): string {
   const date = parseISO(isoDate);
-  const localDate: LocalDate = getDeviceDate(date);
+  const localDate = getDeviceDate(date);
   const today = getDeviceDate(now);
   if (localDate === today) return i18n.t('components.today');
   if (localDate === addLocalDays(today, -1)) return i18n.t('components.yesterday');

@@ -29,8 +29,8 @@ test.each([
 });
 
 test.each([
-  [45, '45s'],
-  [2520, '42m'],
+  [45, '45 s'],
+  [2520, '42 min'],
   [3590, '1h 00m'],
   [7500, '2h 05m'],
 ])('formatDuration(%p) is %p', (durationSec, expected) => {

@@ -35,11 +35,11 @@ export function formatClock(durationSec: number | null): string {
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-/** "45s", "42m" or "2h 05m". */
+/** "45 s", "42 min" or "2h 05m". */
 export function formatDuration(durationSec: number): string {
-  if (Math.round(durationSec) < 60) return `${Math.round(durationSec)}s`;
+  if (Math.round(durationSec) < 60) return `${Math.round(durationSec)} s`;
   const totalMinutes = Math.round(durationSec / 60);
-  if (totalMinutes < 60) return `${totalMinutes}m`;
+  if (totalMinutes < 60) return `${totalMinutes} min`;
   return `${formatNumber(Math.floor(totalMinutes / 60))}h ${padTwoDigits(totalMinutes % 60)}m`;
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { hasErrorCode } from '@tornante/core/api/AppError';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -31,7 +32,7 @@ export function ActivityFallback({ title, resource }: ActivityFallbackProps): Re
           <SkeletonBlock height={24} width="60%" />
           <SkeletonLine width="35%" />
           <Card>
-            <SkeletonBlock height={52} width="50%" />
+            <SkeletonBlock height={52} width="50%" style={styles.hero} />
             <SkeletonBlock height={44} />
             <SkeletonBlock height={44} />
           </Card>
@@ -54,3 +55,5 @@ export function ActivityFallback({ title, resource }: ActivityFallbackProps): Re
 
   return <Screen header={<ScreenHeader title={title} />}>{renderContent()}</Screen>;
 }
+
+const styles = StyleSheet.create({ hero: { alignSelf: 'center' } });

@@ -2,7 +2,7 @@ import type { Activity } from '@tornante/core/history/activity';
 import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { SPACING } from '../../theme/tokens';
@@ -14,6 +14,9 @@ import { getActivityTitle, type TitledActivity } from './activityTitle';
 import { RouteThumbnail } from './RouteThumbnail';
 import { ScoreBadge } from './ScoreBadge';
 import { SPORT_ICONS } from './sportIcons';
+
+/** A narrower window fits only two figures on a line. */
+const MIN_WIDTH_FOR_THIRD_FIGURE = 360;
 
 export type ActivityRowData = TitledActivity &
   Pick<Activity, 'localDate' | 'distanceM' | 'movingSec' | 'elevGainM'> &
@@ -31,6 +34,7 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
+  const figureCount = useWindowDimensions().width < MIN_WIDTH_FOR_THIRD_FIGURE ? 2 : 3;
   const { sport, distanceM, movingSec, score, tss = null } = activity;
 
   const title = getActivityTitle(activity);
@@ -71,7 +75,7 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
           {activity.isPrivate && <Icon name="lock-closed" size={12} color={colors.textSecondary} />}
         </View>
         <View style={styles.figures}>
-          {figures.map((figure, index) => (
+          {figures.slice(0, figureCount).map((figure, index) => (
             <AppText key={index} variant="figureSmall" style={styles.figure}>
               {figure}
             </AppText>

@@ -26,6 +26,7 @@ export interface ChartInteractionProps {
   cursor?: CursorValue;
   /** Further moving dots, such as ghosts. */
   markers?: SeriesCursor[];
+  /** The rest of the plot is dimmed. */
   highlight?: ChartRange | null;
   /** Called for a tap and throughout a horizontal drag. `anchorX` is where the touch began. */
   onScrub?: (x: number, anchorX: number) => void;
@@ -118,18 +119,23 @@ export function SeriesChart({
           >
             {width > 0 && (
               <View style={styles.layers}>
-                {highlight && (
-                  <View
-                    style={[
-                      styles.highlight,
-                      {
-                        left: getSeriesFraction(series, highlight.startX) * width,
-                        right: (1 - getSeriesFraction(series, highlight.endX)) * width,
-                      },
-                    ]}
-                  />
-                )}
                 <SeriesPlot values={values} color={color} pointColors={pointColors} {...plot} />
+                {highlight && (
+                  <>
+                    <View
+                      style={[
+                        styles.dimmed,
+                        { left: 0, width: getSeriesFraction(series, highlight.startX) * width },
+                      ]}
+                    />
+                    <View
+                      style={[
+                        styles.dimmed,
+                        { left: getSeriesFraction(series, highlight.endX) * width, right: 0 },
+                      ]}
+                    />
+                  </>
+                )}
                 {markers.map((marker, index) => (
                   <ChartCursor key={index} series={series} {...marker} {...plot} />
                 ))}
@@ -161,11 +167,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   tickLabel: { position: 'absolute', right: 6, marginTop: -TICK_LABEL_HEIGHT / 2 },
   plotColumn: { flex: 1, gap: spacing.xs },
   layers: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  highlight: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    backgroundColor: getTint(colors.text, 0.09),
-  },
+  dimmed: { position: 'absolute', top: 0, bottom: 0, backgroundColor: getTint(colors.card, 0.72) },
   xAxis: { flexDirection: 'row', justifyContent: 'space-between' },
 }));

@@ -1,7 +1,9 @@
 /** The points that a series is resampled to: about one per two pixels of a phone. */
 export const CHART_POINT_COUNT = 160;
 
-const MAX_TICK_INTERVAL_COUNT = 3;
+const MAX_TICK_INTERVAL_COUNT = 3.5;
+/** Each is at most twice the one before, which leaves an axis at least two ticks. */
+const TICK_STEP_FACTORS = [1, 2, 3, 5];
 const DOMAIN_PADDING_FRACTION = 0.08;
 
 export interface ValueAxis {
@@ -22,7 +24,7 @@ export interface AxisOptions {
 function getTickStep(span: number): number {
   const minStep = span / MAX_TICK_INTERVAL_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  return ([1, 2, 5].find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
+  return (TICK_STEP_FACTORS.find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
 }
 
 /** Fits the finite `values`, with ticks at round numbers. */

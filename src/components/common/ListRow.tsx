@@ -58,7 +58,11 @@ export function ListRow({
       );
     }
     if (isChoice) {
-      return isSelected && <Icon name="checkmark-circle" size={22} color={colors.primaryText} />;
+      return isSelected ? (
+        <Icon name="checkmark-circle" size={22} color={colors.primaryText} />
+      ) : (
+        <Icon name="ellipse-outline" size={22} color={colors.textTertiary} />
+      );
     }
     return onPress && <Icon name="chevron-forward" size={18} color={colors.textTertiary} />;
   }

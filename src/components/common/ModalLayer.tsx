@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useTheme } from '../../theme/useTheme';
 
 const FADE_IN = FadeIn.duration(150);
@@ -35,14 +36,7 @@ export function ModalLayer({
   // A portal renders outside the navigator, so the screen's navigation is provided again.
   const navigation = useContext(NavigationContext);
 
-  useEffect(() => {
-    if (!isVisible || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useAndroidBack(isVisible, onClose);
 
   if (!isVisible) return null;
   return (

@@ -46,9 +46,14 @@ export function Screen({
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
+  // Pinned content pads itself by the bottom inset, which the keyboard may cover.
+  const keyboardOffset = bottomBar || !isScrollable ? -bottom : 0;
   return (
-    // The negative offset lets the keyboard cover the bottom inset.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.screen}
+    >
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
         {header}
         {isScrollable ? (

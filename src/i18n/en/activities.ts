@@ -16,8 +16,10 @@ export const activities = {
     allSports: 'All',
     sports: { ride: 'Rides', run: 'Runs', walk: 'Walks' },
     emptyTitle: 'No activities yet',
-    emptyDescription_ride: 'Link a source or import a file, and your rides appear here, scored.',
-    emptyDescription_run: 'Link a source or import a file, and your runs appear here, scored.',
+    emptyDescription_ride:
+      'Tap Sync to link a source, or import a file. Your rides appear here, scored.',
+    emptyDescription_run:
+      'Tap Sync to link a source, or import a file. Your runs appear here, scored.',
     noMatchTitle: 'Nothing matches',
     noMatchDescription: 'Try another sport or a longer period.',
     clearFilters: 'Clear filters',
@@ -171,7 +173,7 @@ export const activities = {
     deleteTitle_ride: 'Delete this ride?',
     deleteTitle_run: 'Delete this run?',
     deleteMessage:
-      'It leaves Tornante with its medals, results and stories. The original on your device or linked service stays as it is.',
+      'Its medals, results and stories are deleted too. The original on your device or linked service stays as it is.',
     saved: 'Saved',
     deleted: 'Activity deleted',
   },

@@ -23,6 +23,7 @@ import { ScoreCard } from './detail/ScoreCard';
 import { StreamSections } from './detail/StreamSections';
 import { SummaryCard } from './detail/SummaryCard';
 import { TrainingLoadCard } from './detail/TrainingLoadCard';
+import { UnrankedNotice } from './detail/UnrankedNotice';
 import { ZonesCard } from './detail/ZonesCard';
 
 export function ActivityDetailScreen({ route }: ScreenProps<'ActivityDetail'>): ReactElement {
@@ -75,6 +76,7 @@ function ActivityDetail({ activity }: { activity: Activity }): ReactElement {
     >
       <ActivityHeading activity={activity} coordinates={coordinates} />
       <SummaryCard activity={activity} />
+      {activity.unrankedReason && <UnrankedNotice reason={activity.unrankedReason} />}
       <ScoreCard activity={activity} />
       <TrainingLoadCard activity={activity} />
       {medals.status === 'ready' && (

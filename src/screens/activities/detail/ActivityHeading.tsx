@@ -11,7 +11,6 @@ import { SPORT_ICONS } from '../../../components/activities/sportIcons';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconDisc } from '../../../components/common/IconDisc';
-import { Notice } from '../../../components/common/Notice';
 import { Tag } from '../../../components/common/Tag';
 import { formatDay, formatTime } from '../../../i18n/dateFormat';
 import { getWordingContext } from '../../../i18n/sportWording';
@@ -35,16 +34,12 @@ interface ActivityHeadingProps {
   coordinates: Coordinate[];
 }
 
-/** The map, the title and date, and whatever sets this activity apart. */
+/** The map, the title and date, and tags for the activity's edits. */
 export function ActivityHeading({ activity, coordinates }: ActivityHeadingProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sport, unrankedReason } = activity;
+  const { sport } = activity;
   const tags = listTags(activity);
-  const unrankedMessage = [
-    t('activities.detail.unrankedMessage'),
-    ...(unrankedReason === 'implausibleSpeed' ? [t('activities.detail.implausibleSpeedHint')] : []),
-  ].join(' ');
   return (
     <>
       {coordinates.length > 0 && (
@@ -79,12 +74,6 @@ export function ActivityHeading({ activity, coordinates }: ActivityHeadingProps)
             <Tag key={key} tone="neutral" icon={icon} label={t(`activities.detail.tags.${key}`)} />
           ))}
         </View>
-      )}
-      {unrankedReason && (
-        <Notice
-          title={t(`activities.detail.unranked.${unrankedReason}`)}
-          message={unrankedMessage}
-        />
       )}
     </>
   );

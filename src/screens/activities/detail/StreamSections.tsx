@@ -10,7 +10,8 @@ import { ErrorState } from '../../../components/common/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../../components/common/Skeleton';
 import { useActivityStream } from '../../../hooks/useActivityStream';
 import { AnalysisCard } from './AnalysisCard';
-import { LapsAndSplits } from './LapsAndSplits';
+import { LapsCard } from './LapsCard';
+import { SplitsCard } from './SplitsCard';
 
 interface StreamSectionsProps {
   activity: Activity;
@@ -29,6 +30,7 @@ export function StreamSections({
   const resource = useActivityStream(activity);
   const storedStream = resource.status === 'ready' ? resource.data : null;
   const { recording, edits } = activity;
+  const isOnFoot = isFootSport(activity.sport);
   const stream = useMemo(
     () =>
       storedStream && storedStream.tSec.length >= 2
@@ -56,6 +58,7 @@ export function StreamSections({
           />
         </Card>
       )}
+      {stream && isOnFoot && <SplitsCard stream={stream} />}
       {stream && (
         // A new crop moves the x axis, so the key drops the selection.
         <AnalysisCard
@@ -66,7 +69,7 @@ export function StreamSections({
         />
       )}
       {children}
-      {stream && <LapsAndSplits stream={stream} isOnFoot={isFootSport(activity.sport)} />}
+      {stream && <LapsCard stream={stream} isOnFoot={isOnFoot} />}
     </>
   );
 }
