@@ -54,7 +54,7 @@ export const scenes: Scene[] = [
     name: 'route-detail-runner',
     email: DEMO_EMAILS.runner,
     open: ({ page }) => openScreen(page, 'RouteDetail', { routeId: 'woods' }),
-    prepare: ({ page }) => clickControl(page, /^Height profile|^Elevation/, 'img'),
+    prepare: ({ page }) => clickControl(page, /^Elevation profile/, 'img'),
   },
   definePlannerScene('route-planner-empty', ({ page }) => tapMap(page)),
   definePlannerScene('route-planner-new', async ({ page }) => {

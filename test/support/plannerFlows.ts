@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import type { Coordinate } from '@tornante/core/geometry/coordinate';
 
 import { fillField, pressControl } from './renderApp';
 
-export function findPlannerMap() {
+function findPlannerMap() {
   return screen.findByLabelText('Map. Tap to add a point.');
 }
 
@@ -17,7 +17,8 @@ export async function tapPlannerMap(coordinates: Coordinate[]) {
 export async function saveDraftAs(name: string) {
   await pressControl('Save route');
   await fillField('Route name', name);
-  await pressControl('Save');
+  const dialog = within(screen.getByLabelText('Name your route'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Save' }));
 }
 
 export async function exportOpenRoute(formatLabel: 'FIT course' | 'GPX track') {

@@ -13,13 +13,15 @@ export const ZIGZAG_COORDINATES: Coordinate[] = [
 /** A saved route along `ZIGZAG_COORDINATES` that climbs evenly from 100 to 200 m. */
 export function buildZigzagRoute(overrides: Partial<Route> = {}): Route {
   const polyline = encodePolyline(ZIGZAG_COORDINATES);
+  const waypoints = [ZIGZAG_COORDINATES[0], ZIGZAG_COORDINATES[3]];
   return {
     id: 'zigzag',
     userId: 'user',
     name: 'Zigzag',
     sport: 'ride',
     surface: 'gravel',
-    waypoints: [ZIGZAG_COORDINATES[0], ZIGZAG_COORDINATES[3]],
+    waypoints,
+    snappedWaypoints: waypoints,
     polyline,
     previewPolyline: polyline,
     distanceM: 3010,

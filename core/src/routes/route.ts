@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { coordinateSchema } from '../api/fieldSchemas';
+import type { Coordinate } from '../geometry/coordinate';
 import { sportSchema, type Sport } from '../users/user';
 
 export const MIN_WAYPOINT_COUNT = 2;
@@ -80,6 +81,8 @@ export interface RoutePlan {
   surfaceBreakdown: Record<Surface, number>;
   surfaceSections: SurfaceSection[];
   cues: Cue[];
+  /** For each waypoint of the request, the spot on a way that the route passes through. */
+  snappedWaypoints: Coordinate[];
 }
 
 /** The document at `users/{uid}/routes/{id}`. */
@@ -97,10 +100,18 @@ export interface Route extends RouteRequest, RoutePlan {
 /** What a list shows of a route. */
 export type RouteSummary = Omit<
   Route,
-  'waypoints' | 'polyline' | 'elevationProfile' | 'surfaceSections' | 'cues'
+  'waypoints' | 'snappedWaypoints' | 'polyline' | 'elevationProfile' | 'surfaceSections' | 'cues'
 >;
 
 export function summarizeRoute(route: Route): RouteSummary {
-  const { waypoints, polyline, elevationProfile, surfaceSections, cues, ...summary } = route;
+  const {
+    waypoints,
+    snappedWaypoints,
+    polyline,
+    elevationProfile,
+    surfaceSections,
+    cues,
+    ...summary
+  } = route;
   return summary;
 }

@@ -136,7 +136,7 @@ describe('the planner', () => {
 
     await saveDraftAs('The sixth');
 
-    await screen.findByText(/unlimited routes/i);
+    await screen.findByText('Save every route you plan');
     await pressControl(/^(Back|Close)$/);
     await pressControl('Save route');
     expect(await screen.findByDisplayValue('The sixth')).toBeOnTheScreen();

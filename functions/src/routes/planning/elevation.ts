@@ -22,10 +22,6 @@ function smoothAltitudes(altM: number[]): number[] {
   });
 }
 
-function computeGainM(altM: number[]): number {
-  return Math.round(sumValues(computeRises(altM, HYSTERESIS_M)));
-}
-
 /** Joins the legs' samples into one evenly spaced series. */
 function resampleAltitudes(
   legs: MeasuredLeg[],
@@ -53,9 +49,11 @@ export function summarizeElevation(
     PROFILE_TOLERANCE_M,
     true,
   );
+  const elevGainM = Math.round(sumValues(computeRises(altM, HYSTERESIS_M)));
+  const netRiseM = Math.round(altM[intervalCount] - altM[0]);
   return {
-    elevGainM: computeGainM(altM),
-    elevLossM: computeGainM([...altM].reverse()),
+    elevGainM,
+    elevLossM: Math.max(0, elevGainM - netRiseM),
     elevationProfile: {
       distanceM: points.map(({ x }) => Math.round(x)),
       altM: points.map(({ y }) => roundToDecimals(y, 1)),

@@ -49,7 +49,7 @@ function moveToConnectedWays(waypoints: Coordinate[], legs: RoutedLeg[]): Coordi
   });
 }
 
-/** The legs of a continuous route, without the empty ones between repeated waypoints. */
+/** One leg for each pair of consecutive waypoints. Each begins where the previous one ends. */
 export async function findRouteLegs(actor: Actor, request: RouteRequest): Promise<RoutedLeg[]> {
   let legs = await requestLegs(actor, request);
   if (findGapIndex(legs) >= 0) {
@@ -58,5 +58,14 @@ export async function findRouteLegs(actor: Actor, request: RouteRequest): Promis
   }
   const gapIndex = findGapIndex(legs);
   if (gapIndex >= 0) throw createNoPathError(gapIndex);
-  return legs.filter(({ summary }) => summary.length * 1000 > JOIN_TOLERANCE_M);
+  return legs;
+}
+
+/** False for the leg between two waypoints on one spot. */
+export function hasLength({ summary }: RoutedLeg): boolean {
+  return summary.length * 1000 > JOIN_TOLERANCE_M;
+}
+
+export function listSnappedWaypoints(legs: RoutedLeg[]): Coordinate[] {
+  return [legs[0].points[0], ...legs.map(({ points }) => points[points.length - 1])];
 }

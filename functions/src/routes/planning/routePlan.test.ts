@@ -133,7 +133,15 @@ describe('a planned route', () => {
   });
 
   test('is the same with a repeated waypoint', async () => {
-    expect(await planRoute([south, south, east])).toEqual(await planRoute([south, east]));
+    const { snappedWaypoints, ...expectedPlan } = await planRoute([south, east]);
+
+    expect(await planRoute([south, south, east])).toMatchObject(expectedPlan);
+  });
+
+  test('says where on the road each waypoint lies', async () => {
+    const { snappedWaypoints } = await planRoute([south, { lat: 45.51, lng: 10.512 }, north]);
+
+    expect(snappedWaypoints).toEqual([south, HALFWAY_UP, north]);
   });
 
   test('may have 100 waypoints', async () => {

@@ -7,7 +7,7 @@ import { buildCues } from './cues';
 import { summarizeElevation } from './elevation';
 import { buildGeometry } from './geometry';
 import type { MeasuredLeg } from './measuredLeg';
-import { findRouteLegs } from './routeLegs';
+import { findRouteLegs, hasLength, listSnappedWaypoints } from './routeLegs';
 import { checkInsideRegion, checkMaxDistance, checkMinDistance } from './routeRefusals';
 import { summarizeSurfaces } from './surfaces';
 
@@ -18,7 +18,8 @@ export async function computeRoutePlan(
   checkInsideRegion(request.waypoints, bounds);
   checkMaxDistance(computeCumulativeDistancesM(request.waypoints).at(-1) ?? 0, request.sport);
 
-  const routedLegs = await findRouteLegs(actor, request);
+  const allLegs = await findRouteLegs(actor, request);
+  const routedLegs = allLegs.filter(hasLength);
   const { polyline, distanceM, shapeDistancesM } = buildGeometry(
     routedLegs.flatMap(({ points }) => points),
   );
@@ -42,5 +43,6 @@ export async function computeRoutePlan(
     ...summarizeElevation(legs, distanceM),
     ...summarizeSurfaces(legs),
     cues: buildCues(legs),
+    snappedWaypoints: listSnappedWaypoints(allLegs),
   };
 }

@@ -11,6 +11,9 @@ import { useTheme } from '../../../theme/useTheme';
 import { MapCredit } from '../plan/MapCredit';
 import type { PlanView } from '../plan/usePlanView';
 
+/** Keeps the route clear of the button and the credit. */
+const MAP_PADDING = { right: 36, bottom: SPACING.xs };
+
 /** It stays in place while the details scroll, since they mark spots and stretches on it. */
 export function RouteDetailMap({ view }: { view: PlanView }): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ export function RouteDetailMap({ view }: { view: PlanView }): ReactElement {
         ref={view.mapRef}
         isInteractive
         bounds={bounds}
+        padding={MAP_PADDING}
         lines={view.lines}
         markers={buildEndpointMarkers(colors, view.coordinates)}
         movingMarkers={view.movingMarkers}

@@ -15,15 +15,21 @@ import { useTheme } from '../../../theme/useTheme';
 import { describeRouteKind } from '../plan/describeRouteKind';
 import { SurfaceBar } from '../plan/SurfaceBar';
 
-export function RouteCard({ route, onPress }: { route: RouteSummary; onPress: () => void }): ReactElement {
+export function RouteCard({
+  route,
+  onPress,
+}: {
+  route: RouteSummary;
+  onPress: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance, formatHeight, formatDuration, formatDate } = useFormatters();
-  const subtitle = `${describeRouteKind(route)} · ${formatDate(route.updatedAt)}`;
+  const { formatDistance, formatHeight, formatDuration } = useFormatters();
   const distance = formatDistance(route.distanceM).text;
   const ascent = formatHeight(route.elevGainM).text;
   const duration = formatDuration(estimateDurationSec(route, route.sport));
-  const labelParts = [route.name, subtitle, distance, `${t('routes.plan.ascent')} ${ascent}`, duration];
+  const subtitle = `${describeRouteKind(route)} · ${duration}`;
+  const labelParts = [route.name, subtitle, distance, `${t('routes.plan.ascent')} ${ascent}`];
   return (
     <Card padding="none" onPress={onPress} accessibilityLabel={labelParts.join(', ')}>
       <View style={styles.row}>
@@ -34,7 +40,12 @@ export function RouteCard({ route, onPress }: { route: RouteSummary; onPress: ()
           </AppText>
           <View style={styles.iconText}>
             <Icon name={SPORT_ICONS[route.sport]} size={13} color={colors.textSecondary} />
-            <AppText variant="detail" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.subtitle}
+            >
               {subtitle}
             </AppText>
           </View>
@@ -44,9 +55,6 @@ export function RouteCard({ route, onPress }: { route: RouteSummary; onPress: ()
               <Icon name="trending-up" size={14} color={colors.metric.elevation} />
               <AppText variant="figureSmall">{ascent}</AppText>
             </View>
-            <AppText variant="figureSmall" color="textSecondary">
-              {duration}
-            </AppText>
           </View>
           <SurfaceBar breakdown={route.surfaceBreakdown} height={4} />
         </View>
@@ -60,5 +68,11 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: SPACING.xxs, paddingEnd: SPACING.xs },
   iconText: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   subtitle: { flexShrink: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, marginTop: SPACING.xxs, marginBottom: 6 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    marginTop: SPACING.xxs,
+    marginBottom: 6,
+  },
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
 import type { ResourceView } from '../../../hooks/useResource';
-import { RADII } from '../../../theme/tokens';
+import { SPACING } from '../../../theme/tokens';
 
 interface PendingRouteProps {
   title: string;
@@ -20,13 +21,22 @@ export function PendingRoute({ title, resource }: PendingRouteProps): ReactEleme
         <ErrorState error={resource.error} onRetry={resource.refresh} />
       ) : (
         <Skeleton>
-          <SkeletonBlock height={240} radius={RADII.sheet} />
+          <SkeletonBlock height={300} width="auto" radius={0} style={styles.map} />
           <SkeletonBlock height={28} width="70%" />
           <SkeletonLine width="40%" />
-          <SkeletonBlock height={44} />
+          <View style={styles.stats}>
+            {[0, 1, 2].map((index) => (
+              <SkeletonBlock key={index} height={44} width="28%" />
+            ))}
+          </View>
           <SkeletonBlock height={128} />
         </Skeleton>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { marginHorizontal: -SPACING.gutter, marginTop: -SPACING.sm },
+  stats: { flexDirection: 'row', justifyContent: 'space-between' },
+});

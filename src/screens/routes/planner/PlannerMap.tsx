@@ -31,13 +31,14 @@ interface PlannerMapProps {
   request: RouteRequest;
   dispatch: (action: DraftAction) => void;
   view: PlanView;
+  snapWaypoint: (waypoint: Coordinate) => Coordinate;
   /** The waypoint that routing refused. */
   faultIndex: number | null;
   padding: Pick<MapPadding, 'top' | 'bottom'>;
 }
 
 export function PlannerMap(props: PlannerMapProps): ReactElement {
-  const { savedRoute, request, dispatch, view, faultIndex, padding } = props;
+  const { savedRoute, request, dispatch, view, snapWaypoint, faultIndex, padding } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const waypointCount = request.waypoints.length;
@@ -73,7 +74,10 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
       <ActivityIndicator
         aria-label={t('components.loading')}
         color={colors.primary}
-        style={[StyleSheet.absoluteFill, { paddingBottom: padding.bottom, backgroundColor: colors.map.land }]}
+        style={[
+          StyleSheet.absoluteFill,
+          { paddingBottom: padding.bottom, backgroundColor: colors.map.land },
+        ]}
       />
     );
   }
@@ -88,6 +92,7 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
         markers={buildWaypointMarkers({
           colors,
           request,
+          snapWaypoint,
           highlightedIndex: selection?.index ?? faultIndex,
           onPress: (index) => setSelection({ mode: 'menu', index, request }),
           onMove: (index, coordinate) => dispatch({ type: 'move', index, coordinate }),
@@ -103,7 +108,12 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
           <AppText role="alert" variant="label" color="onOverlay" style={styles.hintText}>
             {t('routes.planner.insertHint', { number })}
           </AppText>
-          <IconButton icon="close" color={colors.onOverlay} label={t('common.cancel')} onPress={() => setSelection(null)} />
+          <IconButton
+            icon="close"
+            color={colors.onOverlay}
+            label={t('common.cancel')}
+            onPress={() => setSelection(null)}
+          />
         </MapPanel>
       )}
       <ActionSheet
@@ -117,6 +127,15 @@ export function PlannerMap(props: PlannerMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', start: SPACING.md, end: SPACING.md, flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingStart: SPACING.lg, paddingEnd: SPACING.xs },
+  hint: {
+    position: 'absolute',
+    start: SPACING.md,
+    end: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 0,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.xs,
+  },
   hintText: { flex: 1 },
 });

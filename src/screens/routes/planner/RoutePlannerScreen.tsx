@@ -81,6 +81,7 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   return (
     <Screen
       isScrollable={false}
+      contentStyle={styles.content}
       header={
         <ScreenHeader
           title={t(isEditing ? 'routes.planner.editTitle' : 'routes.newRoute')}
@@ -94,6 +95,7 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
         request={request}
         dispatch={dispatch}
         view={view}
+        snapWaypoint={state.snapWaypoint}
         faultIndex={getFaultIndex(state)}
         padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheet.height }}
       />
@@ -127,6 +129,7 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
 }
 
 const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
+  content: { overflow: 'hidden' },
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     borderTopLeftRadius: radii.sheet,

@@ -29,7 +29,12 @@ interface SaveRouteButtonProps {
 }
 
 /** Asks for a name unless the route has one. Past the free limit, it opens the premium offer. */
-export function SaveRouteButton({ savedRoute, request, plan, onSaved }: SaveRouteButtonProps): ReactElement {
+export function SaveRouteButton({
+  savedRoute,
+  request,
+  plan,
+  onSaved,
+}: SaveRouteButtonProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
@@ -51,7 +56,10 @@ export function SaveRouteButton({ savedRoute, request, plan, onSaved }: SaveRout
     navigation.navigate('Premium', { reason: 'routeLimit' });
   }
 
-  const saveAction = useAction(saveDraft, { successMessage: t('routes.planner.saved'), onError: handleSaveError });
+  const saveAction = useAction(saveDraft, {
+    successMessage: t('routes.planner.saved'),
+    onError: handleSaveError,
+  });
   const defaultName = t('routes.planner.defaultName', {
     kind: describeRouteKind(request),
     distance: formatDistance(plan?.distanceM ?? 0, 1).text,
@@ -82,4 +90,6 @@ export function SaveRouteButton({ savedRoute, request, plan, onSaved }: SaveRout
   );
 }
 
-const styles = StyleSheet.create({ button: { marginEnd: SPACING.xs } });
+const styles = StyleSheet.create({
+  button: { marginEnd: SPACING.xs, paddingHorizontal: SPACING.xxl },
+});

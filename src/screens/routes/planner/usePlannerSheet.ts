@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
@@ -30,7 +31,7 @@ export function usePlannerSheet(canExpand: boolean, fitMap: () => void): Planner
     isFitPending.current = shouldExpand !== isExpanded;
     setIsOpen(shouldExpand);
   }
-  useAndroidBack(isExpanded, () => setExpanded(false));
+  useAndroidBack(useIsFocused() && isExpanded, () => setExpanded(false));
 
   return {
     isExpanded,

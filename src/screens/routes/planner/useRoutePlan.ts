@@ -1,3 +1,4 @@
+import type { Coordinate } from '@tornante/core/geometry/coordinate';
 import type { RoutePlan, RouteRequest } from '@tornante/core/routes/route';
 import { isRoutable } from '@tornante/core/routes/routeDraft';
 import { useEffect, useState } from 'react';
@@ -13,6 +14,12 @@ export type PlanState =
   | { status: 'ready'; plan: RoutePlan }
   | { status: 'error'; plan: null; error: unknown };
 
+interface PlanControls {
+  retry: () => void;
+  /** Where the shown plan passes through `waypoint`; `waypoint` itself if it is new since then. */
+  snapWaypoint: (waypoint: Coordinate) => Coordinate;
+}
+
 interface PlanResult {
   request: RouteRequest;
   state: PlanState;
@@ -22,7 +29,7 @@ interface PlanResult {
 export function useRoutePlan(
   request: RouteRequest,
   initialPlan: RoutePlan | null,
-): PlanState & { retry: () => void } {
+): PlanState & PlanControls {
   const [result, setResult] = useState<PlanResult | null>(
     initialPlan && { request, state: { status: 'ready', plan: initialPlan } },
   );
@@ -53,10 +60,14 @@ export function useRoutePlan(
     if (!isOffline) setResult(discardFailure);
   }, [isOffline]);
 
-  const retry = (): void => setResult(discardFailure);
-  if (!isRoutable(request)) return { status: 'idle', plan: null, retry };
-  if (isAnswered) return { ...result.state, retry };
-  return { status: 'planning', plan: result?.state.plan ?? null, retry };
+  const controls: PlanControls = {
+    retry: () => setResult(discardFailure),
+    snapWaypoint: (waypoint) =>
+      result?.state.plan?.snappedWaypoints[result.request.waypoints.indexOf(waypoint)] ?? waypoint,
+  };
+  if (!isRoutable(request)) return { status: 'idle', plan: null, ...controls };
+  if (isAnswered) return { ...result.state, ...controls };
+  return { status: 'planning', plan: result?.state.plan ?? null, ...controls };
 }
 
 /** Without a result, the request is sent again. */

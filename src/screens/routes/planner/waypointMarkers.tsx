@@ -12,13 +12,19 @@ import { MIN_TOUCH_SIZE, RADII, TEXT_VARIANTS } from '../../../theme/tokens';
 interface WaypointMarkerOptions {
   colors: Palette;
   request: RouteRequest;
+  snapWaypoint: (waypoint: Coordinate) => Coordinate;
   /** The waypoint that an error or an open menu is about. */
   highlightedIndex: number | null;
   onPress: (index: number) => void;
   onMove: (index: number, coordinate: Coordinate) => void;
 }
 
-function renderHandle(colors: Palette, number: number, fillColor: string, ringColor: string): ReactElement {
+function renderHandle(
+  colors: Palette,
+  number: number,
+  fillColor: string,
+  ringColor: string,
+): ReactElement {
   return (
     <View style={styles.target}>
       <View style={[styles.handle, { backgroundColor: fillColor, borderColor: ringColor }]}>
@@ -32,7 +38,7 @@ function renderHandle(colors: Palette, number: number, fillColor: string, ringCo
 
 /** Numbered, draggable handles: green at the start and red at the end. */
 export function buildWaypointMarkers(options: WaypointMarkerOptions): MapMarker[] {
-  const { colors, request, highlightedIndex, onPress, onMove } = options;
+  const { colors, request, snapWaypoint, highlightedIndex, onPress, onMove } = options;
   const { start, finish, route, markerRing } = colors.map;
   const lastIndex = request.waypoints.length - 1;
 
@@ -42,7 +48,7 @@ export function buildWaypointMarkers(options: WaypointMarkerOptions): MapMarker[
     return index === lastIndex ? [finish, markerRing] : [markerRing, route];
   }
 
-  const markers = request.waypoints.map((coordinate, index): MapMarker => {
+  const markers = request.waypoints.map(snapWaypoint).map((coordinate, index): MapMarker => {
     const [fillColor, ringColor] = getHandleColors(index);
     return {
       // A dragged marker keeps its own position, so one that is moved back needs a new id.
@@ -59,7 +65,19 @@ export function buildWaypointMarkers(options: WaypointMarkerOptions): MapMarker[
 }
 
 const styles = StyleSheet.create({
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
-  handle: { minWidth: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill, borderWidth: 3 },
+  target: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handle: {
+    minWidth: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+  },
   number: { ...TEXT_VARIANTS.caption, fontSize: 12, fontWeight: '800' },
 });
