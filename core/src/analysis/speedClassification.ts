@@ -58,16 +58,17 @@ export function hasImplausibleSpeed(stream: Stream, sport: Sport): boolean {
   return isImplausible;
 }
 
-/** The sport of a recording that names none. Without movement it is a ride on a trainer. */
+/** The sport of a recording that names none. Without movement, power or cadence mean a trainer. */
 export function classifySport(stream: Stream): Sport {
   const movement = computeMovement(stream);
-  if (!movement) return 'ride';
+  const stationarySport = stream.powerW || stream.cadence ? 'ride' : 'walk';
+  if (!movement) return stationarySport;
   const totalSec = movement.timerSec[movement.timerSec.length - 1];
   const speedsKmPerHour: number[] = [];
   forEachWindow(movement, Math.min(CLASSIFICATION_WINDOW_SEC, totalSec), (kmPerHour) => {
     if (kmPerHour > MIN_MOVING_KM_PER_HOUR) speedsKmPerHour.push(kmPerHour);
   });
-  if (speedsKmPerHour.length === 0) return 'ride';
+  if (speedsKmPerHour.length === 0) return stationarySport;
   const fastKmPerHour = computePercentile(speedsKmPerHour, CLASSIFICATION_PERCENTILE);
   if (fastKmPerHour >= MIN_RIDE_KM_PER_HOUR) return 'ride';
   return fastKmPerHour >= MIN_RUN_KM_PER_HOUR ? 'run' : 'walk';

@@ -42,6 +42,16 @@ describe('time', () => {
     expect(normalizeSamples(samples).stream.pauses).toEqual([{ startSec: 100, endSec: 2_600_100 }]);
   });
 
+  test('samples from before the clock was set move up to the rest', () => {
+    const samples = buildSamples(200, (index) => ({
+      epochSec: index + (index < 60 ? 0 : 1_000_000_000),
+    }));
+
+    const { startAt, stream } = normalizeSamples(samples);
+
+    expect([startAt, stream.tSec.at(-1)]).toEqual(['2001-09-09T01:46:40.000Z', 199]);
+  });
+
   test('fewer than two distinct seconds are refused', () => {
     expect(() => normalizeSamples(buildTimedSamples([5, 5, NaN]))).toThrow(
       expect.objectContaining({ code: 'noSamples' }),

@@ -1,4 +1,4 @@
-import { millisecondsInSecond, secondsInDay } from 'date-fns/constants';
+import { millisecondsInSecond } from 'date-fns/constants';
 
 import { AppError } from '../api/AppError';
 import { computeHaversineM } from '../geometry/coordinate';
@@ -8,6 +8,7 @@ import { assertSampleCount } from './importLimits';
 import { findOutliers, isAltitudeJump, isDistanceJump } from './outliers';
 import { findPauses } from './pauses';
 import type { Recording, TimeRange } from './recording';
+import { orderSamples } from './sampleOrder';
 import {
   buildChannels,
   CHANNEL_SCALES,
@@ -26,8 +27,6 @@ export interface RawTiming {
   lapStartsEpochSec?: number[];
 }
 
-const MAX_EPOCH_SEC = Date.UTC(2100, 0, 1) / millisecondsInSecond;
-
 /** A value outside its inclusive range is a sensor fault and counts as missing. */
 const VALID_RANGES: Record<RawField, [min: number, max: number]> = {
   distanceM: [0, Number.MAX_SAFE_INTEGER],
@@ -39,15 +38,6 @@ const VALID_RANGES: Record<RawField, [min: number, max: number]> = {
   cadence: [0, 250],
   speedMPerSec: [0, 70],
 };
-
-/** Samples in time order, without those that a faulty clock put far from the others. */
-function orderSamples(samples: RawSample[]): RawSample[] {
-  const ordered = samples
-    .filter(({ epochSec }) => epochSec >= 0 && epochSec <= MAX_EPOCH_SEC)
-    .sort((a, b) => a.epochSec - b.epochSec);
-  const outliers = new Set(findOutliers(ordered, (a, b) => b.epochSec - a.epochSec > secondsInDay));
-  return outliers.size === 0 ? ordered : ordered.filter((sample) => !outliers.has(sample));
-}
 
 /** One row per whole second: some devices split a second's values over several samples. */
 function assignRows(samples: RawSample[]): { epochSec: number[]; rowIndexes: number[] } {

@@ -88,12 +88,16 @@ function readSportLabel({ sport, sub_sport: subSport }: FitMessage = {}): string
 
 /** A file that was cut off before its session message still has one implicit session. */
 function listSessions({ sessions, sports, laps }: FitMessages): FitMessage[] {
-  const timedSessions = sessions
-    .filter((session) => !Number.isNaN(readEpochSec(session.start_time)))
-    .sort((a, b) => readEpochSec(a.start_time) - readEpochSec(b.start_time));
-  if (timedSessions.length > 1) return timedSessions;
+  // Some devices write the same session more than once; the last copy is the complete one.
+  const sessionsByStart = new Map(
+    sessions.map((session) => [readEpochSec(session.start_time), session]),
+  );
+  sessionsByStart.delete(NaN);
+  if (sessionsByStart.size > 1) {
+    return [...sessionsByStart].sort(([a], [b]) => a - b).map(([, session]) => session);
+  }
   const { sport, sub_sport } = sports[0] ?? laps[0] ?? {};
-  return [{ sport, sub_sport, ...sessions[0] }];
+  return [{ sport, sub_sport, ...sessions[sessions.length - 1] }];
 }
 
 /** One activity per session. A session's samples reach up to the start of the next one. */

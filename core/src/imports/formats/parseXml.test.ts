@@ -54,6 +54,7 @@ test('a track without times is a course', () => {
 test.each([
   ['MountainBikeRide', { sport: 'ride', isEBike: false }],
   ['e_bike_fitness', { sport: 'ride', isEBike: true }],
+  ['cycling_mixed_surface', { sport: 'ride' }],
   ['17', { sport: 'ride', isVirtual: true }],
   ['Trail Running', { sport: 'run' }],
   ['hiking', { sport: 'walk' }],

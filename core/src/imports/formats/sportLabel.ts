@@ -13,7 +13,7 @@ const LABELS_BY_TYPE_CODE = new Map([
 ]);
 
 const OTHER_SPORT_PATTERN =
-  /swim|\bski|ski(ing)?\b|snowboard|skat(e|ing)|\brow(ing)?\b|kayak|canoe|paddl|surf|sail|motor|driv(e|ing)|horse|fl(y|ight)|golf|yoga|strength|elliptical|transition/;
+  /swim|\bski|ski(ing)?\b|snowboard|skat(e|ing)|\brow(ing)?\b|kayak|canoe|paddl|surf(ing)?\b|sail|motor|driv(e|ing)|horse|fl(y|ight)|golf|yoga|strength|elliptical|transition/;
 
 const SPORT_PATTERNS: [Sport, RegExp][] = [
   ['ride', /cycl|bik(e|ing)|rid(e|ing)\b|mtb|gravel|\bspin/],
