@@ -10,6 +10,7 @@ const REACT_NATIVE_PACKAGES =
 const BACKEND_SETUP_FILES = [
   '<rootDir>/test/support/setup/disableKeepAlive.js',
   '<rootDir>/test/support/setup/closeConnections.ts',
+  '<rootDir>/test/support/setup/retryEmulatorFaults.ts',
 ];
 
 const SHARED_OPTIONS = {

@@ -18,7 +18,7 @@ import { SessionSwitch } from './navigation/SessionSwitch';
 import { setConnection, type FirebaseConnection } from './services/firebaseConnection';
 import { appearanceStore } from './stores/appearanceStore';
 import { useIsOffline } from './stores/networkStore';
-import { startSession } from './stores/sessionStore';
+import { startSession, useSession } from './stores/sessionStore';
 import type { ColorScheme } from './theme/theme';
 import { ThemeProvider } from './theme/ThemeProvider';
 
@@ -36,6 +36,7 @@ function usePreferredColorScheme(): ColorScheme {
 export function App({ connection, adapters }: AppProps): ReactElement {
   const colorScheme = usePreferredColorScheme();
   const isOffline = useIsOffline();
+  const session = useSession();
   useFonts(Ionicons.font);
 
   // No screen renders until the session has started, so none sees the adapters unset.
@@ -52,9 +53,10 @@ export function App({ connection, adapters }: AppProps): ReactElement {
         <ThemeProvider colorScheme={colorScheme}>
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
           <ErrorBoundary>
-            <Portal.Host>
+            {/* The key closes open sheets together with the screens that they belong to. */}
+            <Portal.Host key={session.status}>
               <OfflineBanner isVisible={isOffline} />
-              <SessionSwitch />
+              <SessionSwitch session={session} />
             </Portal.Host>
           </ErrorBoundary>
           <ToastHost />

@@ -1,4 +1,4 @@
-import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { isFootSport, isPremium } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,6 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactEl
   const { t } = useTranslation();
   const user = useUser();
   const { top, bottom } = useSafeAreaInsets();
-  const isOpen = useDrawerStatus() === 'open';
   const items = MENU_ITEMS.filter(
     ({ route }) => route !== 'PowerBests' || !isFootSport(user.sport),
   );
@@ -41,7 +40,6 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactEl
 
   return (
     <ScrollView
-      aria-hidden={!isOpen}
       contentContainerStyle={[
         styles.content,
         { paddingTop: top + SPACING.xxl, paddingBottom: bottom + SPACING.xxl },

@@ -5,7 +5,7 @@ import { ProfileErrorScreen } from '../screens/account/ProfileErrorScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { SourcesStep } from '../screens/account/SourcesStep';
 import { StartingScreen } from '../screens/account/StartingScreen';
-import { useSession } from '../stores/sessionStore';
+import type { Session } from '../stores/sessionStore';
 import { AppNavigator } from './AppNavigator';
 import { createStack } from './createStack';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -13,8 +13,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 // The link buttons load their data while their screen has focus, so this step needs a navigator.
 const SourcesStack = createStack({ Sources: SourcesStep });
 
-export function SessionSwitch(): ReactElement {
-  const session = useSession();
+export function SessionSwitch({ session }: { session: Session }): ReactElement {
   switch (session.status) {
     case 'starting':
       return <StartingScreen />;

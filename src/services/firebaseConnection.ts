@@ -6,7 +6,7 @@ import {
   type Auth,
   type Persistence,
 } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export type { FirebaseOptions };
@@ -39,4 +39,11 @@ export function setConnection(connection: FirebaseConnection): void {
 export function getConnection(): FirebaseConnection {
   if (!currentConnection) throw new Error('getConnection was called before setConnection');
   return currentConnection;
+}
+
+/** After a failure the SDK waits up to a minute before it reconnects. This skips the wait. */
+export async function reconnectFirestore(): Promise<void> {
+  const { firestore } = getConnection();
+  // The SDK runs both in order, ahead of any read that follows.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }

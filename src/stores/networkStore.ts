@@ -16,6 +16,14 @@ function selectIsOffline({ isDeviceConnected, disconnectedIds }: NetworkState): 
   return !isDeviceConnected || disconnectedIds.length > 0;
 }
 
+/** True when the device has just regained its network, or the server has just stopped answering. */
+export function needsReconnect(state: NetworkState, previousState: NetworkState): boolean {
+  if (!state.isDeviceConnected) return false;
+  return (
+    !previousState.isDeviceConnected || (selectIsOffline(state) && !selectIsOffline(previousState))
+  );
+}
+
 export function useIsOffline(): boolean {
   return networkStore(selectIsOffline);
 }

@@ -3,11 +3,12 @@ import { useStore } from 'zustand';
 
 import { getAdapters } from '../adapters/adapters';
 import { watchAccount, type Account } from '../services/authService';
+import { reconnectFirestore } from '../services/firebaseConnection';
 import { clearOfflineCache } from '../services/offlineCache';
 import { watchUser } from '../services/userService';
 import { accountStore, createAccountScopedStore, resetAccountStores } from './accountStore';
 import { reportIfUnexpected, sendPendingCrashReport } from './crashReporting';
-import { networkStore, setDeviceConnected } from './networkStore';
+import { needsReconnect, networkStore, setDeviceConnected } from './networkStore';
 import { createLiveResourceStore } from './resources/resourceStore';
 
 export type Session =
@@ -49,9 +50,13 @@ function switchAccount(account: Account | null | undefined): void {
 /** Follows the network and the sign-in until the returned function is called. */
 export function startSession(): () => void {
   const stopWatchingNetwork = getAdapters().networkStatus.subscribe(setDeviceConnected);
+  const stopReconnecting = networkStore.subscribe((state, previousState) => {
+    if (needsReconnect(state, previousState)) reconnectFirestore().catch(reportIfUnexpected);
+  });
   const stopWatchingAccount = watchAccount(switchAccount);
   return () => {
     stopWatchingAccount();
+    stopReconnecting();
     stopWatchingNetwork();
     switchAccount(undefined);
   };

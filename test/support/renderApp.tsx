@@ -43,7 +43,8 @@ export function pressTab(name: string) {
 
 export async function openFromDrawer(name: string) {
   await pressControl('Open menu');
-  await pressControl(name, 'menuitem');
+  // The drawer reveals itself to screen readers through an animated prop, which Jest never updates.
+  await userEvent.press(await screen.findByRole('menuitem', { name, includeHiddenElements: true }));
 }
 
 /** Replaces the text of the field with this label. */
