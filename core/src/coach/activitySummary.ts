@@ -5,6 +5,7 @@ import { sumValues } from '../numeric/statistics';
 import { formatDuration, formatEffortDuration, formatNumber } from '../units/numberFormat';
 import { createUnitFormatters, formatHeartRate, formatPower } from '../units/unitFormatters';
 import { isFootSport, SPORTS, type UnitSystem } from '../users/user';
+import { formatSummaryDate } from './summaryDate';
 import type { CoachActivity, SummaryInput } from './summaryInput';
 
 const LISTED_ACTIVITY_COUNT = 14;
@@ -20,9 +21,9 @@ function describePowerBests({ rows, today }: SummaryInput): string[] {
   return computeBests(rows).map((allTime) => {
     const recent = recentBests.find(({ durationSec }) => durationSec === allTime.durationSec);
     const label = `${formatEffortDuration(allTime.durationSec)} power`;
-    const allTimeText = `all-time best ${formatPower(allTime.watts).text} on ${allTime.localDate}`;
+    const allTimeText = `all-time best ${formatPower(allTime.watts).text} on ${formatSummaryDate(allTime.localDate)}`;
     if (!recent) return `${label}: none in ${RECENT_PERIOD_DAYS} days; ${allTimeText}`;
-    const recentText = `${formatPower(recent.watts).text} (${formatNumber(recent.wattsPerKg, 1)} W/kg) on ${recent.localDate}`;
+    const recentText = `${formatPower(recent.watts).text} (${formatNumber(recent.wattsPerKg, 1)} W/kg) on ${formatSummaryDate(recent.localDate)}`;
     return recent.activityId === allTime.activityId
       ? `${label}: ${recentText}, the all-time best`
       : `${label}: ${recentText}, ${formatNumber((100 * recent.watts) / allTime.watts)}% of the ${allTimeText}`;
@@ -37,7 +38,7 @@ export function describeBests(input: SummaryInput): string[] {
       .filter((activity) => activity.sport === sport && activity.distanceM > 0)
       .sort((a, b) => b.distanceM - a.distanceM);
     if (!longest) return [];
-    return `Longest ${sport} in ${RECENT_PERIOD_DAYS} days: ${formatDistance(longest.distanceM).text} on ${longest.localDate}`;
+    return `Longest ${sport} in ${RECENT_PERIOD_DAYS} days: ${formatDistance(longest.distanceM).text} on ${formatSummaryDate(longest.localDate)}`;
   });
   return [...(isFootSport(user.sport) ? [] : describePowerBests(input)), ...longestLines];
 }
@@ -72,7 +73,7 @@ function describeActivity(activity: CoachActivity, units: UnitSystem, showsPower
     avgHr !== null && `average ${formatHeartRate(avgHr).text}`,
     tss === null ? 'no TSS' : `TSS ${formatNumber(tss)}${estimateNote}`,
   ];
-  return `${activity.localDate} ${sport}: ${figures.filter(Boolean).join(', ')}`;
+  return `${formatSummaryDate(activity.localDate)} ${sport}: ${figures.filter(Boolean).join(', ')}`;
 }
 
 export function describeLatestActivities({ user, activities }: SummaryInput): string[] {

@@ -5,11 +5,12 @@ import {
   type FitnessDay,
 } from '../history/fitness';
 import { computeTotals, selectRowsBetween, type SummaryRow } from '../history/summaryRow';
-import { assessForm, type FormBand } from '../history/trainingAdvice';
+import { assessFitnessDay, type FormBand } from '../history/trainingAdvice';
 import { addLocalDays, countDaysBetween, getWeekStart } from '../time/localDate';
 import { formatDuration, formatNumber, formatSignedNumber } from '../units/numberFormat';
 import { createUnitFormatters } from '../units/unitFormatters';
 import { SPORTS, type UnitSystem } from '../users/user';
+import { formatSummaryDate } from './summaryDate';
 import type { SummaryInput } from './summaryInput';
 
 const RAMP_WEEK_COUNT = 4;
@@ -44,22 +45,22 @@ export function describeForm(input: SummaryInput): string[] {
   return [
     `Today: ${describeDay(getDay(0))}`,
     `Ramp rate: ${formatRampRate(1)} fitness over the last 7 days, ${formatRampRate(RAMP_WEEK_COUNT)} a week over the last ${RAMP_WEEK_COUNT} weeks`,
-    `A week ago (${getDay(7).date}): ${describeDay(getDay(7))}`,
-    `Highest fitness in ${RECENT_PERIOD_DAYS} days: ${formatNumber(peakDay.ctl)} on ${peakDay.date}`,
+    `A week ago (${formatSummaryDate(getDay(7).date)}): ${describeDay(getDay(7))}`,
+    `Highest fitness in ${RECENT_PERIOD_DAYS} days: ${formatNumber(peakDay.ctl)} on ${formatSummaryDate(peakDay.date)}`,
   ];
 }
 
 export function describeAdvice(input: SummaryInput): string[] {
   if (!hasTrainingLoad(input)) return ['No result: no activity has a training stress score (TSS)'];
   const { rows, today } = input;
-  const [{ tsb }] = computeFitnessDays(rows, today, today);
-  const { band, advice } = assessForm(tsb);
+  const [day] = computeFitnessDays(rows, today, today);
+  const { band, advice } = assessFitnessDay(day);
   const lastDate = rows[rows.length - 1].localDate;
   const lastWeekRows = selectRowsBetween(rows, addLocalDays(today, -6), today);
   return [
-    `Rule result: ${advice}. Form is ${formatSignedNumber(tsb)}: ${BAND_DESCRIPTIONS[band]}`,
+    `Rule result: ${advice}. Form is ${formatSignedNumber(day.tsb)}: ${BAND_DESCRIPTIONS[band]}`,
     `Training days in the last 7: ${new Set(lastWeekRows.map((row) => row.localDate)).size}`,
-    `Days since the last activity (${lastDate}): ${countDaysBetween(lastDate, today)}`,
+    `Days since the last activity (${formatSummaryDate(lastDate)}): ${countDaysBetween(lastDate, today)}`,
   ];
 }
 
@@ -96,7 +97,9 @@ export function describeWeeks(input: SummaryInput): string[] {
     const volume = describeVolume(selectRowsBetween(rows, start, end), user.units);
     const fitness =
       endDay && hasTrainingLoad(input) ? `; fitness ${formatNumber(endDay.ctl)} at its end` : '';
-    lines.push(`Week of ${start}${endDay ? '' : ' (so far)'}: ${volume}${fitness}`);
+    lines.push(
+      `Week of ${formatSummaryDate(start)}${endDay ? '' : ' (so far)'}: ${volume}${fitness}`,
+    );
   }
   return [...lines, `All ${RECENT_PERIOD_DAYS} days: ${describeVolume(periodRows, user.units)}`];
 }

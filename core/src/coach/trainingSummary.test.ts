@@ -77,6 +77,12 @@ test('advises a push after ten days off a long block', () => {
   expect(getSectionLines('Push or rest', block)[0]).toMatch(/^Rule result: push/);
 });
 
+test('advises a push after months without training, although form is zero', () => {
+  const lines = getSectionLines('Push or rest', [buildActivity('2026-01-01')]);
+
+  expect(lines[0]).toMatch(/^Rule result: push\. Form is 0/);
+});
+
 test('gives no advice without any TSS', () => {
   const lines = getSectionLines('Push or rest', [buildActivity(TODAY, { tss: null })]);
 
@@ -92,8 +98,8 @@ test('totals each week from Monday, with the distance of each sport apart', () =
   ]);
 
   expect(lines.slice(0, 2)).toEqual([
-    'Week of 2027-01-11 (so far): 2 rides (60.0 km), 1 run (10.0 km), 3h 00m, 1,200 m climbed, TSS 252',
-    'Week of 2027-01-04: 1 ride (30.0 km), 1h 00m, 400 m climbed, TSS 84; fitness 2 at its end',
+    'Week of Mon 11 Jan 2027 (so far): 2 rides (60.0 km), 1 run (10.0 km), 3h 00m, 1,200 m climbed, TSS 252',
+    'Week of Mon 4 Jan 2027: 1 ride (30.0 km), 1h 00m, 400 m climbed, TSS 84; fitness 2 at its end',
   ]);
 });
 
@@ -104,7 +110,7 @@ test('compares a recent power best with the all-time one', () => {
   ]);
 
   expect(lines[0]).toBe(
-    '5 s power: 900 W (12.0 W/kg) on 2027-01-05, 90% of the all-time best 1,000 W on 2026-06-01',
+    '5 s power: 900 W (12.0 W/kg) on Tue 5 Jan 2027, 90% of the all-time best 1,000 W on Mon 1 Jun 2026',
   );
 });
 
@@ -132,7 +138,7 @@ test('describes a run in miles and pace for an imperial runner', () => {
   });
 
   expect(getSectionLines('Latest activities', [run], { sport: 'run', units: 'imperial' })).toEqual([
-    '2027-01-13 run: 6.00 mi, 1h 00m, pace 10:00 /mi, average 150 bpm, TSS 84 (estimated from heart rate)',
+    'Wed 13 Jan 2027 run: 6.00 mi, 1h 00m, pace 10:00 /mi, average 150 bpm, TSS 84 (estimated from heart rate)',
   ]);
 });
 
@@ -144,7 +150,7 @@ test.each([
   ['an empty period', [buildActivity('2026-01-01')], {}, /^No activities in the last 90 days/],
   ['an unset FTP', [], { ftpW: null }, /^FTP is not set/],
   ['activities without TSS', [buildActivity(TODAY, { tss: null })], {}, /without TSS: 1 of 1/],
-  ['a short history', [buildActivity(TODAY)], {}, /understated until 2027-02-23/],
+  ['a short history', [buildActivity(TODAY)], {}, /understated until Tue 23 Feb 2027/],
 ])('names %s as missing data', (_name, rows, user, expectedPattern) => {
   expect(getSectionLines('Missing data', rows, user)).toContainEqual(
     expect.stringMatching(expectedPattern),

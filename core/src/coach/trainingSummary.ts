@@ -1,5 +1,3 @@
-import { format, parseISO } from 'date-fns';
-
 import {
   getHrZoneRangesBpm,
   getPaceZoneRangesSecPerKm,
@@ -12,6 +10,7 @@ import { isFootSport } from '../users/user';
 import { describeBests, describeLatestActivities, describeZones } from './activitySummary';
 import type { SummarySection } from './coachMessage';
 import { describeAdvice, describeForm, describeWeeks } from './loadSummary';
+import { formatSummaryDate } from './summaryDate';
 import { SUMMARY_TITLES, type SummaryInput } from './summaryInput';
 
 function formatZoneRanges(ranges: ZoneRange[], formatValue: (value: number) => string): string {
@@ -46,7 +45,7 @@ function describeThresholds({ user }: SummaryInput): string[] {
 function describeAthlete(input: SummaryInput): string[] {
   const { user, today } = input;
   return [
-    `Today is ${format(parseISO(today), 'EEEE')} ${today}`,
+    `Today: ${formatSummaryDate(today)}`,
     `Main sport: ${user.sport}`,
     `Weight: ${createUnitFormatters(user.units).formatWeight(user.weightKg).text}`,
     ...describeThresholds(input),
@@ -78,7 +77,7 @@ function describeMissingData({ user, rows, activities, today }: SummaryInput): s
       `Activities without TSS: ${unscoredCount} of ${activities.length}, so fitness and fatigue are understated`,
     provisionalEndDate !== null &&
       today <= provisionalEndDate &&
-      `The history is short: fitness and form are understated until ${provisionalEndDate}`,
+      `The history is short: fitness and form are understated until ${formatSummaryDate(provisionalEndDate)}`,
     'The app records no sleep, nutrition, illness, stress, perceived effort or goals',
   ].filter((line) => line !== false);
 }

@@ -2,12 +2,13 @@ import type { CoachErrorCode } from '@tornante/core/coach/errorCodes';
 
 export const coach = {
   title: 'Coach',
+  subtitle: 'Answers from your last 90 days',
   quota: {
     free: '{{remainingCount}} of {{limit}} free questions left',
     premium: '{{remainingCount}} of {{limit}} questions left today',
-    usedUpTitle: 'That’s this month’s free questions',
+    usedUpTitle: 'No free questions left this month',
     usedUpMessage: 'You get {{limit}} more on {{date}}, or keep asking with Premium.',
-    dailyCapTitle: 'That’s today’s questions',
+    dailyCapTitle: 'No questions left today',
     dailyCapMessage: 'You can ask again from {{time}}.',
     seePremium: 'See Premium',
   },

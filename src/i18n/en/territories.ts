@@ -51,12 +51,12 @@ export const territories = {
   rules: {
     title: 'How territories work',
     passTitle: 'Cross a tile to score a pass',
-    pass_ride: 'Each tile is about a kilometre across, and counts once per ride.',
-    pass_run: 'Each tile is about a kilometre across, and counts once per run.',
+    pass_ride: 'Each tile is about 1 km (0.6 mi) across, and counts once per ride.',
+    pass_run: 'Each tile is about 1 km (0.6 mi) across, and counts once per run.',
     holdTitle: 'The most passes hold it',
     hold: 'In a tie, it stays with whoever reached that number first.',
-    expiryTitle: 'Passes last {{days}} days',
-    expiry: 'Keep coming back, or someone else will take it.',
+    expiryTitle: 'Passes expire after {{days}} days',
+    expiry: 'Keep coming back to defend your tiles.',
     privacyTitle: 'Your front door stays private',
     privacy:
       'The start and finish of a track claim nothing. Nor do private, indoor or e-bike activities.',

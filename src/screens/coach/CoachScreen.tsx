@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
+import { Divider } from '../../components/common/Divider';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -47,7 +48,11 @@ export function CoachScreen(): ReactElement {
         <ScreenHeader
           variant="large"
           title={t('coach.title')}
-          subtitle={quota && isAvailable ? t(`coach.quota.${quota.plan}`, { ...quota }) : undefined}
+          subtitle={
+            quota && isAvailable
+              ? t(`coach.quota.${quota.plan}`, { ...quota })
+              : t('coach.subtitle')
+          }
           trailing={quota?.plan === 'premium' && <Tag label={t('premium.title')} icon="star" />}
         />
       }
@@ -62,6 +67,7 @@ export function CoachScreen(): ReactElement {
         )
       }
     >
+      <Divider />
       <MessageList thread={thread} form={form} />
     </Screen>
   );

@@ -14,6 +14,17 @@ interface SummarySheetProps {
   onClose: () => void;
 }
 
+/** Emphasizes the label of a line of the form "label: figures". */
+function SummaryLine({ line }: { line: string }): ReactElement {
+  const labelLength = line.indexOf(': ') + 1;
+  return (
+    <AppText selectable variant="detail" color="textSecondary" style={styles.line}>
+      <AppText variant="label">{line.slice(0, labelLength)}</AppText>
+      {line.slice(labelLength)}
+    </AppText>
+  );
+}
+
 /** The attached summary, word for word. */
 export function SummarySheet({ summary, onClose }: SummarySheetProps): ReactElement {
   const { t } = useTranslation();
@@ -25,9 +36,7 @@ export function SummarySheet({ summary, onClose }: SummarySheetProps): ReactElem
       {summary?.map(({ title, lines }) => (
         <ListGroup key={title} title={title}>
           {lines.map((line, index) => (
-            <AppText key={index} selectable variant="detail" style={styles.line}>
-              {line}
-            </AppText>
+            <SummaryLine key={index} line={line} />
           ))}
         </ListGroup>
       ))}

@@ -65,7 +65,7 @@ export function StandingsPanel({
                   numberOfLines={1}
                   style={styles.name}
                 >
-                  {isOwn ? t('common.you') : displayName}
+                  {isOwn ? t('common.you') : displayName.split(' ')[0]}
                 </AppText>
               </View>
             ))}

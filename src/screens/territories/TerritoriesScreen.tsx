@@ -50,7 +50,7 @@ export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactE
       header={
         <ScreenHeader
           title={t('territories.title')}
-          subtitle={group?.name}
+          subtitle={groups.length === 1 ? group?.name : undefined}
           trailing={
             <IconButton
               icon="help-circle-outline"

@@ -17,6 +17,9 @@ import type { WordingContext } from '../../i18n/sportWording';
 import { useUser } from '../../stores/sessionStore';
 import type { Holder } from './useHolders';
 
+/** Few enough that the sheet leaves the map in view. The user is listed in any case. */
+const LISTED_LEADER_COUNT = 3;
+
 interface TileSheetProps {
   tile: TerritoryTile;
   holders: Holder[];
@@ -46,6 +49,9 @@ export function TileSheet({ tile, holders, context, onClose }: TileSheetProps): 
   const uid = useUser().authSubject;
   const contenders = rankContenders(tile, holders);
   const [holder, closestRival] = contenders;
+  const listedContenders = contenders.filter(
+    ({ userId }, index) => index < LISTED_LEADER_COUNT || userId === uid,
+  );
   const isOwn = tile.holderUserId === uid;
 
   function describeContest(): string {
@@ -79,7 +85,7 @@ export function TileSheet({ tile, holders, context, onClose }: TileSheetProps): 
         title={t('territories.tile.passes', { days: PASS_LIFETIME_DAYS })}
       />
       <View>
-        {contenders.map((contender) => (
+        {listedContenders.map((contender) => (
           <RankingRow
             key={contender.userId}
             item={{

@@ -5,6 +5,9 @@ import { useMemo } from 'react';
 import { useUser } from '../../stores/sessionStore';
 import { useTheme } from '../../theme/useTheme';
 
+/** The palette's first colors are the easiest to tell apart, so they go to the leading rivals. */
+const DISTINCT_COLOR_COUNT = 5;
+
 export interface Holder extends TerritoryStanding {
   rank: number;
   isOwn: boolean;
@@ -16,12 +19,12 @@ export function useHolders(standings: TerritoryStanding[]): Holder[] {
   const { colors } = useTheme();
   const uid = useUser().authSubject;
   return useMemo(() => {
-    const coloredUids = standings
-      .map(({ userId }) => userId)
-      .filter((userId) => userId !== uid)
-      .slice(0, colors.holders.length)
-      // By uid, so that two rivals keep their colors when they swap ranks.
-      .sort();
+    const rivalUids = standings.map(({ userId }) => userId).filter((userId) => userId !== uid);
+    // Sorted by uid, so that two rivals keep their colors when they swap ranks.
+    const coloredUids = [
+      ...rivalUids.slice(0, DISTINCT_COLOR_COUNT).sort(),
+      ...rivalUids.slice(DISTINCT_COLOR_COUNT, colors.holders.length).sort(),
+    ];
     const getRivalColor = (userId: string): string =>
       colors.holders[coloredUids.indexOf(userId)] ?? colors.medal.silver;
     return assignRanks(standings, ({ heldTileCount }) => heldTileCount).map((standing) => {
