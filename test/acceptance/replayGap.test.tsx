@@ -19,7 +19,7 @@ async function openRaceAtSummit(friendRide: HairpinRideOptions) {
   await importRecording(friend, buildHairpinRide(friendRide));
   await renderApp({ user: viewer });
   await openScreen('ActivityDetail', { activityId });
-  await pressControl(/^Race/);
+  await pressControl(/^Climb 1/);
   await screen.findByRole('button', { name: /^Fred: / });
   await pressControl('Skip to the finish');
   await screen.findByText(/^(\d\.\d) of \1 km$/);

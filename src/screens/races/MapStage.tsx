@@ -59,12 +59,12 @@ export function MapStage({
             label={t('common.back')}
             onPress={onBack ?? navigation.goBack}
           />
-          <MapPanel variant="overlay" style={styles.titles}>
-            <AppText role="heading" variant="rowTitle" color="onOverlay" numberOfLines={1}>
+          <MapPanel style={styles.titles}>
+            <AppText role="heading" variant="rowTitle" numberOfLines={1}>
               {title}
             </AppText>
             {subtitle !== '' && (
-              <AppText variant="caption" color="onOverlaySecondary" numberOfLines={1}>
+              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
                 {subtitle}
               </AppText>
             )}
@@ -112,7 +112,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     borderRadius: radii.pill,
   },
   panel: {
-    maxHeight: '64%',
+    maxHeight: '66%',
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../../components/common/AppText';
 import { HeroFigure } from '../../../components/common/HeroFigure';
 import { StatBlock, type Stat } from '../../../components/common/StatBlock';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -28,6 +29,8 @@ export function LiveReadout({ timeline, playback, isOnFoot }: LiveReadoutProps):
   const readout = getActivityReadout(timeline, useReadoutTimeSec(playback));
   const speedMPerSec = readout.speedMPerSec ?? 0;
 
+  const distance =
+    readout.distanceM === null ? null : formatters.formatDistance(readout.distanceM, 1);
   const time = { label: t('races.replay.time'), value: formatters.formatClock(readout.elapsedSec) };
   const stats: (Stat | null)[] = [
     timeline.speedMPerSec &&
@@ -63,15 +66,23 @@ export function LiveReadout({ timeline, playback, isOnFoot }: LiveReadoutProps):
           <HeroFigure {...(heroStat ?? time)} align="flex-start" />
         </View>
         <View style={styles.totals}>
-          {readout.distanceM !== null && (
-            <StatBlock
-              size="small"
-              align="flex-start"
-              label={t('races.replay.distance')}
-              {...formatters.formatDistance(readout.distanceM, 1)}
-            />
+          {distance && (
+            <AppText
+              variant="figure"
+              aria-label={`${t('races.replay.distance')}: ${distance.text}`}
+            >
+              {distance.text}
+            </AppText>
           )}
-          {heroStat && <StatBlock size="small" align="flex-start" {...time} />}
+          {heroStat && (
+            <AppText
+              variant="figure"
+              color="textSecondary"
+              aria-label={`${time.label}: ${time.value}`}
+            >
+              {time.value}
+            </AppText>
+          )}
         </View>
       </View>
       {tileStats.length > 0 && (
@@ -89,7 +100,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   readout: { gap: spacing.md },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   hero: { flex: 1 },
-  totals: { minWidth: 72, gap: spacing.xs },
+  totals: { alignItems: 'flex-end' },
   tiles: { flexDirection: 'row', gap: spacing.sm },
   tile: {
     flex: 1,

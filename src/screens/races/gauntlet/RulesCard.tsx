@@ -1,5 +1,7 @@
 import { MAX_HIDDEN_DISTANCE_M } from '@tornante/core/privacy/privacyZones';
 import { UPLOAD_GRACE_HOURS, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
+import type { GauntletAttempt } from '@tornante/core/races/raceCallables';
+import { formatClock } from '@tornante/core/units/numberFormat';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,13 +17,12 @@ import { ListRow } from '../../../components/common/ListRow';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useResource, type ResourceView } from '../../../hooks/useResource';
+import { formatDateTime } from '../../../i18n/dateFormat';
 import { getWordingContext } from '../../../i18n/sportWording';
 import { gauntletAttemptsStore } from '../../../stores/gauntletStore';
-import type { GauntletAttempt } from '@tornante/core/races/raceCallables';
 
 function AttemptList({ attempts }: { attempts: ResourceView<GauntletAttempt[]> }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime, formatClock } = useFormatters();
   if (attempts.status === 'loading') return <ListSkeleton rowCount={2} leading="avatar" />;
   if (attempts.status === 'error')
     return <ErrorState error={attempts.error} onRetry={attempts.refresh} />;

@@ -15,7 +15,7 @@ import { AppText } from '../../../components/common/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { formatGap } from './racer';
+import { formatGapSeconds } from './racer';
 
 const HEIGHT = 96;
 const LABEL_HEIGHT = 14;
@@ -62,7 +62,7 @@ export function GapChart({
             maxFontSizeMultiplier={1}
             style={[styles.label, styles.tickLabel, { top: getPlotY(axis, tick, HEIGHT) }]}
           >
-            {formatGap(tick)}
+            {formatGapSeconds(tick)}
           </AppText>
         ))}
       </View>

@@ -39,7 +39,6 @@ function CandidateRow({
       role="checkbox"
       aria-checked={ghost !== undefined}
       aria-label={`${candidate.label}, ${time}`}
-      isDisabled={!ghost && ghosts.length >= MAX_GHOST_COUNT}
       onPress={() => toggleGhost(candidate.id)}
       style={styles.row}
     >

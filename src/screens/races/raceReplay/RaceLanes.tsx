@@ -3,7 +3,7 @@ import { formatClock } from '@tornante/core/units/numberFormat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { LinearTransition, useAnimatedStyle } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
@@ -11,7 +11,7 @@ import { Touchable } from '../../../components/common/Touchable';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { useReadoutTimeSec, type Playback } from '../playback/usePlayback';
-import { formatGap, formatSignedGap, type ColoredRacer } from './racer';
+import { formatGap, formatGapSeconds, formatSignedGap, type ColoredRacer } from './racer';
 import type { RaceLineup } from './useRaceLineup';
 import type { RacerMotion } from './useRacerMotions';
 
@@ -90,7 +90,7 @@ interface RaceLanesProps {
   lengthM: number;
 }
 
-/** A progress bar per racer, with the reference's running time and each ghost's live gap. */
+/** A progress bar per racer, in race order, with the reference's running time and each ghost's gap. */
 export function RaceLanes({ lineup, motions, playback, lengthM }: RaceLanesProps): ReactElement {
   const { t } = useTranslation();
   const { racers, timeline, rival } = lineup;
@@ -109,30 +109,35 @@ export function RaceLanes({ lineup, motions, playback, lengthM }: RaceLanesProps
     });
   }
 
+  function renderLane(racerIndex: number): ReactElement {
+    const [racer, gapSec] = [racers[racerIndex], gapsSec[racerIndex]];
+    const rank = 1 + gapsSec.filter((otherSec) => otherSec < gapSec).length;
+    const laneProps = { racer, motion: motions[racerIndex], lengthM, rank };
+    if (racerIndex === 0) {
+      const time = formatClock(referenceSec);
+      return (
+        <Lane {...laneProps} valueText={time} accessibilityLabel={`${racer.label}: ${time}`} />
+      );
+    }
+    return (
+      <Lane
+        {...laneProps}
+        valueText={formatSignedGap(gapSec, formatGapSeconds)}
+        accessibilityLabel={describeGap(racer.label, gapSec)}
+        isRival={racers.length > 2 && racer.id === rival?.id}
+        onPress={() => lineup.selectRival(racer.id)}
+      />
+    );
+  }
+
+  const raceOrder = [...racers.keys()].sort((first, second) => gapsSec[first] - gapsSec[second]);
   return (
     <View>
-      {racers.map((racer, index) => {
-        const gapSec = gapsSec[index];
-        const rank = 1 + gapsSec.filter((otherSec) => otherSec < gapSec).length;
-        const laneProps = { racer, motion: motions[index], lengthM, rank };
-        return index === 0 ? (
-          <Lane
-            key={racer.id}
-            {...laneProps}
-            valueText={formatClock(referenceSec)}
-            accessibilityLabel={`${racer.label}: ${formatClock(referenceSec)}`}
-          />
-        ) : (
-          <Lane
-            key={racer.id}
-            {...laneProps}
-            valueText={formatSignedGap(gapSec)}
-            accessibilityLabel={describeGap(racer.label, gapSec)}
-            isRival={racers.length > 2 && racer.id === rival?.id}
-            onPress={() => lineup.selectRival(racer.id)}
-          />
-        );
-      })}
+      {raceOrder.map((racerIndex) => (
+        <Animated.View key={racers[racerIndex].id} layout={LinearTransition}>
+          {renderLane(racerIndex)}
+        </Animated.View>
+      ))}
     </View>
   );
 }

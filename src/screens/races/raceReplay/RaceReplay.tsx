@@ -40,6 +40,7 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
   const { colors } = useTheme();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { segment, reference } = field;
+  const summary = useSegmentSummary(segment);
   const lineup = useRaceLineup(field);
   const { racers, timeline, rival, startMode } = lineup;
   const playback = usePlayback(timeline.durationSec);
@@ -75,13 +76,13 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
   const movingMarkers = layers.map(({ id, displayName, color, position }) => ({
     id: `${id}${color}`,
     position,
-    view: <RacerMarker name={displayName} color={color} />,
+    view: <RacerMarker name={displayName} color={color} isGhost={id !== reference.id} />,
   }));
 
   return (
     <MapStage
       title={title}
-      subtitle={useSegmentSummary(segment)}
+      subtitle={startMode ? `${summary} · ${t(`races.race.startModes.${startMode}`)}` : summary}
       map={{ ...overlays, movingMarkers, accessibilityLabel: t('races.replay.map') }}
       footer={<PlaybackControls playback={playback} />}
     >
@@ -107,6 +108,7 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
         />
       </View>
       {notice}
+      {comparison && <RaceAnalysis comparison={comparison} cursorM={motions[0].distanceM} />}
       {startMode && (
         <SegmentedControl
           label={t('races.race.startMode')}
@@ -118,7 +120,6 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
           onChange={lineup.setStartMode}
         />
       )}
-      {comparison && <RaceAnalysis comparison={comparison} cursorM={motions[0].distanceM} />}
       {segment.altitudesM && (
         <ElevationProfile
           distancesM={timeline.checkpointDistancesM}

@@ -1,5 +1,6 @@
 import {
   buildRaceTimeline,
+  MAX_GHOST_COUNT,
   type RaceTimeline,
   type StartMode,
 } from '@tornante/core/replay/raceTimeline';
@@ -27,6 +28,7 @@ export interface RaceLineup {
   /** The reference, then the ghosts. The indexes are those of `timeline`. */
   racers: ColoredRacer[];
   timeline: RaceTimeline;
+  /** A fifth ghost takes the place of the fourth. */
   toggleGhost: (id: string) => void;
   /** The ghost that the analysis compares the reference with. */
   rival: ColoredRacer | undefined;
@@ -61,7 +63,11 @@ export function useRaceLineup(field: RaceField): RaceLineup {
   const ghosts = racers.slice(1);
   function toggleGhost(id: string): void {
     const ids = ghosts.map((ghost) => ghost.id);
-    setChosenIds(ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]);
+    setChosenIds(
+      ids.includes(id)
+        ? ids.filter((otherId) => otherId !== id)
+        : [...ids.slice(0, MAX_GHOST_COUNT - 1), id],
+    );
   }
   const rival = ghosts.find(({ id }) => id === rivalId) ?? [...ghosts].sort(compareEfforts).at(0);
   return { racers, timeline, toggleGhost, rival, selectRival, startMode, setStartMode };
