@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ForegroundRole } from '../../theme/palettes';
@@ -9,6 +9,8 @@ const MAX_FONT_SCALE = 2;
 /** Large type is already legible, and would push figures out of their columns. */
 const MAX_DISPLAY_FONT_SCALE = 1.3;
 const DISPLAY_VARIANTS: TextVariant[] = ['hero', 'figureLarge', 'figure', 'largeTitle', 'title'];
+
+const IsNestedTextContext = createContext(false);
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,16 +23,29 @@ export function AppText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors, typography } = useTheme();
+  const isNested = useContext(IsNestedTextContext);
+  // Android applies a nested line height to the whole line, which clips a figure beside its small
+  // unit. And text cannot shrink to fit while its line height is fixed.
+  const { lineHeight, ...font } = typography[variant];
+  const hasLineHeight = !isNested && !textProps.adjustsFontSizeToFit;
   return (
     <Text
       maxFontSizeMultiplier={
         DISPLAY_VARIANTS.includes(variant) ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
       }
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        font,
+        hasLineHeight && { lineHeight },
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...textProps}
-    />
+    >
+      <IsNestedTextContext value>{children}</IsNestedTextContext>
+    </Text>
   );
 }
