@@ -9,7 +9,7 @@ import { createStories } from '../../functions/src/stories/reconcileStories';
 import type { LocalUser } from '../backend/localUser';
 import type { DemoAthletes } from './demoContext';
 
-const RECENT_ACTIVITY_COUNT = 4;
+const RECENT_ACTIVITY_COUNT = 7;
 
 async function readRecentActivities({ uid }: LocalUser): Promise<Activity[]> {
   const activities = await readDocuments<Activity>(

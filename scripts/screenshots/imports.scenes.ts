@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import type { Page } from 'playwright-core';
+import type { Page, Route } from 'playwright-core';
 
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { encodeFitActivity } from '../../dev/recordings/encodeFitActivity';
@@ -8,7 +8,16 @@ import { COURSES } from '../../dev/region/courses';
 import { simulateRecording } from '../../dev/region/simulateRecording';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
-const IMPORT_REQUEST_PATTERN = '**/importActivityFile';
+/** Later requests pass, since the scenes that follow use the same page. */
+async function interceptNextImport(
+  page: Page,
+  handleRoute: (route: Route) => unknown,
+): Promise<void> {
+  let requestCount = 0;
+  await page.route('**/importActivityFile', (route) =>
+    ++requestCount === 1 ? handleRoute(route) : route.fallback(),
+  );
+}
 
 /** Long before the demo history, so that importing it changes no recent figure. */
 function simulateOldRide(day: number) {
@@ -59,7 +68,7 @@ export const scenes: Scene[] = [
     name: 'import-running',
     async prepare({ page }) {
       // The request is left unanswered, which holds the import at this file.
-      await page.route(IMPORT_REQUEST_PATTERN, () => {});
+      await interceptNextImport(page, () => {});
       await chooseArchive(page);
       await waitForText(page, 'Importing 2 of 25');
     },
@@ -68,7 +77,7 @@ export const scenes: Scene[] = [
     ...importScreen,
     name: 'import-paused',
     async prepare({ page }) {
-      await page.route(IMPORT_REQUEST_PATTERN, (route) => route.abort());
+      await interceptNextImport(page, (route) => route.abort());
       await chooseArchive(page);
       await waitForText(page, 'Import paused');
     },

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTint } from '../../theme/colorUtils';
+import { SPACING } from '../../theme/tokens';
 import { RouteThumbnail } from '../activities/RouteThumbnail';
 import { SPORT_ICONS } from '../activities/sportIcons';
 import { Icon } from '../common/Icon';
@@ -28,7 +29,7 @@ export function PosterArt({ card, color }: { card: StoryCard; color: string }): 
     <View
       aria-hidden
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[styles.art, { height: hasRoute ? ART_HEIGHT : SOLE_PROFILE_HEIGHT }]}
+      style={[styles.art, { height: hasRoute ? ART_HEIGHT : SOLE_PROFILE_HEIGHT + SPACING.xl }]}
     >
       {width > 0 && card.profile && (
         <PosterProfile

@@ -45,7 +45,8 @@ export function StoryPoster({ card }: { card: StoryCard }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { sport, unrankedReason } = card;
-  const accentColor = ACCENT_COLORS[sport];
+  const accentColor =
+    card.profile?.metric === 'power' ? DARK_PALETTE.metric.power : ACCENT_COLORS[sport];
   const title = getActivityTitle(card);
   const kind =
     unrankedReason === 'virtual' || unrankedReason === 'eBike'

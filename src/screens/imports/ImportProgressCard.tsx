@@ -91,7 +91,7 @@ export function ImportProgressCard(): ReactElement {
           />
           <AppText variant="detail" color="textSecondary">
             {pauseError
-              ? t('imports.progress.remaining', { count: queue.length })
+              ? t('imports.progress.remaining', { count: queue.length, fileName: queue[0].name })
               : t('imports.progress.keepOpen')}
           </AppText>
         </View>

@@ -11,6 +11,7 @@ import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { StoryPoster, TYPICAL_POSTER_HEIGHT } from '../../components/stories/StoryPoster';
 import { useAction } from '../../hooks/useAction';
 import { useResource } from '../../hooks/useResource';
+import { i18n } from '../../i18n';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { activityStore } from '../../stores/activityStore';
 import { useIsOffline } from '../../stores/networkStore';
@@ -20,6 +21,17 @@ import { AudienceList } from './AudienceList';
 import { useAudiences } from './useAudiences';
 
 const AUDIENCE_SKELETON_HEIGHT = 120;
+
+/** Names the audience, as its switches may lie below the fold. Null stands for the friends. */
+function getPostLabel(groupIds: (string | null)[]): string {
+  const count = groupIds.filter((groupId) => groupId !== null).length;
+  const includesFriends = groupIds.includes(null);
+  if (count === 0)
+    return i18n.t(includesFriends ? 'stories.preview.postToFriends' : 'stories.preview.post');
+  return i18n.t(includesFriends ? 'stories.preview.postToBoth' : 'stories.preview.postToGroups', {
+    count,
+  });
+}
 
 export function StoryPreviewScreen({ route }: ScreenProps<'StoryPreview'>): ReactElement {
   const { activityId } = route.params;
@@ -70,10 +82,9 @@ export function StoryPreviewScreen({ route }: ScreenProps<'StoryPreview'>): Reac
     );
   }
 
-  const selectedAudiences = audiences.filter(({ isSelected }) => isSelected);
+  const groupIds = audiences.filter(({ isSelected }) => isSelected).map(({ groupId }) => groupId);
 
   async function postAndClose(): Promise<void> {
-    const groupIds = selectedAudiences.map(({ groupId }) => groupId);
     if ((await post.run(activityId, groupIds)) && navigation.isFocused()) navigation.goBack();
   }
 
@@ -82,10 +93,10 @@ export function StoryPreviewScreen({ route }: ScreenProps<'StoryPreview'>): Reac
       header={header}
       bottomBar={
         <Button
-          label={t('stories.preview.post')}
+          label={getPostLabel(groupIds)}
           icon="paper-plane"
           isLoading={post.isPending}
-          isDisabled={isOffline || selectedAudiences.length === 0}
+          isDisabled={isOffline || groupIds.length === 0}
           onPress={() => void postAndClose()}
         />
       }

@@ -29,7 +29,7 @@ test('the preview posts to the chosen audiences', async () => {
 
   fireEvent(screen.getByRole('switch', { name: 'Your friends' }), 'valueChange', false);
   fireEvent(screen.getByRole('switch', { name: 'Wheelers' }), 'valueChange', true);
-  await pressControl('Post story');
+  await pressControl('Post to 1 group');
 
   expect(await screen.findByText('Story posted')).toBeOnTheScreen();
   expect(await listAsAdmin(getUserCollectionPath(user.uid, 'stories'))).toMatchObject([
