@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -55,9 +56,7 @@ async function checkPaths(options: TileBuildOptions): Promise<void> {
 export async function buildTiles(options: TileBuildOptions): Promise<TileManifest> {
   const { osmPath, elevationDirectory, outputDirectory } = options;
   await checkPaths(options);
-  await mkdir(path.dirname(outputDirectory), { recursive: true });
-  // Beside the output, so that the final rename stays on one file system.
-  const workDirectory = await mkdtemp(`${outputDirectory}-build-`);
+  const workDirectory = await mkdtemp(path.join(tmpdir(), 'tornante-tile-build-'));
   try {
     const roadsPath = path.join(workDirectory, 'roads.osm');
     const { bounds, cellNames } = await extractRoadNetwork(osmPath, roadsPath);
@@ -74,10 +73,11 @@ export async function buildTiles(options: TileBuildOptions): Promise<TileManifes
     await writeFile(configPath, JSON.stringify(config));
     await runTileBuilder(configPath, roadsPath);
 
-    const manifest: TileManifest = { bounds };
-    await writeFile(path.join(tileDirectory, MANIFEST_FILE_NAME), JSON.stringify(manifest));
     await rm(outputDirectory, { recursive: true, force: true });
-    await rename(tileDirectory, outputDirectory);
+    await cp(tileDirectory, outputDirectory, { recursive: true });
+    // Written last: a directory with a manifest is complete.
+    const manifest: TileManifest = { bounds };
+    await writeFile(path.join(outputDirectory, MANIFEST_FILE_NAME), JSON.stringify(manifest));
     return manifest;
   } finally {
     await rm(workDirectory, { recursive: true, force: true });

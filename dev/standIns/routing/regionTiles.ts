@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import functionsPackage from '../../../functions/package.json';
+import { MANIFEST_FILE_NAME } from '../../../functions/src/routes/engine/tileManifest';
 import { PROJECT_DIRECTORY } from '../../../scripts/functionsBundle';
 import {
   encodeHgt,
@@ -74,6 +75,7 @@ async function buildRegionTiles(region: Region, outputDirectory: string): Promis
 export async function prepareRegionTiles(): Promise<string> {
   const region = generateRegion();
   const tileDirectory = path.join(CACHE_DIRECTORY, await computeCacheKey(region));
-  if (!existsSync(tileDirectory)) await buildRegionTiles(region, tileDirectory);
+  const isBuilt = existsSync(path.join(tileDirectory, MANIFEST_FILE_NAME));
+  if (!isBuilt) await buildRegionTiles(region, tileDirectory);
   return tileDirectory;
 }

@@ -68,14 +68,26 @@ export function PlanError({ error, view, onRetry }: PlanErrorProps): ReactElemen
   function getAction(): ButtonProps | undefined {
     if (hasErrorCode(error, 'waypointOutsideRegion')) {
       const onPress = (): void => void coverageAction.run();
-      return { label: t('routes.planner.showCoverage'), isLoading: coverageAction.isPending, onPress };
+      return {
+        label: t('routes.planner.showCoverage'),
+        isLoading: coverageAction.isPending,
+        onPress,
+      };
     }
-    const needsEdit = hasErrorCode(error, 'waypointOffRoad', 'routeNoPath', 'routeTooShort', 'routeTooLong');
+    const needsEdit = hasErrorCode(
+      error,
+      'waypointOffRoad',
+      'routeNoPath',
+      'routeTooShort',
+      'routeTooLong',
+    );
     return needsEdit ? undefined : { label: t('common.retry'), icon: 'refresh', onPress: onRetry };
   }
 
   const description = hasErrorCode(error, 'routeTooLong')
-    ? t('routes.planner.tooLong', { distance: formatDistance(Number(error.parameters.maxDistanceM), 0).text })
+    ? t('routes.planner.tooLong', {
+        distance: formatDistance(Number(error.parameters.maxDistanceM), 0).text,
+      })
     : getErrorMessage(error);
   const isOffline = hasErrorCode(error, 'offline');
   return (
@@ -84,13 +96,18 @@ export function PlanError({ error, view, onRetry }: PlanErrorProps): ReactElemen
       tone={isOffline ? 'neutral' : 'error'}
       title={t(isOffline ? 'routes.planner.offlineTitle' : 'routes.planner.errorTitle')}
       description={isOffline ? t('routes.planner.offlineHint') : description}
-      action={isOffline ? undefined : getAction()}
+      action={getAction()}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  message: { flexDirection: 'row', gap: 14, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  message: {
+    flexDirection: 'row',
+    gap: 14,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.lg,
+  },
   texts: { flex: 1, gap: SPACING.xxs },
   action: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });

@@ -48,12 +48,12 @@ export function buildWaypointMarkers(options: WaypointMarkerOptions): MapMarker[
     return index === lastIndex ? [finish, markerRing] : [markerRing, route];
   }
 
-  const markers = request.waypoints.map(snapWaypoint).map((coordinate, index): MapMarker => {
+  const markers = request.waypoints.map((waypoint, index): MapMarker => {
     const [fillColor, ringColor] = getHandleColors(index);
     return {
       // A dragged marker keeps its own position, so one that is moved back needs a new id.
-      id: [index, fillColor, ringColor, coordinate.lat, coordinate.lng].join(),
-      coordinate,
+      id: [index, fillColor, ringColor, waypoint.lat, waypoint.lng].join(),
+      coordinate: snapWaypoint(waypoint),
       view: renderHandle(colors, index + 1, fillColor, ringColor),
       accessibilityLabel: i18n.t('routes.planner.point', { number: index + 1 }),
       onPress: () => onPress(index),

@@ -1,0 +1,16 @@
+import { getDeployedEngine, readDeployedBounds } from './deployedEngine';
+
+jest.mock('firebase-functions/logger');
+
+beforeAll(() => {
+  jest.replaceProperty(process, 'env', { ROUTING_TILE_DIRECTORY: 'missing-tiles' });
+});
+
+afterAll(() => jest.restoreAllMocks());
+
+test.each([getDeployedEngine, readDeployedBounds])(
+  '%p reports routingUnavailable without tiles',
+  async (load) => {
+    await expect(load()).rejects.toMatchObject({ code: 'routingUnavailable' });
+  },
+);
