@@ -82,7 +82,7 @@ test('a new user imports a ride and sees its map, numbers, zones and climb', asy
   await page.getByLabel('Map of the ride').waitFor();
   expect(await page.getByLabel(/^NP: \d+ W/).count()).toBe(1);
   expect(await page.getByLabel(/^TSS: \d+/).count()).toBe(1);
-  expect(await isTextVisible('Power zones')).toBe(true);
+  expect(await isTextVisible('Time in zones')).toBe(true);
   expect(await isTextVisible('Climbs')).toBe(true);
 });
 
@@ -102,6 +102,7 @@ test('a saved route exports without a network', async () => {
   await page.context().setOffline(true);
 
   await clickControl(page, /Zigzag 0/);
+  await clickControl(page, 'Export');
   const [download] = await Promise.all([page.waitForEvent('download'), clickControl(page, /GPX/)]);
 
   expect(await readFile(await download.path(), 'utf8')).toContain('<name>Zigzag 0</name>');

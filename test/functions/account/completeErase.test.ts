@@ -63,7 +63,7 @@ async function exercisePersonalFeatures() {
     surface: 'road',
     sport: 'ride',
   });
-  await user.call(VALIDATE_RECEIPT, await buyPremium(user, 'googlePlay'));
+  await user.call(VALIDATE_RECEIPT, (await buyPremium(user, 'googlePlay')).receipt);
   await user.call(ASK_COACH, { questionId: randomUUID(), text: 'Should I rest?' });
   await user.call(REPORT_CRASH, {
     origin: 'action',
