@@ -14,7 +14,7 @@ test('acceptance 1: a new user who skips linking sees the empty state and a flat
     await screen.findByText('No activities yet – link a source or import a file'),
   ).toBeOnTheScreen();
   expect(
-    screen.getByRole('slider', { name: 'Fitness curve: flat at zero' }),
+    screen.getByRole('adjustable', { name: 'Fitness curve: flat at zero' }),
   ).toHaveAccessibilityValue({
     text: 'Today: fitness 0, fatigue 0, form 0',
   });

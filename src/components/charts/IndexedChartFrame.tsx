@@ -72,7 +72,8 @@ export function IndexedChartFrame({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // Unlike role="slider", this also makes VoiceOver offer the two actions.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -81,8 +82,8 @@ export function IndexedChartFrame({
         style={styles.frame}
       >
         <View style={styles.plots}>
-          {children(width)}
           <View style={[styles.cursor, { left: getPointX(selectedIndex, pointCount, width) }]} />
+          {children(width)}
         </View>
         <View style={styles.xAxis}>
           {xLabels.map(({ index, text }) => (
@@ -111,7 +112,6 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     bottom: 0,
     width: 1,
     marginLeft: -0.5,
-    zIndex: -1,
     backgroundColor: colors.textTertiary,
     opacity: 0.6,
   },

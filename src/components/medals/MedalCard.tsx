@@ -10,7 +10,7 @@ import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { describeMedal } from './describeMedal';
+import { describeMedal, type MedalDescription } from './describeMedal';
 import { MEDAL_ICONS, MedalBadge } from './MedalBadge';
 
 const MAX_COMPACT_ROW_COUNT = 3;
@@ -18,10 +18,51 @@ const MAX_COMPACT_ROW_COUNT = 3;
 interface MedalCardProps {
   /** The medals of one activity. Without any, nothing is rendered. */
   medals: Medal[];
-  /** Shows the first three medals without their margins, for a carousel. */
+  /** Shows at most three medals, for a carousel. */
   isCompact?: boolean;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
+}
+
+function MedalRow({
+  medal,
+  label,
+  value,
+  improvement,
+  isCompact,
+}: MedalDescription & { medal: Medal; isCompact: boolean }): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[styles.tile, styles.row]}>
+      <Icon name={MEDAL_ICONS[medal.kind]} size={14} color={colors.primaryText} />
+      <AppText variant="label" numberOfLines={isCompact ? 1 : 2} style={styles.label}>
+        {label}
+      </AppText>
+      {!isCompact && improvement !== null && (
+        <AppText variant="label" color="success">
+          {improvement}
+        </AppText>
+      )}
+      <AppText variant="figureSmall">{value}</AppText>
+    </View>
+  );
+}
+
+/** A single medal, large enough to fill a card as tall as its neighbours in a carousel. */
+function MedalFigure({ label, value, improvement }: MedalDescription): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <AppText variant="figureLarge" numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </AppText>
+      <AppText variant="label" align="center" numberOfLines={2}>
+        {label}
+        {improvement !== null && <AppText variant="label" color="success">{`  ${improvement}`}</AppText>}
+      </AppText>
+    </View>
+  );
 }
 
 export function MedalCard({
@@ -61,35 +102,27 @@ export function MedalCard({
         </View>
         {onPress && <Icon name="chevron-forward" size={16} color={colors.textTertiary} />}
       </View>
-      <View style={styles.rows}>
-        {(isCompact ? rows.slice(0, MAX_COMPACT_ROW_COUNT) : rows).map(
-          ({ medal, label, value, improvement }) => (
-            <View key={medal.id} accessible={!onPress} style={styles.row}>
-              <Icon name={MEDAL_ICONS[medal.kind]} size={14} color={colors.primaryText} />
-              <AppText variant="label" numberOfLines={isCompact ? 1 : 2} style={styles.label}>
-                {label}
-              </AppText>
-              {!isCompact && improvement !== null && (
-                <AppText variant="label" color="success">
-                  {improvement}
-                </AppText>
-              )}
-              <AppText variant="figureSmall">{value}</AppText>
-            </View>
-          ),
-        )}
-      </View>
+      {isCompact && rows.length === 1 ? (
+        <MedalFigure {...rows[0]} />
+      ) : (
+        <View style={styles.rows}>
+          {(isCompact ? rows.slice(0, MAX_COMPACT_ROW_COUNT) : rows).map((row) => (
+            <MedalRow key={row.medal.id} {...row} isCompact={isCompact} />
+          ))}
+        </View>
+      )}
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  rows: { gap: spacing.xs },
-  row: {
-    flexDirection: 'row',
+  rows: { flexGrow: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.thumbnail,

@@ -41,7 +41,7 @@ describe('Home, after a first ride of 100 TSS today', () => {
 
   test('selecting an earlier day on the chart shows that day’s numbers', async () => {
     await renderApp({ user });
-    const chart = await screen.findByRole('slider', { name: /^Fitness curve/ });
+    const chart = await screen.findByRole('adjustable', { name: /^Fitness curve/ });
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
 
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
@@ -107,7 +107,7 @@ describe('after 20 min at 350 W long ago and at 280 W yesterday, over a longer d
 
     await pressControl('W/kg', 'radio');
 
-    expect(screen.getByRole('slider', { name: 'Power curve' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Power curve' })).toHaveAccessibilityValue({
       text: '20 min: all time 5.00 W/kg, last 90 days 4.00 W/kg',
     });
   });

@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { getTint } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 const MAX_BAR_HEIGHT = 56;
@@ -64,7 +63,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: 6 },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
-  bar: { width: 12, borderRadius: 4, backgroundColor: getTint(colors.text, 0.14) },
+  bar: { width: 12, borderRadius: 4, backgroundColor: colors.border },
   currentBar: { backgroundColor: colors.primary },
   today: { fontWeight: '800' },
 }));

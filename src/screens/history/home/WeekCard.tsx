@@ -13,7 +13,6 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getTint } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { WeekBars } from './WeekBars';
 
@@ -77,7 +76,7 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: getTint(colors.text, 0.14) },
+  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: colors.border },
   stats: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   stat: { flexGrow: 1, flexShrink: 1 },
 }));
