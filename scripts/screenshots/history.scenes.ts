@@ -1,5 +1,12 @@
+import type { Page } from 'playwright-core';
+
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { clickControl, openScreen, openTab, waitForText, type Scene } from './scene';
+
+async function refocusHome(page: Page): Promise<void> {
+  await openTab(page, 'Activities');
+  await openTab(page, 'Home');
+}
 
 export const scenes: Scene[] = [
   {
@@ -7,16 +14,22 @@ export const scenes: Scene[] = [
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
     fullHeight: 1720,
-    async open({ page }) {
-      await openTab(page, 'Activities');
-      await openTab(page, 'Home');
-    },
+    open: ({ page }) => refocusHome(page),
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
   },
   {
     name: 'home-selected-day',
     email: DEMO_EMAILS.rider,
     prepare: ({ page }) => clickControl(page, /^Fitness curve/, 'slider'),
+  },
+  {
+    name: 'home-new-medals',
+    email: DEMO_EMAILS.rider,
+    prepare: ({ page }) =>
+      page
+        .getByRole('button', { name: /^1 medal,/ })
+        .first()
+        .scrollIntoViewIfNeeded(),
   },
   {
     name: 'home-runner',

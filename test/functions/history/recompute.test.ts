@@ -14,8 +14,12 @@ import { readHistoryState, readHistoryStatus, readSettledState } from '../../sup
 import { buildTestItem, storeTestActivity } from '../../support/storeTestRecordings';
 import { createTestUser, mergeAsAdmin, testAddresses } from '../../support/testBackend';
 
-const onHistoryRecomputed = jest.fn(async (_event: DomainEvents['historyRecomputed']) => {});
-const onActivitiesChanged = jest.fn(async (_event: DomainEvents['activitiesChanged']) => {});
+const onHistoryRecomputed = jest.fn<Promise<void>, [DomainEvents['historyRecomputed']]>(
+  async () => {},
+);
+const onActivitiesChanged = jest.fn<Promise<void>, [DomainEvents['activitiesChanged']]>(
+  async () => {},
+);
 subscribeToEvent('historyRecomputed', onHistoryRecomputed);
 subscribeToEvent('activitiesChanged', onActivitiesChanged);
 
@@ -71,7 +75,9 @@ describe('a history import', () => {
 
     await deliverLatestVersion(user.uid);
 
-    expect(onHistoryRecomputed.mock.calls).toMatchObject([[{ historyVersion: 1, rows: [{ movingSec: 360 }] }]]);
+    expect(onHistoryRecomputed.mock.calls).toMatchObject([
+      [{ historyVersion: 1, rows: [{ movingSec: 360 }] }],
+    ]);
   });
 
   test('has no scores or medals before it finishes', async () => {
@@ -79,7 +85,10 @@ describe('a history import', () => {
 
     await deliverLatestVersion(user.uid);
 
-    expect(await readHistoryState(user.uid)).toMatchObject({ activities: [{ score: null }], medals: [] });
+    expect(await readHistoryState(user.uid)).toMatchObject({
+      activities: [{ score: null }],
+      medals: [],
+    });
   });
 
   test('settles when it finishes', async () => {
@@ -92,7 +101,9 @@ describe('a history import', () => {
 
   test('settles after its worker has crashed', async () => {
     const user = await createImportingUser();
-    await mergeAsAdmin(getHistoryVersionPath(user.uid), { leaseExpiresAt: '2020-01-01T00:00:00.000Z' });
+    await mergeAsAdmin(getHistoryVersionPath(user.uid), {
+      leaseExpiresAt: '2020-01-01T00:00:00.000Z',
+    });
 
     await runScheduledFunction(testAddresses, 'resumeHistoryWork');
 
@@ -113,7 +124,9 @@ describe('a Gauntlet medal', () => {
   test('appears among the recent medals', async () => {
     const { user } = await createWinner();
 
-    expect((await readHistoryStatus(user.uid)).recentMedals).toMatchObject([{ kind: 'gauntletWin' }]);
+    expect((await readHistoryStatus(user.uid)).recentMedals).toMatchObject([
+      { kind: 'gauntletWin' },
+    ]);
   });
 
   test('survives a recompute', async () => {
