@@ -1,11 +1,13 @@
 import { AppError } from '@tornante/core/api/AppError';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@tornante/core/history/activity';
+import { getUserCollectionPath } from '@tornante/core/paths';
 import type { AuthorizationResponse } from '@tornante/core/sources/sourceCallables';
 import { EMPTY_SYNC_COUNTS, type SourceLink } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
 import { logger } from 'firebase-functions';
 
-import { readDocument } from '../common/documents';
+import { readDocument, readDocuments } from '../common/documents';
+import { firestore } from '../common/firebaseApp';
 import { runUserTransaction } from '../common/users';
 import { finishHistoryImport } from '../history/historyVersion';
 import { createSourceClient } from './clients/createSourceClient';
@@ -16,6 +18,7 @@ import {
   getLinkReferences,
   INITIAL_SYNC_STATE,
   readLinkDocuments,
+  type LinkKey,
   type StoredTokens,
 } from './sourceDocuments';
 import { DUE_IMMEDIATELY, enqueueSync } from './sync/syncQueue';
@@ -37,6 +40,17 @@ function throwAsAppError(error: unknown): never {
   throw new AppError('sourceUnavailable', error.message);
 }
 
+/** What an earlier link to the source imported, which a new one need not download again. */
+async function listImportedIds({ uid, provider }: LinkKey): Promise<string[]> {
+  const activities = await readDocuments<{ externalId: string }>(
+    firestore
+      .collection(getUserCollectionPath(uid, 'activities'))
+      .where('sourceId', '==', provider)
+      .select('externalId'),
+  );
+  return activities.map(({ externalId }) => externalId);
+}
+
 /** Exchanges the code, stores the link and queues its sync. A relink continues where it stopped. */
 export async function completeLink(user: User, response: AuthorizationResponse): Promise<void> {
   const provider = await consumeOAuthState(user, response.state);
@@ -47,6 +61,10 @@ export async function completeLink(user: User, response: AuthorizationResponse):
   const replacedTokens = await runUserTransaction(user, async (transaction) => {
     const previous = await readLinkDocuments(key, transaction);
     const continued = previous?.link.externalAthleteId === externalAthleteId ? previous : null;
+    const state = continued?.state ?? {
+      ...INITIAL_SYNC_STATE,
+      processedIds: await listImportedIds(key),
+    };
     const link: SourceLink = {
       id: provider,
       userId: key.uid,
@@ -62,10 +80,7 @@ export async function completeLink(user: User, response: AuthorizationResponse):
     const references = getLinkReferences(key);
     transaction.set(references.link, link);
     transaction.set(references.tokens, { ...tokens, externalAthleteId } satisfies StoredTokens);
-    transaction.set(references.state, {
-      ...(continued?.state ?? INITIAL_SYNC_STATE),
-      leaseId: null,
-    });
+    transaction.set(references.state, { ...state, leaseId: null });
     return continued ? undefined : previous?.tokens;
   });
   await enqueueSync(key);

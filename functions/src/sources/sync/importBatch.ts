@@ -3,7 +3,6 @@ import type { SyncCounts } from '@tornante/core/sources/sourceLink';
 import { logger } from 'firebase-functions';
 import pMap from 'p-map';
 
-import { findKnownExternalIds } from '../../activities/sourceKeys';
 import { storeRecordings } from '../../activities/storeRecordings';
 import type { ListedActivity } from '../clients/sourceClient';
 import { isSourceError } from '../clients/SourceError';
@@ -92,17 +91,15 @@ async function storeDownloads(
  * interrupts the downloads, it keeps those that arrived and then fails with that error.
  */
 export async function importBatch(lease: SyncLease, activities: ListedActivity[]): Promise<void> {
-  const { key, link, state, run } = lease;
+  const { link, state, run } = lease;
   const getId = ({ externalId }: ListedActivity) => externalId;
-  const knownIds = await findKnownExternalIds(key.uid, key.provider, activities.map(getId));
   const { completed, unreadable, deferred, interruption } = await downloadActivities(
     lease,
-    activities.filter(({ externalId }) => !knownIds.has(externalId)),
+    activities,
   );
 
   const counts = { ...link.counts };
   for (const countName of await storeDownloads(lease, completed)) counts[countName] += 1;
-  counts.skippedCount += knownIds.size;
   counts.skippedCount += completed.filter(({ recordings }) => recordings.length === 0).length;
   counts.failedCount += unreadable.length + deferred.length;
 
@@ -112,7 +109,7 @@ export async function importBatch(lease: SyncLease, activities: ListedActivity[]
     link: { counts },
     state: {
       failureCount: interruption ? state.failureCount : 0,
-      processedIds: [...state.processedIds, ...knownIds, ...finishedActivities.map(getId)],
+      processedIds: [...state.processedIds, ...finishedActivities.map(getId)],
       deferredActivities: [
         ...state.deferredActivities.filter(({ externalId }) => !deferredIds.includes(externalId)),
         ...deferred.map(({ externalId, startAt }) => ({
