@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   {
     ...importScreen,
     name: 'import-running',
-    async prepare({ page }) {
+    prepare: async ({ page }: SceneContext): Promise<void> => {
       // The request is left unanswered, which holds the import at this file.
       await interceptNextImport(page, () => {});
       await chooseArchive(page);
@@ -76,7 +76,7 @@ export const scenes: Scene[] = [
   {
     ...importScreen,
     name: 'import-paused',
-    async prepare({ page }) {
+    prepare: async ({ page }: SceneContext): Promise<void> => {
       await interceptNextImport(page, (route) => route.abort());
       await chooseArchive(page);
       await waitForText(page, 'Import paused');
@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
   {
     ...importScreen,
     name: 'import-finished',
-    async prepare({ page }) {
+    prepare: async ({ page }: SceneContext): Promise<void> => {
       await chooseFiles(page, {
         'Race poster.pdf': Buffer.from('%PDF-1.7'),
         'Lake_loop.gpx': encodeGpxActivity({ ...simulateOldRide(2), name: 'Lake loop with Jonas' }),

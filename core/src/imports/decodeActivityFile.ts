@@ -32,7 +32,7 @@ function parseContent(content: Uint8Array): ParsedActivity[] {
   throw new AppError('fileFormatUnsupported', `Expected FIT or XML content, got ${format}`);
 }
 
-function decompress(bytes: Uint8Array): Uint8Array {
+function decompressFile(bytes: Uint8Array): Uint8Array {
   if (detectFileFormat(bytes) !== 'gzip') return bytes;
   assertByteCount(bytes.length, MAX_UPLOAD_BYTES);
   return gunzipActivityFile(bytes);
@@ -69,7 +69,7 @@ function buildRecording(activity: ParsedActivity): Recording {
  * AppError that names the cause otherwise. For the server only, as it loads the parsers.
  */
 export function decodeActivityFile(bytes: Uint8Array): Recording[] {
-  const activities = parseContent(decompress(bytes));
+  const activities = parseContent(decompressFile(bytes));
   assertActivityCount(activities.length);
   const recordings: Recording[] = [];
   let refusal: AppError | undefined;
