@@ -22,6 +22,11 @@ async function dragAcrossChart(context: SceneContext): Promise<void> {
   await page.mouse.up();
 }
 
+async function openCustomDates({ page }: SceneContext): Promise<void> {
+  await clickControl(page, 'Any time');
+  await clickControl(page, 'Choose dates', 'radio');
+}
+
 function defineDetailScene(name: string, buttonNames: (string | RegExp)[]): Scene {
   return {
     name,
@@ -57,10 +62,7 @@ export const scenes: Scene[] = [
     name: 'activities-custom-dates',
     email: DEMO_EMAILS.runner,
     open: ({ page }) => openTab(page, 'Activities'),
-    async prepare({ page }) {
-      await clickControl(page, 'Any time');
-      await clickControl(page, 'Choose dates', 'radio');
-    },
+    prepare: openCustomDates,
   },
   {
     name: 'activity-ride',

@@ -46,7 +46,7 @@ export const SeriesPlot = memo(function SeriesPlot({
         const y = getPlotY(axis, tick, height);
         return <Line key={tick} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />;
       })}
-      <Path d={areaPath} fill={gradient} fillOpacity={pointColors ? 0.35 : 1} />
+      <Path d={areaPath} fill={gradient} fillOpacity={pointColors ? 0.6 : 1} />
       <Path
         d={linePath}
         fill="none"

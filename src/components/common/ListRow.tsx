@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -52,8 +53,6 @@ export function ListRow({
           value={toggle.isOn}
           onValueChange={toggle.onChange}
           disabled={isDisabled}
-          trackColor={{ false: colors.track, true: colors.primary }}
-          thumbColor={colors.onOverlay}
         />
       );
     }
