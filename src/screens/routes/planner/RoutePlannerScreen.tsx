@@ -28,6 +28,7 @@ import { usePlannerSheet } from './usePlannerSheet';
 import { useRoutePlan, type PlanState } from './useRoutePlan';
 
 const SURFACE_PICKER_HEIGHT = 60;
+const MAP_CREDIT_HEIGHT = 16;
 
 export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): ReactElement {
   const { t } = useTranslation();
@@ -97,7 +98,7 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
         view={view}
         snapWaypoint={state.snapWaypoint}
         faultIndex={getFaultIndex(state)}
-        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheet.height }}
+        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheet.height + MAP_CREDIT_HEIGHT }}
       />
       <SurfacePicker request={request} dispatch={dispatch} />
       <View style={styles.overlay}>
