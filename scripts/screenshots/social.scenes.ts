@@ -97,7 +97,7 @@ export const scenes: Scene[] = [
     email: rider,
     hasAllStates: true,
     open: openGroupScreen('GroupLeaderboard'),
-    prepare: ({ page }) => waitForText(page, 'Live').then(() => clickControl(page, /^Power$/)),
+    prepare: ({ page }) => waitForText(page, 'Live').then(() => clickControl(page, '20 min power')),
   },
   {
     name: 'social-group-members',

@@ -28,7 +28,7 @@ import {
   type GroupPreview,
   type JoinTarget,
 } from '@tornante/core/social/socialCallables';
-import { getRandomValues } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 import { limit, orderBy, where } from 'firebase/firestore';
 
 import { callFunction } from './callFunction';
@@ -84,7 +84,7 @@ export function searchPublicGroups(searchText: string): Promise<Group[]> {
 }
 
 function generateInviteCode(): string {
-  return encodeAccessCode(getRandomValues(new Uint8Array(ACCESS_CODE_LENGTH)));
+  return encodeAccessCode(getRandomBytes(ACCESS_CODE_LENGTH));
 }
 
 /** Returns the new group's ID. */

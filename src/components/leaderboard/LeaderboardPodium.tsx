@@ -110,9 +110,10 @@ function Pedestal({ rank, color }: { rank: number; color: string }): ReactElemen
   const styles = useStyles();
   return (
     <LinearGradient
-      colors={[getTint(color, 0.5), getTint(color, 0.08)]}
+      colors={[getTint(color, 0.36), getTint(color, 0.04)]}
       style={[styles.pedestal, { height: PEDESTAL_HEIGHTS[rank - 1] }]}
     >
+      <View style={[styles.pedestalEdge, { backgroundColor: color }]} />
       <AppText variant="figure">{rank}</AppText>
     </LinearGradient>
   );
@@ -129,7 +130,10 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     position: 'absolute',
     right: -2,
     bottom: -2,
-    padding: spacing.xs,
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colors.medal.gold,
   },
@@ -148,5 +152,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     justifyContent: 'center',
     borderTopLeftRadius: radii.thumbnail,
     borderTopRightRadius: radii.thumbnail,
+    overflow: 'hidden',
   },
+  pedestalEdge: { position: 'absolute', top: 0, left: 0, right: 0, height: 4 },
 }));

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Avatar } from '../../components/common/Avatar';
+import { IconButton } from '../../components/common/IconButton';
+import type { LabeledAction } from '../../components/common/TextLink';
 import { Touchable } from '../../components/common/Touchable';
 import { SPACING } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 
 interface PersonRowProps {
   uid: string;
@@ -13,7 +16,9 @@ interface PersonRowProps {
   /** Beside the name. */
   tag?: ReactNode;
   onPress?: () => void;
-  /** A separate control at the end of the row. */
+  /** Adds a remove button with this label for screen readers. */
+  removeAction?: LabeledAction;
+  /** Any other control at the end of the row. */
   trailing?: ReactNode;
 }
 
@@ -23,8 +28,10 @@ export function PersonRow({
   detail,
   tag,
   onPress,
+  removeAction,
   trailing,
 }: PersonRowProps): ReactElement {
+  const { colors } = useTheme();
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
@@ -42,6 +49,9 @@ export function PersonRow({
           </AppText>
         </View>
       </Container>
+      {removeAction && (
+        <IconButton icon="remove-circle-outline" color={colors.textTertiary} {...removeAction} />
+      )}
       {trailing}
     </View>
   );

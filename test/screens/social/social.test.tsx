@@ -74,7 +74,7 @@ describe('leaderboards', () => {
     await pressControl('Lake Runners', 'radio');
 
     await screen.findAllByText('No runs');
-    expect(screen.queryByRole('button', { name: 'Power' })).toBeNull();
+    expect(screen.queryByRole('button', { name: '20 min power' })).toBeNull();
   });
 });
 
@@ -165,7 +165,7 @@ describe('groups', () => {
     const group = await createTestGroup(ben, [anna]);
     await renderApp({ user: anna });
     await openScreen('Group', { groupId: group.id });
-    await screen.findByText('Distance this week');
+    await screen.findByText('Live');
 
     await ben.call(REMOVE_GROUP_MEMBER, { groupId: group.id, memberUid: anna.uid });
 

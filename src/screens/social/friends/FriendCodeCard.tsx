@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { buildFriendInviteLink } from '@tornante/core/appLinks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Divider } from '../../../components/common/Divider';
 import { useResource } from '../../../hooks/useResource';
 import { ownFriendCodeStore } from '../../../stores/friendStore';
+import { SPACING } from '../../../theme/tokens';
 import { AccessCodeDialog } from '../AccessCodeDialog';
 import { AccessCodePanel } from '../AccessCodePanel';
 
@@ -17,7 +19,7 @@ export function FriendCodeCard(): ReactElement {
   const ownCode = useResource(ownFriendCodeStore);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   return (
-    <Card title={t('social.friends.ownCode')} padding="compact">
+    <Card title={t('social.friends.ownCode')} padding="compact" style={styles.card}>
       <AccessCodePanel
         code={ownCode}
         onRetry={ownCode.refresh}
@@ -32,6 +34,7 @@ export function FriendCodeCard(): ReactElement {
         icon="keypad-outline"
         label={t('social.friends.enterCode')}
         onPress={() => setIsEnteringCode(true)}
+        style={styles.enterCode}
       />
       <AccessCodeDialog
         isVisible={isEnteringCode}
@@ -42,3 +45,8 @@ export function FriendCodeCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACING.xs },
+  enterCode: { marginTop: -SPACING.sm },
+});

@@ -6,7 +6,6 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
-import { IconButton } from '../../../components/common/IconButton';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
@@ -106,13 +105,7 @@ function FriendshipRow({ friendship, onRemove }: FriendshipRowProps): ReactEleme
           {...person}
           detail={t('social.friends.since', { date })}
           onPress={() => openProfile({ id: person.uid })}
-          trailing={
-            <IconButton
-              icon="person-remove-outline"
-              label={t('social.friends.removeNamed', person)}
-              onPress={onRemove}
-            />
-          }
+          removeAction={{ label: t('social.friends.removeNamed', person), onPress: onRemove }}
         />
       );
   }

@@ -132,14 +132,10 @@ function MemberRow({ member, isRemovable, onRemove }: MemberRowProps): ReactElem
       detail={t('social.members.joinedOn', { date: formatDate(joinedAt) })}
       tag={role === 'owner' && <Tag label={t('social.members.owner')} />}
       onPress={() => openProfile({ id: userId })}
-      trailing={
-        isRemovable && (
-          <IconButton
-            icon="person-remove-outline"
-            label={t('social.members.removeNamed', { name })}
-            onPress={onRemove}
-          />
-        )
+      removeAction={
+        isRemovable
+          ? { label: t('social.members.removeNamed', { name }), onPress: onRemove }
+          : undefined
       }
     />
   );

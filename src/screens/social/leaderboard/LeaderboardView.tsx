@@ -5,7 +5,7 @@ import {
 } from '@tornante/core/social/leaderboardPeriod';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { AppText } from '../../../components/common/AppText';
@@ -48,75 +48,84 @@ export function LeaderboardView({
   const metric = listMetrics(sport).includes(chosenMetric) ? chosenMetric : 'distance';
   const board = useLeaderboard({ groupId, sport, metric, period });
 
-  const metricChips = <MetricChips sport={sport} metric={metric} onChange={setMetric} />;
-  if (board.status !== 'ready' || (emptyState && board.data.entrantCount <= 1)) {
-    return (
-      <ScrollView contentContainerStyle={styles.content}>
-        {header}
-        {board.status === 'loading' && (
-          <View style={styles.header}>
-            {metricChips}
-            <RankingSkeleton />
-          </View>
-        )}
-        {board.status === 'error' && <ErrorState error={board.error} onRetry={board.refresh} />}
-        {board.status === 'ready' && emptyState}
-      </ScrollView>
-    );
-  }
+  const isEmpty = board.status === 'ready' && board.data.entrantCount <= 1 && Boolean(emptyState);
+  const leaderboard = board.status === 'ready' && !isEmpty ? board.data : null;
 
-  const { range, podiumItems, rowItems, ownRank } = board.data;
   return (
     <>
       <Animated.FlatList
-        data={rowItems}
-        keyExtractor={(item) => item.id}
+        data={leaderboard?.rowsBelowPodium}
+        keyExtractor={(row) => row.userId}
         itemLayoutAnimation={LinearTransition}
         contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <RankingRow item={item} isUnranked={item.isUnranked} onPress={openProfile} />
-        )}
+        renderItem={({ item: row }) =>
+          leaderboard && (
+            <RankingRow
+              item={leaderboard.formatRow(row)}
+              isUnranked={row.value === 0}
+              onPress={openProfile}
+            />
+          )
+        }
         ListHeaderComponent={
           <>
             {header}
             <View style={styles.header}>
-              {metricChips}
-              <Card padding="none" style={styles.podiumCard}>
-                <SegmentedControl
-                  variant="tabs"
-                  label={t('social.board.periodLabel')}
-                  options={LEADERBOARD_PERIODS.map((value) => ({
-                    value,
-                    label: t(`social.period.${value}`),
-                  }))}
-                  value={period}
-                  onChange={setPeriod}
-                />
-                <PeriodStatus range={range} />
-                <LeaderboardPodium items={podiumItems} onPressItem={openProfile} />
-              </Card>
+              {(leaderboard || board.status === 'loading') && (
+                <MetricChips sport={sport} metric={metric} onChange={setMetric} />
+              )}
+              {leaderboard && (
+                <Card padding="none" style={styles.podiumCard}>
+                  <SegmentedControl
+                    variant="tabs"
+                    label={t('social.board.periodLabel')}
+                    options={LEADERBOARD_PERIODS.map((value) => ({
+                      value,
+                      label: t(`social.period.${value}`),
+                    }))}
+                    value={period}
+                    onChange={setPeriod}
+                  />
+                  <PeriodStatus range={leaderboard.range} />
+                  <LeaderboardPodium items={leaderboard.podiumItems} onPressItem={openProfile} />
+                </Card>
+              )}
             </View>
           </>
         }
+        ListEmptyComponent={
+          <>
+            {board.status === 'loading' && <RankingSkeleton />}
+            {board.status === 'error' && <ErrorState error={board.error} onRetry={board.refresh} />}
+            {isEmpty && emptyState}
+          </>
+        }
         ListFooterComponent={
-          <AppText variant="detail" color="textTertiary" align="center" style={styles.rules}>
-            {t(`social.board.rules.${metric}`)}
-          </AppText>
+          leaderboard && (
+            <AppText variant="detail" color="textTertiary" align="center" style={styles.rules}>
+              {t(`social.board.rules.${metric}`)}
+            </AppText>
+          )
         }
       />
-      {ownRank && (
+      {leaderboard?.ownRank && (
         <View style={[styles.ownRank, { paddingBottom: bottomInset + SPACING.sm }]}>
-          <OwnRankBanner {...ownRank} />
+          <OwnRankBanner {...leaderboard.ownRank} />
         </View>
       )}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   content: { ...LIST_CONTENT_STYLE, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, marginBottom: spacing.sm },
   podiumCard: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.md },
   rules: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  ownRank: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  ownRank: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { useResource } from '../../../hooks/useResource';
 import { useSportWording } from '../../../hooks/useSportWording';
+import { friendshipsStore } from '../../../stores/friendStore';
 import { joinedGroupsStore } from '../../../stores/groupStore';
 import { useUser } from '../../../stores/sessionStore';
 import { LeaderboardView } from './LeaderboardView';
@@ -16,10 +17,16 @@ export function LeaderboardsTab(): ReactElement {
   const context = useSportWording();
   const ownSport = useUser().sport;
   const joinedGroups = useResource(joinedGroupsStore);
-  const [chosenGroupId, setChosenGroupId] = useState<string | null>(null);
+  const friendships = useResource(friendshipsStore);
+  // Null is the friends board; undefined means that the user has not chosen.
+  const [chosenGroupId, setChosenGroupId] = useState<string | null>();
   const groups = joinedGroups.status === 'ready' ? joinedGroups.data : [];
-  // A group that the user has left falls back to the friends board.
-  const group = groups.find(({ groupId }) => groupId === chosenGroupId);
+  const hasNoFriends =
+    friendships.status === 'ready' && !friendships.data.some(({ status }) => status === 'accepted');
+  const group =
+    chosenGroupId === undefined && hasNoFriends
+      ? groups.at(0)
+      : groups.find(({ groupId }) => groupId === chosenGroupId);
 
   return (
     <LeaderboardView

@@ -29,15 +29,13 @@ export interface LeaderboardOptions {
   period: LeaderboardPeriod;
 }
 
-export interface LeaderboardItem extends RankingItem {
-  isUnranked: boolean;
-}
-
 export interface Leaderboard {
   range: PeriodRange;
   /** Only members with a result stand on the podium. */
-  podiumItems: LeaderboardItem[];
-  rowItems: LeaderboardItem[];
+  podiumItems: RankingItem[];
+  rowsBelowPodium: LeaderboardRow[];
+  /** Lets a virtualized list format only the rows that it shows. */
+  formatRow: (row: LeaderboardRow) => RankingItem;
   entrantCount: number;
   ownRank: OwnRankBannerProps | null;
 }
@@ -82,24 +80,22 @@ function buildLeaderboard(
   { metric, sport, range }: LeaderboardSelection,
   formatters: Formatters,
 ): Leaderboard {
-  const items = rows.map(
-    ({ userId, displayName, rank, value, activityCount }): LeaderboardItem => ({
-      id: userId,
-      name: displayName,
-      rank,
-      valueText: formatValue(value, metric, formatters),
-      detail: i18n.t(`social.activityCount.${sport}`, { count: activityCount }),
-      isOwn: userId === ownUid,
-      isUnranked: value === 0,
-      fraction: value === 0 ? 0 : value / rows[0].value,
-    }),
-  );
-  const podiumItems = items.slice(0, PODIUM_SIZE).filter((item) => !item.isUnranked);
+  const formatRow = (row: LeaderboardRow): RankingItem => ({
+    id: row.userId,
+    name: row.displayName,
+    rank: row.rank,
+    valueText: formatValue(row.value, metric, formatters),
+    detail: i18n.t(`social.activityCount.${sport}`, { count: row.activityCount }),
+    isOwn: row.userId === ownUid,
+    fraction: row.value === 0 ? 0 : row.value / rows[0].value,
+  });
+  const podiumRows = rows.slice(0, PODIUM_SIZE).filter((row) => row.value > 0);
   const ownRow = rows.find((row) => row.userId === ownUid);
   return {
     range,
-    podiumItems,
-    rowItems: items.slice(podiumItems.length),
+    podiumItems: podiumRows.map(formatRow),
+    rowsBelowPodium: rows.slice(podiumRows.length),
+    formatRow,
     entrantCount: rows.length,
     ownRank: ownRow
       ? {

@@ -9,6 +9,7 @@ import { SectionTitle } from '../../../components/common/SectionTitle';
 import { StatGrid } from '../../../components/common/StatGrid';
 import { MedalCard } from '../../../components/medals/MedalCard';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -17,10 +18,11 @@ export function Achievements({ profile }: { profile: MemberProfile }): ReactElem
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatEffortDuration, formatPower } = useFormatters();
-  const { sport, bests, recentMedalGroups } = profile;
+  const viewerSport = useUser().sport;
+  const { bests, recentMedalGroups } = profile;
   return (
     <>
-      {!isFootSport(sport) && bests.length > 0 && (
+      {!isFootSport(viewerSport) && bests.length > 0 && (
         <View style={styles.section}>
           <SectionTitle title={t('common.drawer.powerBests')} />
           <Card padding="compact">
