@@ -3,7 +3,7 @@ import { getDeployedEngine, readDeployedBounds } from './deployedEngine';
 jest.mock('firebase-functions/logger');
 
 beforeAll(() => {
-  jest.replaceProperty(process, 'env', { ROUTING_TILE_DIRECTORY: 'missing-tiles' });
+  jest.replaceProperty(process, 'env', { ...process.env, ROUTING_TILE_DIRECTORY: 'missing-tiles' });
 });
 
 afterAll(() => jest.restoreAllMocks());
