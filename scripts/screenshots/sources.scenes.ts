@@ -92,7 +92,6 @@ function defineScene(name: string, prepare: Scene['prepare']): Scene {
 
 export const scenes: Scene[] = [
   defineScene('link-sheet', openLinkSheet),
-  defineScene('consent-page', openConsentPage),
   defineScene('sync-result', async (context) => {
     await openConsentPage(context);
     await context.page.frameLocator('iframe').getByText('Allow').click();
