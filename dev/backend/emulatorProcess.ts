@@ -52,7 +52,7 @@ export async function startEmulatorProcess(
   child.stderr.pipe(log, { end: false });
   const exit = once(child, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopEmulators(): Promise<void> {
     child.kill('SIGINT');
     await exit;
   }
@@ -65,8 +65,8 @@ export async function startEmulatorProcess(
     child.once('exit', () => resolve(false));
   });
   if (!isReady) {
-    await stop();
+    await stopEmulators();
     throw new SetupError(`The Firebase emulators did not start: see ${logPath}`);
   }
-  return { logPath, stop };
+  return { logPath, stop: stopEmulators };
 }

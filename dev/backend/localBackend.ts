@@ -13,8 +13,9 @@ import { getTestBasePort } from './basePort';
 import { startEmulatorProcess } from './emulatorProcess';
 import { writeEmulatorProject } from './emulatorProject';
 import { getLocalAddresses, type LocalAddresses } from './localAddresses';
-import { checkPortIsFree, checkPrerequisites } from './prerequisites';
+import { checkPortIsFree, checkPrerequisites, SetupError } from './prerequisites';
 import type { StandInOptions } from './standIn';
+import { waitForStopSignal } from './stopSignal';
 
 const STAND_IN_STARTERS = [
   startSourceStandIn,
@@ -87,12 +88,18 @@ export async function runWithTestBackend<Result>(
 ): Promise<Result> {
   const addresses = getLocalAddresses(getTestBasePort());
   const dataDirectory = path.join(PROJECT_DIRECTORY, 'artifacts/stand-ins', addresses.projectId);
-  const backend = await startLocalBackend({ addresses, dataDirectory, isDevelopment: false, isEmpty: true });
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void backend.stop().then(() => process.exit(1)));
-  }
+  const stopRequest = waitForStopSignal();
+  const backend = await startLocalBackend({
+    addresses,
+    dataDirectory,
+    isDevelopment: false,
+    isEmpty: true,
+  });
   try {
-    return await task(backend);
+    return await Promise.race([
+      task(backend),
+      stopRequest.then((signal) => Promise.reject(new SetupError(`Stopped by ${signal}.`))),
+    ]);
   } finally {
     await backend.stop();
   }

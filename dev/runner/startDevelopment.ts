@@ -11,6 +11,7 @@ import { getLocalAddresses, LOOPBACK_HOST, type LocalAddresses } from '../backen
 import { startLocalBackend } from '../backend/localBackend';
 import { LOCAL_PASSWORD } from '../backend/localUser';
 import { SetupError } from '../backend/prerequisites';
+import { waitForStopSignal } from '../backend/stopSignal';
 import { DEMO_EMAILS } from '../demo/demoLogins';
 import { DEV_DIRECTORY, startExpoServer } from './expoServer';
 import { startScheduleTimer } from './scheduleTimer';
@@ -45,9 +46,7 @@ runScript(async () => {
   // Written after the emulators have saved seeded data, so an interrupted first run seeds again.
   const seededMarkerPath = path.join(dataDirectory, 'seeded');
   const isSeeded = existsSync(seededMarkerPath);
-  const stopRequested = new Promise((resolve) => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
-  });
+  const stopRequested = waitForStopSignal();
 
   console.log('Starting the Firebase emulators and stand-ins…');
   const backend = await startLocalBackend({

@@ -27,7 +27,7 @@ export function useAction<Parameters extends unknown[]>(
   // A second tap can arrive before the render that shows the pending state.
   const isRunning = useRef(false);
 
-  async function run(...parameters: Parameters): Promise<boolean> {
+  async function runAction(...parameters: Parameters): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
     setIsPending(true);
@@ -46,5 +46,5 @@ export function useAction<Parameters extends unknown[]>(
     }
   }
 
-  return { run, isPending };
+  return { run: runAction, isPending };
 }

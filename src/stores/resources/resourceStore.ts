@@ -86,7 +86,7 @@ export function createLiveResourceStore<Data, Key = void>({
       setEntry(id, { status: 'ready', data });
   }
 
-  function connect(key: Key): ResourceConnection {
+  function openConnection(key: Key): ResourceConnection {
     const [uid, id] = [getUid(), getEntryId(key)];
     if (!isReady(id)) setEntry(id, { status: 'loading' });
     const cacheRestored = restoreFromCache(uid, id).catch(reportIfUnexpected);
@@ -118,7 +118,7 @@ export function createLiveResourceStore<Data, Key = void>({
     removeData,
     activate(key) {
       const id = getEntryId(key);
-      const activeKey = activeKeys.get(id) ?? { useCount: 0, connection: connect(key) };
+      const activeKey = activeKeys.get(id) ?? { useCount: 0, connection: openConnection(key) };
       activeKeys.set(id, activeKey);
       activeKey.useCount += 1;
       return () => {
