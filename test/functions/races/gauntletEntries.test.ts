@@ -57,7 +57,7 @@ async function setUpEntry() {
   return { member, activityId, key: await setUpGauntlet([member]) };
 }
 
-function disqualify(key: GauntletKey, member: LocalUser, activityId: string) {
+function disqualifyEntry(key: GauntletKey, member: LocalUser, activityId: string) {
   return owner.call(DISQUALIFY_ENTRY, { ...key, memberUid: member.uid, activityId });
 }
 
@@ -172,14 +172,14 @@ describe('a disqualification', () => {
     const { member, activityId, key } = await setUpEntry();
     await storeRide(member, { startAt: getInstant(-3), delaySec: 20 });
 
-    await disqualify(key, member, activityId);
+    await disqualifyEntry(key, member, activityId);
 
     await waitForEntryTimes(key, { Max: 520 });
   });
 
   test('survives deleting the activity and importing it again', async () => {
     const { member, activityId, key } = await setUpEntry();
-    await disqualify(key, member, activityId);
+    await disqualifyEntry(key, member, activityId);
     await removeActivity(member.profile, activityId);
 
     await storeAndEnterRide(member, getInstant(-5));
@@ -189,7 +189,7 @@ describe('a disqualification', () => {
 
   test('is erased with its member, like their efforts', async () => {
     const { member, activityId, key } = await setUpEntry();
-    await disqualify(key, member, activityId);
+    await disqualifyEntry(key, member, activityId);
 
     await member.call(DELETE_MY_DATA, {});
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import type { MapViewProps } from '../../../src/adapters/mapView';
@@ -38,9 +38,12 @@ beforeEach(async () => {
   await screen.findByRole('button', { name: 'Fred: 30 s ahead' });
 });
 
-async function addThreeGhosts() {
+async function addGhosts(ghostCount: number) {
   await pressControl('Choose rivals');
-  for (const time of [/, 9:0\d$/, /, 9:2\d$/, /, 9:4\d$/]) await pressControl(time, 'checkbox');
+  for (let index = 0; index < ghostCount; index++) {
+    const [unchecked] = await screen.findAllByRole('checkbox', { checked: false });
+    await userEvent.press(unchecked);
+  }
 }
 
 test('says where the race was lost', () => {
@@ -54,15 +57,13 @@ test('switches from clock time to a common start', async () => {
 });
 
 test('keeps to four ghosts when a fifth is chosen', async () => {
-  await addThreeGhosts();
-
-  await pressControl(/, 10:0\d$/, 'checkbox');
+  await addGhosts(4);
 
   expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(4);
 });
 
 test('moves five markers without rendering the screen', async () => {
-  await addThreeGhosts();
+  await addGhosts(3);
   await pressControl('Done');
   await pressControl('Play');
   const { movingMarkers = [] } = MapView.mock.lastCall![0];

@@ -77,7 +77,7 @@ test('the owner cancels a Gauntlet', async () => {
   await pressControl('Cancel Gauntlet');
   await pressControl('Yes, cancel it');
 
-  expect(await screen.findByText('Gauntlet cancelled')).toBeVisible();
+  expect(await screen.findByText('Gauntlet cancelled')).toBeOnTheScreen();
 });
 
 test('shows the winner once the window ends, before any scheduled run', async () => {

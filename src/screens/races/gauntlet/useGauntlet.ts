@@ -26,12 +26,12 @@ export function useGauntlet({
     [entries],
   );
 
-  function refresh(): void {
+  function refreshBoth(): void {
     gauntlet.refresh();
     entries.refresh();
   }
 
-  if (gauntlet.status !== 'ready') return { ...gauntlet, refresh };
-  if (entries.status !== 'ready') return { ...entries, refresh };
-  return { ...entries, refresh, data: { gauntlet: gauntlet.data, standings } };
+  if (gauntlet.status !== 'ready') return { ...gauntlet, refresh: refreshBoth };
+  if (entries.status !== 'ready') return { ...entries, refresh: refreshBoth };
+  return { ...entries, refresh: refreshBoth, data: { gauntlet: gauntlet.data, standings } };
 }

@@ -74,7 +74,7 @@ function ScrubberFrame({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('races.playback.position')}
       aria-valuetext={formatClock(readoutSec)}
       accessibilityActions={ADJUST_ACTIONS}
