@@ -61,7 +61,7 @@ async function fetchSubscription(
   const productId = lineItem?.productId ?? '';
   const isEntitled = ENTITLED_STATES.includes(data.subscriptionState ?? '');
 
-  async function acknowledge(): Promise<void> {
+  async function acknowledgePurchase(): Promise<void> {
     await purchasesApi.subscriptions
       .acknowledge({ packageName, subscriptionId: productId, token, requestBody: {} })
       .catch(({ status }: { status?: number }) => {
@@ -77,7 +77,9 @@ async function fetchSubscription(
     isPending: data.subscriptionState === 'SUBSCRIPTION_STATE_PENDING',
     entitledUntil: isEntitled && lineItem?.expiryTime ? new Date(lineItem.expiryTime) : null,
     acknowledge:
-      data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING' ? acknowledge : undefined,
+      data.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING'
+        ? acknowledgePurchase
+        : undefined,
   };
 }
 

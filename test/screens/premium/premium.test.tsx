@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { createFakeBilling, type FakeBillingOptions } from '../../../dev/adapters/fakeBilling';
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { unavailableBilling, type Billing } from '../../../src/adapters/billing';
-import { openFromDrawer, pressControl, renderApp } from '../../support/renderApp';
+import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestUser, mergeAsAdmin, testAddresses } from '../../support/testBackend';
 
 function createBilling(options?: FakeBillingOptions) {
@@ -15,7 +15,7 @@ function createBilling(options?: FakeBillingOptions) {
 
 async function openPremium(billing: Billing, user?: LocalUser) {
   await renderApp({ user: user ?? (await createTestUser()), adapters: { billing } });
-  await openFromDrawer('Premium');
+  await openScreen('Premium');
 }
 
 /** A purchase whose receipt has not reached the server. */

@@ -4,7 +4,7 @@ import { subDays } from 'date-fns';
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecording';
 import { importRecording } from '../../support/importRecording';
-import { openFromDrawer, pressControl, renderApp } from '../../support/renderApp';
+import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestGroup } from '../../support/socialFixtures';
 import { createTestUser } from '../../support/testBackend';
 
@@ -20,7 +20,7 @@ test('a member’s new tiles appear live, and a tile says what it takes to win i
   ]);
   await createTestGroup(user, [rival]);
   await renderApp({ user });
-  await openFromDrawer('Territories');
+  await openScreen('Territories');
   await screen.findByText('The map is wide open');
 
   await importRide(rival);
@@ -40,7 +40,7 @@ test('switching the group shows that group’s ranking', async () => {
   await createTestGroup(rival, [user], { name: 'Valley Club' });
   await importRide(rival);
   await renderApp({ user });
-  await openFromDrawer('Territories');
+  await openScreen('Territories');
 
   await pressControl('Valley Club');
   await pressControl('Ranking');
