@@ -56,7 +56,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactEl
         </View>
       </View>
       <Divider />
-      <View role="menu" style={styles.menu}>
+      <View role="menu" aria-label={t('common.drawer.label')} style={styles.menu}>
         {items.map(({ route, labelKey, icon }) => (
           <Touchable
             key={route}

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { LOCAL_PASSWORD, type LocalUser } from '../../dev/backend/localUser';
@@ -44,7 +44,8 @@ export function pressTab(name: string) {
 export async function openFromDrawer(name: string) {
   await pressControl('Open menu');
   // The drawer reveals itself to screen readers through an animated prop, which Jest never updates.
-  await userEvent.press(await screen.findByRole('menuitem', { name, includeHiddenElements: true }));
+  const menu = await screen.findByLabelText('Menu', { includeHiddenElements: true });
+  await userEvent.press(within(menu).getByLabelText(name, { includeHiddenElements: true }));
 }
 
 /** Replaces the text of the field with this label. */

@@ -21,6 +21,7 @@ export const common = {
     coach: 'Coach',
   },
   drawer: {
+    label: 'Menu',
     open: 'Open menu',
     powerBests: 'Power bests',
     medals: 'Medals',
