@@ -21,16 +21,20 @@ async function readRecentActivities({ uid }: LocalUser): Promise<Activity[]> {
   return activities.filter(({ isPrivate }) => !isPrivate);
 }
 
-/** Each athlete posts a different one of their recent activities, so that the feeds vary. */
+/** Each athlete posts their newest activity that nobody else has, so that the feeds vary. */
 export async function seedStories({
   rider,
   subscriber,
   runner,
   members,
 }: DemoAthletes): Promise<void> {
-  for (const [index, author] of [subscriber, rider, runner, ...members].entries()) {
+  const postedNames = new Set<string | null>();
+  for (const author of [subscriber, rider, runner, ...members]) {
     const activities = await readRecentActivities(author);
-    const { id, startAt, elapsedSec } = activities[index % activities.length];
+    const { id, name, startAt, elapsedSec } =
+      activities.find((activity) => !postedNames.has(activity.name)) ??
+      activities[activities.length - 1];
+    postedNames.add(name);
     const postedAt = min([new Date(), addSeconds(startAt, elapsedSec)]);
     await createStories(author.profile, id, [null, ...(await listGroupIds(author.uid))], postedAt);
   }

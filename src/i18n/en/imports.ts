@@ -12,7 +12,7 @@ export const imports = {
     formatsDescription: 'FIT files hold the most detail.',
     archiveTitle: 'A whole history in a .zip',
     archiveDescription:
-      'Choose the export from your old service just as it is. Only its activities leave your phone.',
+      'Choose the export from your old service just as it is. Its photos and profile stay on your phone.',
     duplicatesTitle: 'No duplicates',
     duplicatesDescription: 'If an activity is already here, the better recording is kept.',
   },

@@ -71,6 +71,7 @@ function readUtcOffsetMin(activity: FitMessage = {}): number | null {
   return offsetMin !== 0 && Math.abs(offsetMin) <= MAX_UTC_OFFSET_MIN ? offsetMin : null;
 }
 
+/** Unlike `assertActivityFit`, this also finds a file_id that is not the first message. */
 function assertActivityFile(fileType: unknown): void {
   if (fileType === 'course') throw new AppError('fileIsCourse', 'FIT file type is course');
   if (fileType !== undefined && fileType !== 'activity') {
