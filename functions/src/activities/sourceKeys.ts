@@ -16,7 +16,7 @@ export async function findIdsBySourceKey(
   uid: string,
   collection: 'activities' | 'tombstones',
   sourceKeys: string[],
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<Map<string, string>> {
   const idsBySourceKey = new Map<string, string>();
   for (let index = 0; index < sourceKeys.length; index += MAX_QUERY_VALUE_COUNT) {
@@ -25,25 +25,9 @@ export async function findIdsBySourceKey(
       .collection(getUserCollectionPath(uid, collection))
       .where('sourceKeys', 'array-contains-any', keys)
       .select('sourceKeys');
-    for (const document of (await (transaction ? transaction.get(query) : query.get())).docs) {
+    for (const document of (await transaction.get(query)).docs) {
       for (const key of document.get('sourceKeys')) idsBySourceKey.set(key, document.id);
     }
   }
   return idsBySourceKey;
-}
-
-/** Those of `externalIds` that were imported before, deleted ones included. */
-export async function findKnownExternalIds(
-  uid: string,
-  provider: SourceProvider,
-  externalIds: string[],
-): Promise<Set<string>> {
-  const sourceKeys = externalIds.map((externalId) => getSourceKey(provider, externalId));
-  const lookups = await Promise.all([
-    findIdsBySourceKey(uid, 'activities', sourceKeys),
-    findIdsBySourceKey(uid, 'tombstones', sourceKeys),
-  ]);
-  return new Set(
-    externalIds.filter((_, index) => lookups.some((lookup) => lookup.has(sourceKeys[index]))),
-  );
 }

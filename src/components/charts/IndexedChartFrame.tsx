@@ -4,11 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../common/AppText';
+import { GESTURE_THRESHOLD } from './chartGeometry';
 
 export const AXIS_WIDTH = 32;
 
-/** The travel that decides between scrubbing the chart and scrolling the page. */
-const GESTURE_THRESHOLD = 8;
 const X_LABEL_WIDTH = 56;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -116,7 +115,13 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     opacity: 0.6,
   },
   xAxis: { height: 15, pointerEvents: 'none' },
-  xLabel: { position: 'absolute', minWidth: X_LABEL_WIDTH, textAlign: 'center', fontSize: 10, fontWeight: '600' },
+  xLabel: {
+    position: 'absolute',
+    minWidth: X_LABEL_WIDTH,
+    textAlign: 'center',
+    fontSize: 10,
+    fontWeight: '600',
+  },
   firstLabel: { left: 0, textAlign: 'left' },
   lastLabel: { right: 0, textAlign: 'right' },
 }));

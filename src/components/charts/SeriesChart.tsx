@@ -7,15 +7,13 @@ import { getTint } from '../../theme/colorUtils';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from '../common/AppText';
 import { ChartCursor, type CursorValue, type SeriesCursor } from './ChartCursor';
-import { computeValueAxis, getPlotY, type AxisOptions } from './chartGeometry';
+import { computeValueAxis, GESTURE_THRESHOLD, getPlotY, type AxisOptions } from './chartGeometry';
 import { SeriesPlot } from './SeriesPlot';
 
 /** The width of the value labels, left of the plot. */
 export const SERIES_CHART_PLOT_INSET = 40;
 
 const TICK_LABEL_HEIGHT = 14;
-/** The travel that decides between scrubbing the chart and scrolling the page. */
-const GESTURE_THRESHOLD = 8;
 
 export interface ChartRange {
   startX: number;

@@ -1,6 +1,9 @@
 /** The points that a series is resampled to: about one per two pixels of a phone. */
 export const CHART_POINT_COUNT = 160;
 
+/** The travel that decides between scrubbing the chart and scrolling the page. */
+export const GESTURE_THRESHOLD = 8;
+
 const MAX_TICK_INTERVAL_COUNT = 3.5;
 /** Each is at most twice the one before, which leaves an axis at least two ticks. */
 const TICK_STEP_FACTORS = [1, 2, 3, 5];
