@@ -147,7 +147,7 @@ export const scenes: Scene[] = [
     name: 'races-gauntlet-attempts',
     email: rider,
     open: createGauntletOpener('Gauntlet', 'open'),
-    async prepare({ page }) {
+    async prepare({ page }: SceneContext): Promise<void> {
       await clickControl(page, /Why isn’t my ride/);
       await waitForText(page, 'Counted');
     },
@@ -181,7 +181,7 @@ export const scenes: Scene[] = [
     name: 'races-create-segment',
     email: rider,
     open: openCreation,
-    async prepare({ page }) {
+    async prepare({ page }: SceneContext): Promise<void> {
       await clickControl(page, /Saturday club ride/);
       await waitForText(page, 'Move start');
     },
@@ -190,7 +190,7 @@ export const scenes: Scene[] = [
     name: 'races-create-details',
     email: rider,
     open: openCreation,
-    async prepare({ page }) {
+    async prepare({ page }: SceneContext): Promise<void> {
       await clickControl(page, /Saturday club ride/);
       await clickControl(page, 'Continue');
     },

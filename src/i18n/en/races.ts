@@ -174,6 +174,7 @@ export const races = {
     earlier: { startM: 'Start earlier', endM: 'Finish earlier' },
     later: { startM: 'Start later', endM: 'Finish later' },
     stretchHint: 'Tap the map or the profile to move the start or finish.',
+    climb: 'Climb {{number}} · {{grade}}',
     tooShort: 'A segment must be at least {{length}} long.',
     tooLong: 'A segment can be at most {{length}} long.',
     nearEnds: 'The area around your start and finish is private. Keep {{distance}} clear of both.',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { hasErrorCode } from '@tornante/core/api/AppError';
 import { selectDefaultGhosts, type ClimbRace } from '@tornante/core/races/climbRace';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,6 @@ import { useResource, type ResourceView } from '../../hooks/useResource';
 import { formatDate } from '../../i18n/dateFormat';
 import { getWordingContext } from '../../i18n/sportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
-import { useIsOffline } from '../../stores/networkStore';
 import { climbRaceStore, ghostSearchStore } from '../../stores/raceStore';
 import { useUser } from '../../stores/sessionStore';
 import { RaceReplay } from './raceReplay/RaceReplay';
@@ -61,17 +61,14 @@ function ClimbReplay({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const field = useClimbField(race);
 
   function renderNotice(): ReactNode {
     if (search.status === 'error') {
+      // The banner reports these, and the store repeats the request by itself.
+      if (hasErrorCode(search.error, 'offline', 'timeout')) return null;
       const action = { label: t('common.retry'), onPress: search.refresh };
-      return (
-        !isOffline && (
-          <Notice tone="warning" message={t('races.race.searchFailed')} action={action} />
-        )
-      );
+      return <Notice tone="warning" message={t('races.race.searchFailed')} action={action} />;
     }
     if (race.ghosts.length > 0) return null;
     if (race.isMatching || search.status === 'loading')

@@ -108,7 +108,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     justifyContent: 'center',
     gap: 0,
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
   },
   panel: {

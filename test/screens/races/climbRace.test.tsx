@@ -9,7 +9,7 @@ import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createFriendship } from '../../support/socialFixtures';
 import { createTestUser } from '../../support/testBackend';
 
-const MapView = jest.fn((_props: MapViewProps) => null);
+const MapView = jest.fn<null, [MapViewProps]>(() => null);
 
 let viewer: LocalUser;
 let activityId: string;

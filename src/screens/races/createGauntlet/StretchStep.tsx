@@ -90,14 +90,14 @@ export function StretchStep({
   }
   const hint = getHint();
 
-  function renderClimbChip(climb: Climb): ReactElement {
+  function renderClimbChip(climb: Climb, index: number): ReactElement {
     const climbStretch = getClimbStretch(track, climb);
     return (
       <Chip
         key={climb.startIdx}
         icon="trending-up"
-        label={t('races.race.segmentSummary', {
-          length: formatLength(climb.lengthM).text,
+        label={t('races.create.climb', {
+          number: index + 1,
           grade: formatGrade(climb.avgGradePct),
         })}
         isSelected={climbStretch.startM === stretch.startM && climbStretch.endM === stretch.endM}

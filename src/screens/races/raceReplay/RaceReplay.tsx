@@ -15,7 +15,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { MapStage } from '../MapStage';
 import { PlaybackControls } from '../playback/PlaybackControls';
 import { usePlayback } from '../playback/usePlayback';
-import { RacerMarker } from '../RacerMarker';
+import { GhostMarker, RacerMarker } from '../RacerMarker';
 import { GhostPicker } from './GhostPicker';
 import { compareRacers, RaceAnalysis } from './RaceAnalysis';
 import { RaceLanes } from './RaceLanes';
@@ -72,11 +72,16 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
   }, [line, segment, stretch, colors]);
 
   // Reversed, so that the reference is drawn on top.
-  const layers = racers.map((racer, index) => ({ ...racer, ...motions[index] })).reverse();
-  const movingMarkers = layers.map(({ id, displayName, color, position }) => ({
+  const layers = racers.map((racer, index) => ({ ...racer, ...motions[index], index })).reverse();
+  const movingMarkers = layers.map(({ id, index, displayName, color, position }) => ({
     id: `${id}${color}`,
     position,
-    view: <RacerMarker name={displayName} color={color} isGhost={id !== reference.id} />,
+    view:
+      index === 0 ? (
+        <RacerMarker name={displayName} color={color} />
+      ) : (
+        <GhostMarker name={displayName} color={color} ghostIndex={index - 1} />
+      ),
   }));
 
   return (
