@@ -85,8 +85,9 @@ describe('refusals', () => {
     expectRefusal(Buffer.concat(Array(2000).fill(member)), 'fileTooLarge', { limitMb: 100 });
   });
 
-  test('more than 150,000 samples', () => {
-    const gpx = `<gpx>${'<trkpt lat="1" lon="1"></trkpt>'.repeat(150_001)}</gpx>`;
+  test.each([0, 10])('more than 150,000 samples, with %i MB of other content', (otherMb) => {
+    const points = '<trkpt><time>2026-05-04T08:00Z</time></trkpt>'.repeat(150_001);
+    const gpx = `<gpx><trk>${points}</trk>${' '.repeat(otherMb * 2 ** 20)}</gpx>`;
 
     expectRefusal(Buffer.from(gpx), 'tooManySamples', { limit: 150_000 });
   });

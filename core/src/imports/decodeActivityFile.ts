@@ -1,5 +1,6 @@
 import { classifySport } from '../analysis/speedClassification';
 import { AppError, hasErrorCode } from '../api/AppError';
+import { sumValues } from '../numeric/statistics';
 import { detectFileFormat } from './fileFormat';
 import { gunzipActivityFile } from './formats/gunzip';
 import type { ParsedActivity } from './formats/parsedActivity';
@@ -9,6 +10,7 @@ import { describeSport, normalizeSportLabel } from './formats/sportLabel';
 import {
   assertActivityCount,
   assertByteCount,
+  assertSampleCount,
   MAX_FIT_BYTES,
   MAX_UPLOAD_BYTES,
   MAX_XML_BYTES,
@@ -45,7 +47,8 @@ function buildRecording(activity: ParsedActivity): Recording {
   // FIT takes its sports from a fixed list, while an unknown word in XML can mean anything.
   if (sport === 'unsupported' || (sport === null && format === 'fit' && sportLabel !== '')) {
     throw new AppError('sportUnsupported', `Sport "${sportLabel}" is not a ride, run or walk`, {
-      sport: normalizeSportLabel(sportLabel),
+      // FIT adds a sub-sport after a space, as in "swimming lap_swimming".
+      sport: normalizeSportLabel(format === 'fit' ? sportLabel.split(' ')[0] : sportLabel),
     });
   }
   const { startAt, stream } = normalizeSamples(activity.samples, activity);
@@ -71,6 +74,7 @@ function buildRecording(activity: ParsedActivity): Recording {
 export function decodeActivityFile(bytes: Uint8Array): Recording[] {
   const activities = parseContent(decompressFile(bytes));
   assertActivityCount(activities.length);
+  assertSampleCount(sumValues(activities.map(({ samples }) => samples.length)));
   const recordings: Recording[] = [];
   let refusal: AppError | undefined;
   for (const activity of activities) {

@@ -34,9 +34,17 @@ function closeClockJumps<Sample extends Timed>(samples: Sample[]): Sample[] {
   );
 }
 
+function isInOrder(samples: Timed[]): boolean {
+  return samples.every(({ epochSec }, index) => {
+    const intervalSec = index === 0 ? 0 : epochSec - samples[index - 1].epochSec;
+    return intervalSec >= 0 && intervalSec <= secondsInDay;
+  });
+}
+
 /** The samples in time order, after dropping or moving those that a faulty clock misplaced. */
 export function orderSamples<Sample extends Timed>(samples: Sample[]): Sample[] {
   const timed = samples.filter(({ epochSec }) => epochSec >= 0 && epochSec <= MAX_EPOCH_SEC);
+  if (isInOrder(timed)) return timed;
   const compareTimes = (a: Timed, b: Timed) => a.epochSec - b.epochSec;
   const outliers = new Set(
     findOutliers([...timed].sort(compareTimes), isFurtherApartThan(secondsInDay)),

@@ -76,7 +76,7 @@ export function createGpxDialect(): XmlDialect {
         ...parts[0],
         name: parts[0].name ?? documentName,
         creator,
-        samples: parts.flatMap(({ samples }) => samples),
+        samples: parts.length === 1 ? parts[0].samples : parts.flatMap(({ samples }) => samples),
       }));
     },
   };

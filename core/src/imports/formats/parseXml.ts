@@ -1,6 +1,6 @@
 import { AppError } from '../../api/AppError';
 import { FORMAT_DETECTION_BYTE_COUNT } from '../fileFormat';
-import { assertSampleCount } from '../importLimits';
+import { assertSampleCount, BYTES_PER_MB } from '../importLimits';
 import { createGpxDialect } from './gpxDialect';
 import type { ParsedActivity } from './parsedActivity';
 import { createTcxDialect } from './tcxDialect';
@@ -8,6 +8,8 @@ import type { XmlDialect } from './xmlDialect';
 import { readXmlElements } from './xmlElements';
 
 const POINT_END_TAGS = ['</trkpt>', '</Trackpoint>'];
+/** A smaller file parses quickly enough to be refused afterwards. */
+const MIN_PRECOUNTED_BYTES = 10 * BYTES_PER_MB;
 
 function detectEncoding(bytes: Uint8Array): string {
   if (bytes[0] === 0xfe || bytes[0] === 0) return 'utf-16be';
@@ -36,7 +38,7 @@ function createDialect(rootName: string): XmlDialect {
 /** Reads GPX or TCX, whichever the root element names. */
 export function parseXml(bytes: Uint8Array): ParsedActivity[] {
   const xml = new TextDecoder(detectEncoding(bytes)).decode(bytes);
-  assertPointCount(xml);
+  if (bytes.length > MIN_PRECOUNTED_BYTES) assertPointCount(xml);
   let dialect: XmlDialect | undefined;
   readXmlElements(xml, {
     openElement: (name, attributes) =>
