@@ -46,7 +46,7 @@ export function GoogleMarker({
   );
 }
 
-/** Renders only when it appears or disappears; in between, a native command moves it. */
+/** Renders only when it appears or disappears; in between, its native prop is set directly. */
 export function MovingGoogleMarker({
   marker,
   zIndex,
@@ -60,8 +60,12 @@ export function MovingGoogleMarker({
   const tracksViewChanges = useTracksViewChanges(firstCoordinate !== null);
 
   function moveMarker(coordinate: Coordinate | null): void {
-    if (coordinate && markerRef.current) markerRef.current.setCoordinates(toLatLng(coordinate));
-    else setFirstCoordinate(coordinate);
+    if (coordinate && markerRef.current) {
+      // Google's marker on iOS does not implement the `setCoordinates` command.
+      markerRef.current.setNativeProps({ coordinate: toLatLng(coordinate) });
+    } else {
+      setFirstCoordinate(coordinate);
+    }
   }
   useAnimatedReaction(
     () => position.get(),
