@@ -55,7 +55,10 @@ export function GoogleMapView({
   const { colors } = useTheme();
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const mapRef = useRef<NativeMapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [isCreated, setIsCreated] = useState(false);
+  const [hasSize, setHasSize] = useState(false);
+  // Android throws if the map is padded before it exists, or fitted before it has a size.
+  const isReady = isCreated && hasSize;
 
   const fitBounds = useCallback(({ south, west, north, east }: Bounds, animated = true) => {
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
@@ -65,13 +68,17 @@ export function GoogleMapView({
 
   const { south, west, north, east } = bounds;
   useEffect(() => {
-    if (isReady) fitBounds({ south, west, north, east }, false);
+    if (!isReady) return undefined;
+    // Android runs a frame's commands before its prop updates, and the fit needs the padding.
+    const frame = requestAnimationFrame(() => fitBounds({ south, west, north, east }, false));
+    return () => cancelAnimationFrame(frame);
   }, [isReady, fitBounds, south, west, north, east]);
 
   return (
     <View
       style={[{ backgroundColor: colors.map.land }, style]}
       pointerEvents={isInteractive ? 'auto' : 'none'}
+      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
     >
       <NativeMapView
         ref={mapRef}
@@ -80,13 +87,12 @@ export function GoogleMapView({
         accessibilityLabel={accessibilityLabel}
         customMapStyle={mapStyle}
         initialRegion={toRegion(bounds)}
-        // Android fails if the padding is set before the map exists.
         mapPadding={isReady ? { ...NO_MAP_PADDING, ...padding } : undefined}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsReady(true)}
+        onMapReady={() => setIsCreated(true)}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press')
             onPress?.(toCoordinate(nativeEvent.coordinate));
