@@ -87,10 +87,7 @@ export const scenes: Scene[] = [
     name: 'social-group-invite',
     email: rider,
     open: openGroupScreen('Group'),
-    async prepare({ page }) {
-      await clickControl(page, 'Invite');
-      await waitForText(page, 'Copy code');
-    },
+    prepare: ({ page }) => clickControl(page, 'Invite').then(() => waitForText(page, 'Copy code')),
   },
   {
     name: 'social-group-board',

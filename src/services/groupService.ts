@@ -1,4 +1,4 @@
-import { AppError } from '@tornante/core/api/AppError';
+import { AppError, hasErrorCode } from '@tornante/core/api/AppError';
 import {
   getGroupCollectionPath,
   getGroupDocumentPath,
@@ -43,12 +43,30 @@ export function watchJoinedGroups(uid: string, observer: Observer<JoinedGroup[]>
   return watchDocuments(path, [orderBy('joinedAt')], observer);
 }
 
+/**
+ * Yields null once the user is not a member. A removal arrives as the deletion of the user's own
+ * document or as a denial of their membership document, and the denial can hold back the deletion.
+ */
 export function watchJoinedGroup(
   uid: string,
   groupId: string,
   observer: Observer<JoinedGroup | null>,
 ): Unsubscribe {
-  return watchDocument(getUserDocumentPath(uid, 'groupMemberships', groupId), observer);
+  const stopWatchingOwnCopy = watchDocument(
+    getUserDocumentPath(uid, 'groupMemberships', groupId),
+    observer,
+  );
+  const stopWatchingAccess = watchDocument(getGroupDocumentPath(groupId, 'memberships', uid), {
+    onData(membership) {
+      if (!membership) observer.onData(null);
+    },
+    onError: (error) =>
+      hasErrorCode(error, 'forbidden') ? observer.onData(null) : observer.onError(error),
+  });
+  return () => {
+    stopWatchingOwnCopy();
+    stopWatchingAccess();
+  };
 }
 
 export function watchGroup(groupId: string, observer: Observer<Group | null>): Unsubscribe {

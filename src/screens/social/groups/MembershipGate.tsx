@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasErrorCode } from '@tornante/core/api/AppError';
 import type { JoinedGroup } from '@tornante/core/social/group';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { ErrorState } from '../../../components/common/ErrorState';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { useResource } from '../../../hooks/useResource';
-import { inviteCodeStore, joinedGroupStore } from '../../../stores/groupStore';
+import { joinedGroupStore } from '../../../stores/groupStore';
 
 interface MembershipGateProps {
   groupId: string;
@@ -29,11 +28,7 @@ export function MembershipGate({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const membership = useResource(joinedGroupStore, groupId);
-  // The rules can deny the group's listeners before the deletion of the membership is delivered.
-  const inviteCode = useResource(inviteCodeStore, groupId);
-  const isDenied = inviteCode.status === 'error' && hasErrorCode(inviteCode.error, 'forbidden');
-  if (membership.status === 'ready' && membership.data && !isDenied)
-    return children(membership.data);
+  if (membership.status === 'ready' && membership.data) return children(membership.data);
   return (
     <Screen header={<ScreenHeader title={title} />}>
       {membership.status === 'loading' && skeleton}
