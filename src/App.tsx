@@ -6,10 +6,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { setAdapters, type Adapters } from './adapters/adapters';
+import { ModalHost } from './components/common/ModalHost';
 import { OfflineBanner } from './components/common/OfflineBanner';
 import { ToastHost } from './components/common/ToastHost';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
@@ -54,10 +54,10 @@ export function App({ connection, adapters }: AppProps): ReactElement {
           <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
           <ErrorBoundary>
             {/* The key closes open sheets together with the screens that they belong to. */}
-            <Portal.Host key={session.status}>
+            <ModalHost key={session.status}>
               <OfflineBanner isVisible={isOffline} />
               <SessionSwitch session={session} />
-            </Portal.Host>
+            </ModalHost>
           </ErrorBoundary>
           <ToastHost />
         </ThemeProvider>

@@ -1,12 +1,13 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useTheme } from '../../theme/useTheme';
+import { useModalRegistration } from './ModalHost';
 
 const FADE_IN = FadeIn.duration(150);
 
@@ -35,10 +36,17 @@ export function ModalLayer({
   const { top } = useSafeAreaInsets();
   // A portal renders outside the navigator, so the screen's navigation is provided again.
   const navigation = useContext(NavigationContext);
+  // A link can open another screen, which the portal would otherwise cover.
+  const isOpen = useIsFocused() && isVisible;
 
-  useAndroidBack(isVisible, onClose);
+  useAndroidBack(isOpen, onClose);
+  useModalRegistration(isOpen);
+  // An open keyboard would cover the layer. This runs before a field inside it takes the focus.
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
-  if (!isVisible) return null;
+  if (!isOpen) return null;
   return (
     <Portal>
       <Animated.View

@@ -39,7 +39,7 @@ const TOAST_CONFIG: ToastConfig = {
   info: ({ text1 }) => (text1 ? <ToastCard type="info" text={text1} /> : null),
 };
 
-/** Shows `Toast.show({ type, text1 })`. Render it once, after the `Portal.Host` of the screens. */
+/** Shows `Toast.show({ type, text1 })`. Render it once, after the `ModalHost` of the screens. */
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} />;

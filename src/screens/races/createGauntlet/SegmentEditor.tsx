@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { hasErrorCode } from '@tornante/core/api/AppError';
 import { extractTrack } from '@tornante/core/geometry/track';
 import {
@@ -43,7 +44,7 @@ export function SegmentEditor({
   const segment = useMemo(() => buildSegment(points, stream), [points, stream]);
 
   const goBack = step === 'details' ? () => setStep('stretch') : onBack;
-  useAndroidBack(true, goBack);
+  useAndroidBack(useIsFocused(), goBack);
 
   async function submitForm(values: GauntletFormValues): Promise<void> {
     const range = { startIdx: points[0].index, endIdx: points[points.length - 1].index };
