@@ -10,6 +10,7 @@ import { getFirebaseOptions, readEnvironment } from './src/config/environment';
 import { getSocialSignInConfig } from './src/config/socialSignInConfig';
 import { callableCrashReporter } from './src/services/crashReportService';
 import { createFirebaseConnection } from './src/services/firebaseConnection';
+import { syncNativeAppearance } from './src/stores/nativeAppearance';
 import { reportUncaughtErrors } from './src/stores/uncaughtErrors';
 
 const environment = readEnvironment();
@@ -22,4 +23,5 @@ const adapters: Adapters = {
 };
 
 reportUncaughtErrors();
+syncNativeAppearance();
 registerRootComponent(() => createElement(App, { connection, adapters }));
