@@ -41,19 +41,19 @@ function ActivityDetail({ activity }: { activity: Activity }): ReactElement {
   const medals = useResource(medalStore);
   const coordinates = useMemo(() => decodePolyline(activity.polyline), [activity.polyline]);
   const activityId = activity.id;
-  const hasTrack = coordinates.length > 0;
+  const canReplay = !activity.recording.isManual;
 
   const actions = (
     <View style={styles.actions}>
       <Button
-        label={t(hasTrack ? 'activities.detail.share' : 'activities.detail.shareAsStory')}
+        label={t(canReplay ? 'activities.detail.share' : 'activities.detail.shareAsStory')}
         accessibilityLabel={t('activities.detail.shareAsStory')}
         icon="share-outline"
         variant="secondary"
         onPress={() => navigation.navigate('StoryPreview', { activityId })}
         style={styles.action}
       />
-      {hasTrack && (
+      {canReplay && (
         <Button
           label={t('activities.detail.replay', { context: getWordingContext(activity.sport) })}
           icon="play"

@@ -57,11 +57,11 @@ describe('reading an activity', () => {
     );
   });
 
-  test('an indoor ride has charts, and neither a map nor a replay', async () => {
+  test('an indoor ride has charts and no map', async () => {
     await showImportedActivity({ ...SHORT_RIDE, hasGps: false });
 
     expect(await screen.findByLabelText(/^Power chart/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/map|replay/i)).toBeNull();
+    expect(screen.queryByLabelText(/map/i)).toBeNull();
   });
 
   test('a runner who uses miles gets mile splits', async () => {

@@ -64,9 +64,11 @@ test('replays an indoor ride on its charts', async () => {
   const indoor = await importRecording(rider, recording);
   await renderApp({ user: rider });
 
-  await openScreen('Replay', { activityId: indoor.activityId });
+  await openScreen('ActivityDetail', { activityId: indoor.activityId });
+  await pressControl('Replay ride');
 
-  expect(await screen.findByRole('img', { name: /^Power/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeVisible();
+  expect(screen.getByRole('img', { name: /^Power/ })).toBeVisible();
   expect(screen.queryByLabelText('Map of the replay')).toBeNull();
 });
 
