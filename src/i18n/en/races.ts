@@ -193,8 +193,6 @@ export const races = {
     submit: 'Start the Gauntlet',
     created: 'Gauntlet started',
     discardTitle: 'Discard this Gauntlet?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
 } as const;
 

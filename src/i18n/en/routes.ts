@@ -5,8 +5,10 @@ export const routes = {
   newRoute: 'New route',
   planRoute: 'Plan a route',
   emptyTitle: 'No routes yet',
-  emptyDescription_ride: 'Tap out a road, gravel or trail ride, see its climbing, and send it to your bike computer with turn prompts.',
-  emptyDescription_run: 'Tap out a road, gravel or trail run, see its climbing, and send it to your watch with turn prompts.',
+  emptyDescription_ride:
+    'Tap out a road, gravel or trail ride, see its climbing, and send it to your bike computer with turn prompts.',
+  emptyDescription_run:
+    'Tap out a road, gravel or trail run, see its climbing, and send it to your watch with turn prompts.',
   freeUsage: '{{routeCount}} of {{maxRouteCount}} free routes',
   overFreeLimit: 'Your routes stay, and still export. New ones need Premium.',
   getUnlimited: 'Get unlimited',
@@ -85,8 +87,6 @@ export const routes = {
     discardTitle: 'Discard this route?',
     discardChangesTitle: 'Discard your changes?',
     discardMessage: 'You haven’t saved what you planned.',
-    discard: 'Discard',
-    keepEditing: 'Keep planning',
   },
 } as const;
 

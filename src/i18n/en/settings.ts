@@ -49,5 +49,5 @@ export const settings = {
     invalid: 'Enter whole percentages from {{min}} to {{max}}, each higher than the one before.',
     reset: 'Use defaults',
   },
-  discard: { title: 'Discard your changes?', confirm: 'Discard', cancel: 'Keep editing' },
+  discardTitle: 'Discard your changes?',
 } as const;

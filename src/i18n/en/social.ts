@@ -151,8 +151,6 @@ export const social = {
     sportHint: 'The group’s leaderboards count this sport.',
     access: 'Who can join',
     discardTitle: 'Discard this group?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   group: {
     title: 'Group',

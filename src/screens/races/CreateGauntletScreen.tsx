@@ -3,9 +3,8 @@ import type { Activity } from '@tornante/core/history/activity';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { useActivityStream } from '../../hooks/useActivityStream';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { ActivityStep } from './createGauntlet/ActivityStep';
 import { useGauntletForm } from './createGauntlet/gauntletForm';
@@ -20,7 +19,6 @@ export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): 
   const [activity, setActivity] = useState<Activity | null>(null);
   const [createdId, setCreatedId] = useState<string | null>(null);
   const stream = useActivityStream(activity);
-  const discardGuard = useDiscardGuard(form.formState.isDirty && createdId === null);
 
   // After the render that lifts the discard guard, which would otherwise hold this back.
   useEffect(() => {
@@ -47,12 +45,9 @@ export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): 
   return (
     <>
       {renderStep()}
-      <ConfirmDialog
-        {...discardGuard}
+      <DiscardGuard
+        hasChanges={form.formState.isDirty && createdId === null}
         title={t('races.create.discardTitle')}
-        confirmLabel={t('races.create.discard')}
-        cancelLabel={t('races.create.keepEditing')}
-        isDestructive
       />
     </>
   );

@@ -4,13 +4,12 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
-import { ConfirmDialog } from '../../components/common/ConfirmDialog';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { updateThresholds, type ThresholdScope } from '../../stores/profileActions';
 
 const SCOPES: ThresholdScope[] = ['fromToday', 'allHistory'];
@@ -37,7 +36,6 @@ export function ThresholdEditor({
   const navigation = useNavigation();
   const [scope, setScope] = useState<ThresholdScope>('fromToday');
   const [isSaved, setIsSaved] = useState(false);
-  const discardGuard = useDiscardGuard(hasChanges && !isSaved);
   const save = useAction(
     async (changes: Partial<Thresholds>) => {
       await updateThresholds(hasChanges ? changes : storedValues, scope);
@@ -75,13 +73,7 @@ export function ThresholdEditor({
           />
         ))}
       </ListGroup>
-      <ConfirmDialog
-        {...discardGuard}
-        isDestructive
-        title={t('settings.discard.title')}
-        confirmLabel={t('settings.discard.confirm')}
-        cancelLabel={t('settings.discard.cancel')}
-      />
+      <DiscardGuard hasChanges={hasChanges && !isSaved} title={t('settings.discardTitle')} />
     </Screen>
   );
 }

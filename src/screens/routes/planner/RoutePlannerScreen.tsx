@@ -7,10 +7,9 @@ import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
+import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useResource } from '../../../hooks/useResource';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { routeStore } from '../../../stores/routeStore';
@@ -62,7 +61,6 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   const [savedRouteId, setSavedRouteId] = useState<string | null>(null);
   const isEditing = savedRoute !== null;
   const hasChanges = isEditing ? draft.undoStack.length > 0 : isRoutable(request);
-  const discardGuard = useDiscardGuard(hasChanges && savedRouteId === null);
 
   // An effect, so that the discard guard is off by the time the screen closes.
   useEffect(() => {
@@ -117,13 +115,10 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
           />
         </View>
       </View>
-      <ConfirmDialog
-        {...discardGuard}
-        isDestructive
-        message={t('routes.planner.discardMessage')}
-        confirmLabel={t('routes.planner.discard')}
-        cancelLabel={t('routes.planner.keepEditing')}
+      <DiscardGuard
+        hasChanges={hasChanges && savedRouteId === null}
         title={t(isEditing ? 'routes.planner.discardChangesTitle' : 'routes.planner.discardTitle')}
+        message={t('routes.planner.discardMessage')}
       />
     </Screen>
   );

@@ -12,7 +12,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
-import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
+import { DiscardGuard } from '../../../components/common/DiscardGuard';
 import { FieldFrame } from '../../../components/common/FieldFrame';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { ListGroup } from '../../../components/common/ListGroup';
@@ -21,7 +21,6 @@ import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useAction } from '../../../hooks/useAction';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { createGroup } from '../../../stores/groupStore';
 import { useUser } from '../../../stores/sessionStore';
 
@@ -35,7 +34,6 @@ export function CreateGroupScreen(): ReactElement {
   const sport = useController({ control, name: 'sport' }).field;
   const isPrivate = useController({ control, name: 'private' }).field;
   const [groupId, setGroupId] = useState<string | null>(null);
-  const discardGuard = useDiscardGuard(formState.dirtyFields.name === true && groupId === null);
   const create = useAction(async (settings: GroupSettings) => {
     setGroupId(await createGroup(settings));
   });
@@ -96,12 +94,9 @@ export function CreateGroupScreen(): ReactElement {
           />
         </ListGroup>
       </FieldFrame>
-      <ConfirmDialog
-        {...discardGuard}
-        isDestructive
+      <DiscardGuard
+        hasChanges={formState.dirtyFields.name === true && groupId === null}
         title={t('social.groups.discardTitle')}
-        confirmLabel={t('social.groups.discard')}
-        cancelLabel={t('social.groups.keepEditing')}
       />
     </Screen>
   );
