@@ -27,6 +27,12 @@ async function subscribeWith(
   await waitForText(page, expectedText);
 }
 
+async function expireSubscription({ page, demo }: SceneContext): Promise<void> {
+  const premiumUntil = '2026-03-05T12:00:00.000Z';
+  await firestore.doc(getUserPath(demo.newcomer.uid)).update({ premiumUntil });
+  await waitForText(page, /^Your Premium ended/);
+}
+
 export const scenes: Scene[] = [
   {
     name: 'premium',
@@ -58,10 +64,6 @@ export const scenes: Scene[] = [
     name: 'premium-expired',
     email: DEMO_EMAILS.newcomer,
     open: openPremium,
-    async prepare({ page, demo }) {
-      const premiumUntil = '2026-03-05T12:00:00.000Z';
-      await firestore.doc(getUserPath(demo.newcomer.uid)).update({ premiumUntil });
-      await waitForText(page, /^Your Premium ended/);
-    },
+    prepare: expireSubscription,
   },
 ];

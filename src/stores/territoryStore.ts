@@ -9,7 +9,7 @@ import type {
 import { loadViewportCells } from '@tornante/core/territories/viewportCells';
 
 import type { Observer, Unsubscribe } from '../services/listeners';
-import { fetchTerritoryBlock, watchTerritoryOverview } from '../services/territoryService';
+import { fetchTerritoryBlocks, watchTerritoryOverview } from '../services/territoryService';
 import { createAccountScopedStore } from './accountStore';
 import { createLiveResourceStore } from './resources/resourceStore';
 
@@ -33,15 +33,18 @@ export function getHomeBounds(standings: TerritoryStanding[], uid: string): Boun
 }
 
 function watchTerritory(uid: string, groupId: string, observer: Observer<Territory>): Unsubscribe {
-  const blocksByHexId = new Map<string, TerritoryBlock | null>();
+  const blocksByHexId = new Map<string, TerritoryBlock>();
   let overview: TerritoryOverview | null | undefined;
   let latestRequestId = 0;
 
-  async function loadChildren(area: TerritoryArea): Promise<TerritoryCell[]> {
-    if (blocksByHexId.get(area.hexId)?.version !== area.version) {
-      blocksByHexId.set(area.hexId, await fetchTerritoryBlock(groupId, area));
+  async function loadChildren(areas: TerritoryArea[]): Promise<TerritoryCell[]> {
+    const staleAreas = areas.filter(
+      ({ hexId, version }) => blocksByHexId.get(hexId)?.version !== version,
+    );
+    for (const block of await fetchTerritoryBlocks(groupId, staleAreas)) {
+      blocksByHexId.set(block.id, block);
     }
-    return blocksByHexId.get(area.hexId)?.cells ?? [];
+    return areas.flatMap(({ hexId }) => blocksByHexId.get(hexId)?.cells ?? []);
   }
 
   async function loadTerritory(): Promise<Territory> {

@@ -2,7 +2,7 @@ import { subMilliseconds } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Bounds } from '../geometry/coordinate';
-import { getGroupDocumentPath } from '../paths';
+import { getDocumentPath, getGroupCollectionPath, getGroupDocumentPath } from '../paths';
 
 export const PASS_LIFETIME_DAYS = 30;
 
@@ -38,6 +38,8 @@ export type TerritoryCell = TerritoryTile | TerritoryArea;
 
 /** The children of one area, stored together so that a viewport costs few reads. */
 export interface TerritoryBlock {
+  /** The area's `hexId`, or `TERRITORY_OVERVIEW_ID`. */
+  id: string;
   groupId: string;
   cells: TerritoryCell[];
   /** A hash of the content. */
@@ -71,12 +73,17 @@ export function getOverviewPath(groupId: string): string {
   return getGroupDocumentPath(groupId, 'territorySummaries', TERRITORY_OVERVIEW_ID);
 }
 
+/** The collection of the blocks that list the children of areas at `resolution`. */
+export function getBlockCollectionPath(groupId: string, resolution: number): string {
+  const holdsTiles = resolution === TILE_PARENT_RESOLUTION;
+  return getGroupCollectionPath(groupId, holdsTiles ? 'territoryTiles' : 'territorySummaries');
+}
+
 export function getBlockPath(
   groupId: string,
   { hexId, resolution }: Pick<TerritoryArea, 'hexId' | 'resolution'>,
 ): string {
-  const holdsTiles = resolution === TILE_PARENT_RESOLUTION;
-  return getGroupDocumentPath(groupId, holdsTiles ? 'territoryTiles' : 'territorySummaries', hexId);
+  return getDocumentPath(getBlockCollectionPath(groupId, resolution), hexId);
 }
 
 /** Activities that started at or before this instant no longer count. */

@@ -29,13 +29,13 @@ function isInViewport(cell: TerritoryCell, viewport: Bounds): boolean {
 export async function loadViewportCells(
   topAreas: TerritoryArea[],
   viewport: Bounds,
-  loadChildren: (area: TerritoryArea) => Promise<TerritoryCell[]>,
+  loadChildren: (areas: TerritoryArea[]) => Promise<TerritoryCell[]>,
 ): Promise<TerritoryCell[]> {
   let cells: TerritoryCell[] = topAreas.filter((area) => isInViewport(area, viewport));
   for (;;) {
     const areas = cells.filter((cell): cell is TerritoryArea => !isTile(cell));
     if (areas.length === 0 || areas.length > MAX_BLOCK_COUNT) break;
-    const children = (await Promise.all(areas.map(loadChildren))).flat();
+    const children = await loadChildren(areas);
     const visibleChildren = children.filter((cell) => isInViewport(cell, viewport));
     if (visibleChildren.length > MAX_POLYGON_COUNT) break;
     cells = visibleChildren;

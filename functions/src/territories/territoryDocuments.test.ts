@@ -94,9 +94,9 @@ describe('loadViewportCells on 5,167 tiles', () => {
 
   async function loadViewport(viewport: Bounds) {
     let readCount = 0;
-    const cells = await loadViewportCells(getOverview(documents).cells, viewport, async (area) => {
-      readCount += 1;
-      return documents.get(getBlockPath('group', area))?.cells ?? [];
+    const cells = await loadViewportCells(getOverview(documents).cells, viewport, async (areas) => {
+      readCount += areas.length;
+      return areas.flatMap((area) => documents.get(getBlockPath('group', area))?.cells ?? []);
     });
     return { cells, readCount };
   }

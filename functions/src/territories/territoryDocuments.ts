@@ -8,6 +8,7 @@ import {
   getPassCutoff,
   PASS_LIFETIME_DAYS,
   RESOLUTION_STEP,
+  TERRITORY_OVERVIEW_ID,
   TILE_PARENT_RESOLUTION,
   TOP_RESOLUTION,
   type TerritoryArea,
@@ -119,7 +120,7 @@ export function buildTerritoryDocuments(
     const getAreaId = ({ hexId }: TerritoryCell) => cellToParent(hexId, resolution);
     const tilesByArea = groupItems(tiles, getAreaId);
     return [...groupItems(children, getAreaId)].map(([hexId, cells]) => {
-      const block = addVersion({ groupId, cells }, now);
+      const block = addVersion({ id: hexId, groupId, cells }, now);
       documents.set(getBlockPath(groupId, { hexId, resolution }), block);
       const tilesByHolder = groupItems(tilesByArea.get(hexId) ?? [], (tile) => tile.holderUserId);
       return {
@@ -139,7 +140,13 @@ export function buildTerritoryDocuments(
     areas = buildLevel(areas, resolution);
   }
   const overview: TerritoryOverview = addVersion(
-    { groupId, cells: areas, standings: buildStandings(members, tiles), nextChangeAt },
+    {
+      id: TERRITORY_OVERVIEW_ID,
+      groupId,
+      cells: areas,
+      standings: buildStandings(members, tiles),
+      nextChangeAt,
+    },
     now,
   );
   return documents.set(getOverviewPath(groupId), overview);

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { getOverviewPath } from '@tornante/core/territories/territory';
 import { subDays } from 'date-fns';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
@@ -6,7 +7,8 @@ import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecordi
 import { importRecording } from '../../support/importRecording';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestGroup } from '../../support/socialFixtures';
-import { createTestUser } from '../../support/testBackend';
+import { createTestUser, readAsAdmin } from '../../support/testBackend';
+import { waitUntil } from '../../support/waitUntil';
 
 function importRide(user: LocalUser) {
   const startAt = subDays(new Date(), 1).toISOString();
@@ -37,8 +39,9 @@ test('switching the group shows that group’s ranking', async () => {
     createTestUser({ displayName: 'Ines Riva' }),
   ]);
   await createTestGroup(user, [], { name: 'Empty Club' });
-  await createTestGroup(rival, [user], { name: 'Valley Club' });
+  const { id: groupId } = await createTestGroup(rival, [user], { name: 'Valley Club' });
   await importRide(rival);
+  await waitUntil(async () => expect(await readAsAdmin(getOverviewPath(groupId))).toBeDefined());
   await renderApp({ user });
   await openScreen('Territories');
 
