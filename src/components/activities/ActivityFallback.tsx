@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { hasErrorCode } from '@tornante/core/api/AppError';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../common/Skeleton';
 import type { ResourceView } from '../../hooks/useResource';
 import { RADII } from '../../theme/tokens';
+import { UnavailableState } from '../common/UnavailableState';
 import { TRACK_MAP_HEIGHT } from '../map/TrackMap';
 
 interface ActivityFallbackProps {
@@ -22,7 +21,6 @@ interface ActivityFallbackProps {
 /** The whole screen while its activity is loading, has failed to load, or has been deleted. */
 export function ActivityFallback({ title, resource }: ActivityFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   function renderContent(): ReactElement {
     if (resource.status !== 'error') {
@@ -43,12 +41,10 @@ export function ActivityFallback({ title, resource }: ActivityFallbackProps): Re
       return <ErrorState error={resource.error} onRetry={resource.refresh} />;
     }
     return (
-      <EmptyState
+      <UnavailableState
         icon="trash-outline"
-        tone="neutral"
         title={t('activities.detail.missingTitle')}
         description={t('activities.detail.missingDescription')}
-        action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
       />
     );
   }

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { MAX_GHOST_COUNT } from '@tornante/core/replay/raceTimeline';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { UnavailableState } from '../../components/common/UnavailableState';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useUser } from '../../stores/sessionStore';
 import { useGauntlet, type GauntletWithStandings } from './gauntlet/useGauntlet';
@@ -16,7 +15,6 @@ import { StageFallback } from './StageFallback';
 
 export function GauntletReplayScreen({ route }: ScreenProps<'GauntletReplay'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const resource = useGauntlet(route.params);
   if (resource.status !== 'ready')
     return <StageFallback title={t('races.replay.title')} resource={resource} />;
@@ -24,11 +22,7 @@ export function GauntletReplayScreen({ route }: ScreenProps<'GauntletReplay'>): 
     return <StandingsReplay {...resource.data} rivalUid={route.params.rivalUid} />;
   return (
     <Screen header={<ScreenHeader title={resource.data.gauntlet.name} />}>
-      <EmptyState
-        icon="stopwatch-outline"
-        title={t('races.gauntlet.noEntriesTitle.open')}
-        action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
-      />
+      <UnavailableState icon="stopwatch-outline" title={t('races.gauntlet.noEntriesTitle.open')} />
     </Screen>
   );
 }

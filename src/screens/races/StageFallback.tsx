@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { AppError } from '@tornante/core/api/AppError';
 import type { ErrorCode } from '@tornante/core/api/errorCodes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
+import { UnavailableState } from '../../components/common/UnavailableState';
 import type { ResourceView } from '../../hooks/useResource';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -39,7 +38,6 @@ interface StageFallbackProps {
 /** The whole of a `MapStage` screen while its data is loading, or has failed to. */
 export function StageFallback({ title, resource }: StageFallbackProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   if (resource.status !== 'error') {
     const footer = <SkeletonBlock height={56} radius={RADII.pill} style={styles.controls} />;
     return (
@@ -56,12 +54,10 @@ export function StageFallback({ title, resource }: StageFallbackProps): ReactEle
   return (
     <Screen header={<ScreenHeader title={title} />}>
       {isRefusal(resource.error) ? (
-        <EmptyState
+        <UnavailableState
           icon="eye-off-outline"
-          tone="neutral"
           title={t('races.replay.unavailableTitle')}
           description={getErrorMessage(resource.error)}
-          action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
         />
       ) : (
         <ErrorState error={resource.error} onRetry={resource.refresh} />

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Stream } from '@tornante/core/imports/recording';
 import { buildActivityTimeline } from '@tornante/core/replay/activityTimeline';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { UnavailableState } from '../../../components/common/UnavailableState';
 import { IndoorReplay } from './IndoorReplay';
 import { OutdoorReplay, type OutdoorReplayProps } from './OutdoorReplay';
 
@@ -18,17 +17,14 @@ interface ActivityReplayProps extends Omit<OutdoorReplayProps, 'timeline'> {
 /** The replay of one activity: on a map if it has a track, and otherwise on its charts. */
 export function ActivityReplay({ stream, ...props }: ActivityReplayProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const timeline = useMemo(() => buildActivityTimeline(stream), [stream]);
   if (!timeline) {
     return (
       <Screen header={<ScreenHeader title={props.title} subtitle={props.subtitle} />}>
-        <EmptyState
+        <UnavailableState
           icon="play-circle-outline"
-          tone="neutral"
           title={t('races.replay.emptyTitle')}
           description={t('races.replay.emptyDescription')}
-          action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
         />
       </Screen>
     );

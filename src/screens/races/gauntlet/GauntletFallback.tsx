@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
+import { UnavailableState } from '../../../components/common/UnavailableState';
 import { TRACK_MAP_HEIGHT } from '../../../components/map/TrackMap';
 import type { ResourceView } from '../../../hooks/useResource';
 import { RADII } from '../../../theme/tokens';
@@ -13,7 +12,6 @@ import { isRefusal } from '../StageFallback';
 /** The content of the Gauntlet screen while it is loading, has failed to load, or is gone. */
 export function GauntletFallback({ resource }: { resource: ResourceView<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   if (resource.status !== 'error') {
     return (
       <Skeleton>
@@ -28,12 +26,10 @@ export function GauntletFallback({ resource }: { resource: ResourceView<unknown>
   if (!isRefusal(resource.error))
     return <ErrorState error={resource.error} onRetry={resource.refresh} />;
   return (
-    <EmptyState
+    <UnavailableState
       icon="flag-outline"
-      tone="neutral"
       title={t('races.gauntlet.missingTitle')}
       description={t('races.gauntlet.missingDescription')}
-      action={{ label: t('common.close'), variant: 'secondary', onPress: navigation.goBack }}
     />
   );
 }
