@@ -4,13 +4,13 @@ import { AppState } from 'react-native';
 
 const MINUTE_MS = 60_000;
 
-/** Calls `readValue` every `intervalMs` and when the app returns from the background. */
-function useClockValue<Value>(readValue: () => Value, intervalMs: number): Value {
+/** Calls `readValue`, which must be stable, every `intervalMs` and on return from the background. */
+export function useClockValue<Value>(readValue: () => Value, intervalMs: number): Value {
   const [value, setValue] = useState(readValue);
   useEffect(() => {
-    const update = (): void => setValue(readValue());
-    const timer = setInterval(update, intervalMs);
-    const subscription = AppState.addEventListener('change', update);
+    const updateValue = (): void => setValue(readValue());
+    const timer = setInterval(updateValue, intervalMs);
+    const subscription = AppState.addEventListener('change', updateValue);
     return () => {
       clearInterval(timer);
       subscription.remove();

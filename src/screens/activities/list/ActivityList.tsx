@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@tornante/core/history/activity';
 import type { LocalDate } from '@tornante/core/time/localDate';
 import { useMemo, type ReactElement } from 'react';
@@ -10,9 +9,9 @@ import { ListFooter } from '../../../components/common/ListFooter';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { PullToRefresh } from '../../../components/common/PullToRefresh';
 import { LIST_CONTENT_STYLE } from '../../../components/common/Screen';
+import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { formatDay } from '../../../i18n/dateFormat';
 import type { ActivityFilter } from '../../../services/activityService';
-import { primeActivity } from '../../../stores/activityStore';
 import { SPACING } from '../../../theme/tokens';
 import { useActivityPages } from '../../../hooks/useActivityPages';
 
@@ -39,14 +38,9 @@ export function ActivityList({
   onRefresh,
 }: ActivityListProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openActivity = useOpenActivity();
   const { activities, hasMore, error, loadMore, retry } = useActivityPages(filter, firstPage);
   const days = useMemo(() => groupByDate(activities), [activities]);
-
-  function openActivity(activity: Activity): void {
-    primeActivity(activity);
-    navigation.navigate('ActivityDetail', { activityId: activity.id });
-  }
 
   return (
     <FlatList

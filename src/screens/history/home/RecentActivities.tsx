@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Activity } from '@tornante/core/history/activity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,18 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityRow } from '../../../components/activities/ActivityRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { SectionTitle } from '../../../components/common/SectionTitle';
+import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { openTab } from '../../../navigation/navigationRef';
-import { primeActivity } from '../../../stores/activityStore';
 import { SPACING } from '../../../theme/tokens';
 
 export function RecentActivities({ activities }: { activities: Activity[] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function openActivity(activity: Activity): void {
-    primeActivity(activity);
-    navigation.navigate('ActivityDetail', { activityId: activity.id });
-  }
+  const openActivity = useOpenActivity();
 
   return (
     <View style={styles.section}>
@@ -28,7 +22,11 @@ export function RecentActivities({ activities }: { activities: Activity[] }): Re
       />
       <ListGroup>
         {activities.map((activity) => (
-          <ActivityRow key={activity.id} activity={activity} onPress={() => openActivity(activity)} />
+          <ActivityRow
+            key={activity.id}
+            activity={activity}
+            onPress={() => openActivity(activity)}
+          />
         ))}
       </ListGroup>
     </View>
