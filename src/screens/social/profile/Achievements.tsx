@@ -2,12 +2,12 @@ import type { MemberProfile } from '@tornante/core/social/memberProfile';
 import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/common/Card';
 import { SectionTitle } from '../../../components/common/SectionTitle';
 import { StatGrid } from '../../../components/common/StatGrid';
-import { MedalCard } from '../../../components/medals/MedalCard';
+import { MedalCarousel } from '../../../components/medals/MedalCarousel';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
@@ -39,16 +39,7 @@ export function Achievements({ profile }: { profile: MemberProfile }): ReactElem
       {recentMedalGroups.length > 0 && (
         <View style={styles.section}>
           <SectionTitle title={t('social.profile.latestMedals')} />
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.carousel}
-            contentContainerStyle={styles.carouselContent}
-          >
-            {recentMedalGroups.map(({ activityId, medals }) => (
-              <MedalCard key={activityId} isCompact medals={medals} style={styles.medalCard} />
-            ))}
-          </ScrollView>
+          <MedalCarousel groups={recentMedalGroups} />
         </View>
       )}
     </>
@@ -57,7 +48,4 @@ export function Achievements({ profile }: { profile: MemberProfile }): ReactElem
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md },
-  carousel: { marginHorizontal: -SPACING.gutter },
-  carouselContent: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
-  medalCard: { width: 256 },
 });
