@@ -16,6 +16,7 @@ interface PromptDialogProps {
   maxLength?: number;
   placeholder?: string;
   autoCapitalize?: TextInputProps['autoCapitalize'];
+  autoCorrect?: boolean;
   confirmLabel?: string;
   isLoading?: boolean;
   /** Returns the error message for invalid text. Empty text is always refused. */

@@ -26,6 +26,7 @@ export function AccessCodeDialog({
       label={t('social.code.inputLabel')}
       placeholder={t('social.code.placeholder')}
       autoCapitalize="characters"
+      autoCorrect={false}
       confirmLabel={t('common.continue')}
       validate={(text) =>
         accessCodeSchema.safeParse(text).success ? undefined : t('social.code.malformed')
