@@ -4,9 +4,14 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+const BANNER_HEIGHT = 30;
+/** How far the banner moves the screens down. */
+export const OFFLINE_BANNER_OFFSET = BANNER_HEIGHT + 2 * SPACING.xs;
 
 /**
  * Render it as the sibling before the navigator. It moves the screens down by its own height and
@@ -33,7 +38,7 @@ export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactEleme
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   container: { zIndex: 1, backgroundColor: colors.page },
   banner: {
-    minHeight: 30,
+    minHeight: BANNER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,8 +8,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOffline } from '../../stores/networkStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
+import { OFFLINE_BANNER_OFFSET } from './OfflineBanner';
 import { PullToRefresh } from './PullToRefresh';
 import { useBottomInset } from './useBottomInset';
 
@@ -47,11 +49,13 @@ export function Screen({
   const { top, left, right } = useSafeAreaInsets();
   const bottom = useBottomInset();
   // Pinned content pads itself by the bottom inset, which the keyboard may cover.
-  const keyboardOffset = bottomBar || !isScrollable ? -bottom : 0;
+  const coveredInset = bottomBar || !isScrollable ? bottom : 0;
+  // KeyboardAvoidingView measures itself within the navigator, which the banner moves down.
+  const bannerOffset = useIsOffline() ? OFFLINE_BANNER_OFFSET : 0;
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={keyboardOffset}
+      keyboardVerticalOffset={bannerOffset - coveredInset}
       style={styles.screen}
     >
       <View style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
