@@ -1,21 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { getDeviceDate, type LocalDate } from '@tornante/core/time/localDate';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 const MINUTE_MS = 60_000;
 
-/** Calls `readValue`, which must be stable, every `intervalMs` and on return from the background. */
+/**
+ * While the screen has focus, calls `readValue` every `intervalMs` and on return from the
+ * background. Memoize `readValue`.
+ */
 export function useClockValue<Value>(readValue: () => Value, intervalMs: number): Value {
   const [value, setValue] = useState(readValue);
-  useEffect(() => {
-    const updateValue = (): void => setValue(readValue());
-    const timer = setInterval(updateValue, intervalMs);
-    const subscription = AppState.addEventListener('change', updateValue);
-    return () => {
-      clearInterval(timer);
-      subscription.remove();
-    };
-  }, [readValue, intervalMs]);
+  useFocusEffect(
+    useCallback(() => {
+      const updateValue = (): void => setValue(readValue());
+      updateValue();
+      const timer = setInterval(updateValue, intervalMs);
+      const subscription = AppState.addEventListener('change', updateValue);
+      return () => {
+        clearInterval(timer);
+        subscription.remove();
+      };
+    }, [readValue, intervalMs]),
+  );
   return value;
 }
 
