@@ -69,9 +69,9 @@ export const components = {
     climbScore: {
       title: 'Climb score',
       meaning:
-        'A climb’s height gain in metres times its average gradient. A climb counts from 20 m of gain at 3% or more.',
+        'A climb’s height gain in metres times its average gradient. A climb counts from 20 m (66 ft) of gain at 3% or more.',
       guide:
-        'VAM is your climbing speed: height gained in an hour. 600 m/h is a steady pace, and 1,000 m/h is strong.',
+        'VAM is your climbing speed: height gained in an hour. 600 m/h (2,000 ft/h) is a steady pace, and 1,000 m/h (3,300 ft/h) is strong.',
     },
   },
 } as const;
