@@ -7,8 +7,8 @@ const CACHE_VERSION = 1;
 const KEY_PREFIX = 'offlineCache:';
 
 // Android's AsyncStorage allows 2 MB an entry and 6 MB in total.
-export const MAX_ENTRY_BYTE_COUNT = 1_000_000;
-export const MAX_TOTAL_BYTE_COUNT = 5_000_000;
+const MAX_ENTRY_BYTE_COUNT = 1_000_000;
+const MAX_TOTAL_BYTE_COUNT = 5_000_000;
 
 /** `evictable` entries make room, least recently used first. `pinned` entries never do. */
 export type Retention = 'evictable' | 'pinned';

@@ -17,7 +17,7 @@ interface AvatarProps {
   ringColor?: string;
 }
 
-export function getInitials(name: string): string {
+function getInitials(name: string): string {
   const [firstWord, ...otherWords] = name.trim().split(/\s+/);
   // Spreading splits by code point, which keeps an emoji whole.
   return [firstWord, ...otherWords.slice(-1)]

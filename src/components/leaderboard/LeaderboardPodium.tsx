@@ -36,7 +36,7 @@ export function LeaderboardPodium({ items, onPressItem }: LeaderboardPodiumProps
             {item ? (
               <Entrant item={item} onPress={onPressItem && (() => onPressItem(item))} />
             ) : (
-              <Vacancy rank={index + 1} />
+              <EmptyColumn rank={index + 1} />
             )}
           </Animated.View>
         );
@@ -91,13 +91,13 @@ function Entrant({ item, onPress }: { item: RankingItem; onPress?: () => void })
   );
 }
 
-function Vacancy({ rank }: { rank: number }): ReactElement {
+function EmptyColumn({ rank }: { rank: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <View style={styles.entrant}>
-        <View style={styles.vacantAvatar}>
+        <View style={styles.emptyAvatar}>
           <Icon name="person-outline" size={20} color={colors.textTertiary} />
         </View>
       </View>
@@ -137,7 +137,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.medal.gold,
   },
-  vacantAvatar: {
+  emptyAvatar: {
     width: 50,
     height: 50,
     alignItems: 'center',

@@ -13,7 +13,7 @@ import { climbRaceStore, ghostSearchStore } from '../../stores/raceStore';
 import { useUser } from '../../stores/sessionStore';
 import { RaceReplay } from './raceReplay/RaceReplay';
 import type { RaceField } from './raceReplay/useRaceLineup';
-import { isRefusal, StageFallback } from './StageFallback';
+import { isRefusal, FullMapFallback } from './FullMapFallback';
 
 export function ClimbRaceScreen({ route }: ScreenProps<'ClimbRace'>): ReactElement {
   const { t } = useTranslation();
@@ -21,9 +21,9 @@ export function ClimbRaceScreen({ route }: ScreenProps<'ClimbRace'>): ReactEleme
   const search = useResource(ghostSearchStore, route.params);
   const title = t('races.race.climbTitle');
   if (search.status === 'error' && (race.status !== 'ready' || isRefusal(search.error))) {
-    return <StageFallback title={title} resource={search} />;
+    return <FullMapFallback title={title} resource={search} />;
   }
-  if (race.status !== 'ready') return <StageFallback title={title} resource={race} />;
+  if (race.status !== 'ready') return <FullMapFallback title={title} resource={race} />;
   return <ClimbReplay race={race.data} search={search} />;
 }
 

@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/paramLists';
 import { ActivityStep } from './createGauntlet/ActivityStep';
 import { useGauntletForm } from './createGauntlet/gauntletForm';
 import { SegmentEditor } from './createGauntlet/SegmentEditor';
-import { StageFallback } from './StageFallback';
+import { FullMapFallback } from './FullMapFallback';
 
 export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): 
   function renderStep(): ReactElement {
     if (!activity) return <ActivityStep onSelect={setActivity} />;
     if (stream.status !== 'ready')
-      return <StageFallback title={t('races.create.title')} resource={stream} />;
+      return <FullMapFallback title={t('races.create.title')} resource={stream} />;
     return (
       <SegmentEditor
         groupId={groupId}

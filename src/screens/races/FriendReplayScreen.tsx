@@ -17,7 +17,7 @@ import { formatDate } from '../../i18n/dateFormat';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { friendReplayStore } from '../../stores/raceStore';
 import { ActivityReplay } from './activityReplay/ActivityReplay';
-import { StageFallback } from './StageFallback';
+import { FullMapFallback } from './FullMapFallback';
 
 export function FriendReplayScreen({ route }: ScreenProps<'FriendReplay'>): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function FriendReplayScreen({ route }: ScreenProps<'FriendReplay'>): Reac
   if (resource.status === 'ready') return <SharedReplay replay={resource.data} />;
   if (resource.status === 'error' && hasErrorCode(resource.error, 'premiumRequired'))
     return <PremiumOffer />;
-  return <StageFallback title={t('races.replay.title')} resource={resource} />;
+  return <FullMapFallback title={t('races.replay.title')} resource={resource} />;
 }
 
 /** The replay is requested again when the user returns from the Premium screen. */

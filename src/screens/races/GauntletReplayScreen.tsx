@@ -11,13 +11,13 @@ import { useUser } from '../../stores/sessionStore';
 import { useGauntlet, type GauntletWithStandings } from './gauntlet/useGauntlet';
 import { RaceReplay } from './raceReplay/RaceReplay';
 import type { RaceField } from './raceReplay/useRaceLineup';
-import { StageFallback } from './StageFallback';
+import { FullMapFallback } from './FullMapFallback';
 
 export function GauntletReplayScreen({ route }: ScreenProps<'GauntletReplay'>): ReactElement {
   const { t } = useTranslation();
   const resource = useGauntlet(route.params);
   if (resource.status !== 'ready')
-    return <StageFallback title={t('races.replay.title')} resource={resource} />;
+    return <FullMapFallback title={t('races.replay.title')} resource={resource} />;
   if (resource.data.standings.length > 0)
     return <StandingsReplay {...resource.data} rivalUid={route.params.rivalUid} />;
   return (

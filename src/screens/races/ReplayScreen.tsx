@@ -9,13 +9,13 @@ import { formatDay } from '../../i18n/dateFormat';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useUser } from '../../stores/sessionStore';
 import { ActivityReplay } from './activityReplay/ActivityReplay';
-import { StageFallback } from './StageFallback';
+import { FullMapFallback } from './FullMapFallback';
 
 export function ReplayScreen({ route }: ScreenProps<'Replay'>): ReactElement {
   const { t } = useTranslation();
   const resource = useActivityWithStream(route.params.activityId);
   if (resource.status !== 'ready')
-    return <StageFallback title={t('races.replay.title')} resource={resource} />;
+    return <FullMapFallback title={t('races.replay.title')} resource={resource} />;
   return <OwnReplay {...resource.data} />;
 }
 

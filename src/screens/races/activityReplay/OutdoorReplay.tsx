@@ -15,7 +15,7 @@ import { ElevationProfile } from '../../../components/charts/ElevationProfile';
 import { AppText } from '../../../components/common/AppText';
 import { buildEndpointMarkers, buildRouteLines } from '../../../components/map/routeOverlays';
 import { useTheme } from '../../../theme/useTheme';
-import { MapStage } from '../MapStage';
+import { FullMapLayout } from '../FullMapLayout';
 import { PlaybackControls } from '../playback/PlaybackControls';
 import { usePlayback } from '../playback/usePlayback';
 import { RacerMarker } from '../RacerMarker';
@@ -72,7 +72,7 @@ export function OutdoorReplay({
   };
 
   return (
-    <MapStage
+    <FullMapLayout
       title={title}
       subtitle={subtitle}
       map={{ ...overlays, movingMarkers: [marker], accessibilityLabel: t('races.replay.map') }}
@@ -94,6 +94,6 @@ export function OutdoorReplay({
           {t('races.replay.trimmed')}
         </AppText>
       )}
-    </MapStage>
+    </FullMapLayout>
   );
 }

@@ -31,11 +31,11 @@ import type { ActivityWithStream } from '../../../hooks/useActivityStream';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { MapStage } from '../MapStage';
+import { FullMapLayout } from '../FullMapLayout';
 import { useSegmentStats } from '../useSegmentStats';
 
 const EDGES = ['startM', 'endM'] as const;
-const NUDGE_M = 50;
+const EDGE_STEP_M = 50;
 
 interface StretchStepProps extends ActivityWithStream {
   track: MeasuredTrack;
@@ -107,7 +107,7 @@ export function StretchStep({
   }
 
   return (
-    <MapStage
+    <FullMapLayout
       title={t('races.create.title')}
       subtitle={t('races.create.steps.stretch')}
       onBack={onBack}
@@ -133,7 +133,7 @@ export function StretchStep({
           icon="remove"
           variant="inset"
           label={t(`races.create.earlier.${edge}`)}
-          onPress={() => moveEdge(stretch[edge] - NUDGE_M)}
+          onPress={() => moveEdge(stretch[edge] - EDGE_STEP_M)}
         />
         <SegmentedControl
           label={t('races.create.tapMoves')}
@@ -146,7 +146,7 @@ export function StretchStep({
           icon="add"
           variant="inset"
           label={t(`races.create.later.${edge}`)}
-          onPress={() => moveEdge(stretch[edge] + NUDGE_M)}
+          onPress={() => moveEdge(stretch[edge] + EDGE_STEP_M)}
         />
       </View>
       {altitudesM && (
@@ -168,7 +168,7 @@ export function StretchStep({
           {t('races.create.stretchHint')}
         </AppText>
       )}
-    </MapStage>
+    </FullMapLayout>
   );
 }
 

@@ -26,7 +26,7 @@ export function EntryActions({
 }: EntryActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [challengedEntry, setChallengedEntry] = useState<Standing | null>(null);
+  const [entryToDisqualify, setEntryToDisqualify] = useState<Standing | null>(null);
   const disqualify = useAction(disqualifyEntry, {
     successMessage: t('races.gauntlet.disqualified'),
   });
@@ -36,7 +36,7 @@ export function EntryActions({
       label: t('races.gauntlet.disqualify'),
       icon: 'ban',
       isDestructive: true,
-      onPress: () => setChallengedEntry(selected),
+      onPress: () => setEntryToDisqualify(selected),
     };
     return [
       {
@@ -55,8 +55,8 @@ export function EntryActions({
   }
 
   async function confirmDisqualification(): Promise<void> {
-    if (challengedEntry && (await disqualify.run(groupId, challengedEntry)))
-      setChallengedEntry(null);
+    if (entryToDisqualify && (await disqualify.run(groupId, entryToDisqualify)))
+      setEntryToDisqualify(null);
   }
 
   return (
@@ -68,17 +68,17 @@ export function EntryActions({
         onClose={onClose}
       />
       <ConfirmDialog
-        isVisible={challengedEntry !== null}
+        isVisible={entryToDisqualify !== null}
         title={t('races.gauntlet.disqualifyTitle', {
-          name: challengedEntry?.displayName ?? '',
-          time: formatClock(challengedEntry?.elapsedSec ?? null),
+          name: entryToDisqualify?.displayName ?? '',
+          time: formatClock(entryToDisqualify?.elapsedSec ?? null),
         })}
         message={t('races.gauntlet.disqualifyMessage')}
         confirmLabel={t('races.gauntlet.disqualifyConfirm')}
         isDestructive
         isLoading={disqualify.isPending}
         onConfirm={() => void confirmDisqualification()}
-        onCancel={() => setChallengedEntry(null)}
+        onCancel={() => setEntryToDisqualify(null)}
       />
     </>
   );

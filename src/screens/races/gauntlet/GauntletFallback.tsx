@@ -7,7 +7,7 @@ import { UnavailableState } from '../../../components/common/UnavailableState';
 import { TRACK_MAP_HEIGHT } from '../../../components/map/TrackMap';
 import type { ResourceView } from '../../../hooks/useResource';
 import { RADII } from '../../../theme/tokens';
-import { isRefusal } from '../StageFallback';
+import { isRefusal } from '../FullMapFallback';
 
 /** The content of the Gauntlet screen while it is loading, has failed to load, or is gone. */
 export function GauntletFallback({ resource }: { resource: ResourceView<unknown> }): ReactElement {

@@ -32,7 +32,7 @@ function CandidateRow({
   const [reference, ...ghosts] = racers;
   const ghost = ghosts.find(({ id }) => id === candidate.id);
   const date = formatDate(candidate.startAt);
-  const isCompany = reference.isViewer && areConcurrent(candidate, reference);
+  const isConcurrent = reference.isViewer && areConcurrent(candidate, reference);
   const time = formatClock(candidate.elapsedSec);
   return (
     <Touchable
@@ -49,7 +49,7 @@ function CandidateRow({
         </AppText>
         {!candidate.isViewer && (
           <AppText variant="caption" color="textSecondary">
-            {isCompany ? t('races.race.concurrent', { date }) : date}
+            {isConcurrent ? t('races.race.concurrent', { date }) : date}
           </AppText>
         )}
       </View>

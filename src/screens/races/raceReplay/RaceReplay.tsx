@@ -12,7 +12,7 @@ import { useSegmentSummary } from '../../../components/gauntlets/useSegmentSumma
 import { buildEndpointMarkers, buildRouteLines } from '../../../components/map/routeOverlays';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { MapStage } from '../MapStage';
+import { FullMapLayout } from '../FullMapLayout';
 import { PlaybackControls } from '../playback/PlaybackControls';
 import { usePlayback } from '../playback/usePlayback';
 import { GhostMarker, RacerMarker } from '../RacerMarker';
@@ -85,7 +85,7 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
   }));
 
   return (
-    <MapStage
+    <FullMapLayout
       title={title}
       subtitle={startMode ? `${summary} · ${t(`races.race.startModes.${startMode}`)}` : summary}
       map={{ ...overlays, movingMarkers, accessibilityLabel: t('races.replay.map') }}
@@ -147,7 +147,7 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
         field={field}
         lineup={lineup}
       />
-    </MapStage>
+    </FullMapLayout>
   );
 }
 

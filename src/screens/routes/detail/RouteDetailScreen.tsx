@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../../navigation/paramLists';
 import { routeStore } from '../../../stores/routeStore';
 import { SPACING } from '../../../theme/tokens';
 import { describeRouteKind } from '../plan/describeRouteKind';
-import { PendingRoute } from '../plan/PendingRoute';
+import { RouteFallback } from '../plan/RouteFallback';
 import { PlanDetails } from '../plan/PlanDetails';
 import { PlanStats } from '../plan/PlanStats';
 import { usePlanView } from '../plan/usePlanView';
@@ -27,7 +27,7 @@ export function RouteDetailScreen({ route }: ScreenProps<'RouteDetail'>): ReactE
   const { t } = useTranslation();
   const resource = useResource(routeStore, route.params.routeId);
   if (resource.status === 'ready') return <RouteDetail route={resource.data} />;
-  return <PendingRoute title={t('routes.detail.title')} resource={resource} />;
+  return <RouteFallback title={t('routes.detail.title')} resource={resource} />;
 }
 
 function RouteDetail({ route }: { route: Route }): ReactElement {
@@ -54,7 +54,9 @@ function RouteDetail({ route }: { route: Route }): ReactElement {
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={t('routes.detail.title')} trailing={<RouteMenu route={route} />} />}
+      header={
+        <ScreenHeader title={t('routes.detail.title')} trailing={<RouteMenu route={route} />} />
+      }
       bottomBar={<RouteActionBar route={route} />}
     >
       <RouteDetailMap view={view} />

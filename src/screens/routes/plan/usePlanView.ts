@@ -13,7 +13,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { MapLine, MapViewHandle, MovingMapMarker } from '../../../adapters/mapView';
 import { buildRouteLines, renderMapDot } from '../../../components/map/routeOverlays';
 import { useTheme } from '../../../theme/useTheme';
-import { computeBoundsAround } from './boundsAround';
+import { computeBoundsAround } from './computeBoundsAround';
 
 const CUE_VIEW_RADIUS_M = 250;
 
@@ -84,7 +84,9 @@ export function usePlanView(plan: RoutePlan | null): PlanView {
   function showCue({ distM }: Cue): void {
     if (!track) return;
     moveCursor(distM);
-    mapRef.current?.fitBounds(computeBoundsAround(getCoordinateAt(track, distM), CUE_VIEW_RADIUS_M));
+    mapRef.current?.fitBounds(
+      computeBoundsAround(getCoordinateAt(track, distM), CUE_VIEW_RADIUS_M),
+    );
   }
 
   function toggleSurface(surface: Surface): void {
@@ -92,5 +94,17 @@ export function usePlanView(plan: RoutePlan | null): PlanView {
     showWholeRoute();
   }
 
-  return { mapRef, coordinates, lines, movingMarkers, cursor, cursorStore, moveCursor, selectedSurface, toggleSurface, showCue, showWholeRoute };
+  return {
+    mapRef,
+    coordinates,
+    lines,
+    movingMarkers,
+    cursor,
+    cursorStore,
+    moveCursor,
+    selectedSurface,
+    toggleSurface,
+    showCue,
+    showWholeRoute,
+  };
 }

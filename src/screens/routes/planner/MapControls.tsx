@@ -7,7 +7,7 @@ import { showToast } from '../../../hooks/toasts';
 import { useAction } from '../../../hooks/useAction';
 import { locateUser } from '../../../stores/plannerStore';
 import { SPACING } from '../../../theme/tokens';
-import { computeBoundsAround } from '../plan/boundsAround';
+import { computeBoundsAround } from '../plan/computeBoundsAround';
 import { MapCredit } from '../plan/MapCredit';
 import type { PlanView } from '../plan/usePlanView';
 import { LOCATION_VIEW_RADIUS_M } from './usePlannerRegion';
@@ -24,14 +24,20 @@ export function MapControls({ view, hasButtons }: MapControlsProps): ReactElemen
 
   async function showLocation(): Promise<void> {
     const position = await locateUser();
-    if (position) view.mapRef.current?.fitBounds(computeBoundsAround(position, LOCATION_VIEW_RADIUS_M));
+    if (position)
+      view.mapRef.current?.fitBounds(computeBoundsAround(position, LOCATION_VIEW_RADIUS_M));
     else showToast('info', t('routes.planner.locationDenied'));
   }
 
   return (
     <View style={styles.controls}>
       {hasButtons && view.coordinates.length > 0 && (
-        <IconButton variant="floating" icon="scan-outline" label={t('routes.showWholeRoute')} onPress={view.showWholeRoute} />
+        <IconButton
+          variant="floating"
+          icon="scan-outline"
+          label={t('routes.showWholeRoute')}
+          onPress={view.showWholeRoute}
+        />
       )}
       {hasButtons && (
         <IconButton
@@ -48,5 +54,11 @@ export function MapControls({ view, hasButtons }: MapControlsProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  controls: { alignItems: 'flex-end', gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: 6, pointerEvents: 'box-none' },
+  controls: {
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: 6,
+    pointerEvents: 'box-none',
+  },
 });

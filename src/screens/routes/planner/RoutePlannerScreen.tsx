@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../../navigation/paramLists';
 import { routeStore } from '../../../stores/routeStore';
 import { useUser } from '../../../stores/sessionStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { PendingRoute } from '../plan/PendingRoute';
+import { RouteFallback } from '../plan/RouteFallback';
 import { usePlanView } from '../plan/usePlanView';
 import { MapControls } from './MapControls';
 import { PlannerMap } from './PlannerMap';
@@ -35,7 +35,7 @@ export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): Reac
   const resource = useResource(routeStore, routeId);
   if (routeId === null) return <RoutePlanner savedRoute={null} />;
   if (resource.status === 'ready') return <RoutePlanner savedRoute={resource.data} />;
-  return <PendingRoute title={t('routes.planner.editTitle')} resource={resource} />;
+  return <RouteFallback title={t('routes.planner.editTitle')} resource={resource} />;
 }
 
 function createDraft(savedRoute: Route | null, defaultSport: Sport): RouteDraft {

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { reportIfUnexpected } from '../../../stores/crashReporting';
 import { loadOpeningRegion, locateUser, storeLastRegion } from '../../../stores/plannerStore';
-import { computeBoundsAround } from '../plan/boundsAround';
+import { computeBoundsAround } from '../plan/computeBoundsAround';
 
 export const LOCATION_VIEW_RADIUS_M = 4000;
 

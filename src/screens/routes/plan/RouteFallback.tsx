@@ -8,13 +8,13 @@ import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/commo
 import type { ResourceView } from '../../../hooks/useResource';
 import { SPACING } from '../../../theme/tokens';
 
-interface PendingRouteProps {
+interface RouteFallbackProps {
   title: string;
   resource: ResourceView<unknown>;
 }
 
 /** The screen of a saved route that is loading or has failed to load. */
-export function PendingRoute({ title, resource }: PendingRouteProps): ReactElement {
+export function RouteFallback({ title, resource }: RouteFallbackProps): ReactElement {
   return (
     <Screen header={<ScreenHeader title={title} />}>
       {resource.status === 'error' ? (

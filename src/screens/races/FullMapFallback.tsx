@@ -12,7 +12,7 @@ import { UnavailableState } from '../../components/common/UnavailableState';
 import type { ResourceView } from '../../hooks/useResource';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { RADII, SPACING } from '../../theme/tokens';
-import { MapStage } from './MapStage';
+import { FullMapLayout } from './FullMapLayout';
 
 const REFUSAL_CODES: ErrorCode[] = [
   'notFound',
@@ -30,25 +30,25 @@ export function isRefusal(error: unknown): boolean {
   return error instanceof AppError && REFUSAL_CODES.includes(error.code);
 }
 
-interface StageFallbackProps {
+interface FullMapFallbackProps {
   title: string;
   resource: ResourceView<unknown>;
 }
 
-/** The whole of a `MapStage` screen while its data is loading, or has failed to. */
-export function StageFallback({ title, resource }: StageFallbackProps): ReactElement {
+/** The whole of a `FullMapLayout` screen while its data is loading, or has failed to. */
+export function FullMapFallback({ title, resource }: FullMapFallbackProps): ReactElement {
   const { t } = useTranslation();
   if (resource.status !== 'error') {
     const footer = <SkeletonBlock height={56} radius={RADII.pill} style={styles.controls} />;
     return (
-      <MapStage title={title} subtitle="" map={null} footer={footer}>
+      <FullMapLayout title={title} subtitle="" map={null} footer={footer}>
         <Skeleton>
           <SkeletonBlock height={48} width="45%" />
           <SkeletonBlock height={56} radius={RADII.input} />
           <SkeletonBlock height={72} radius={RADII.input} />
           <SkeletonLine width="70%" />
         </Skeleton>
-      </MapStage>
+      </FullMapLayout>
     );
   }
   return (

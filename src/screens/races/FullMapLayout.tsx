@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
 
-interface MapStageProps {
+interface FullMapLayoutProps {
   title: string;
   subtitle: string;
   /** Null draws an empty map area, while loading. */
@@ -27,21 +27,21 @@ interface MapStageProps {
 }
 
 /** A full-screen map under a floating title, with a panel along the bottom. */
-export function MapStage({
+export function FullMapLayout({
   title,
   subtitle,
   map,
   onBack,
   footer,
   children,
-}: MapStageProps): ReactElement {
+}: FullMapLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const mapRef = useRef<MapViewHandle>(null);
   return (
-    <View style={styles.stage}>
+    <View style={styles.screen}>
       <View style={styles.mapArea}>
         {map && (
           <MapView
@@ -89,7 +89,7 @@ export function MapStage({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
-  stage: { flex: 1, backgroundColor: colors.card },
+  screen: { flex: 1, backgroundColor: colors.card },
   fill: { flex: 1 },
   mapArea: { flex: 1, marginBottom: -radii.sheet, backgroundColor: colors.map.land },
   topBar: {
