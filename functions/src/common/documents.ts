@@ -2,6 +2,9 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from './firebaseApp';
 
+/** For documents that a user's simultaneous calls all write. The default is 5 attempts. */
+export const CONTENDED_TRANSACTION_OPTIONS = { maxAttempts: 12 };
+
 /** The document at `path`, or null if it does not exist. */
 export async function readDocument<Data>(
   path: string,

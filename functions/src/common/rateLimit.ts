@@ -2,7 +2,7 @@ import { AppError } from '@tornante/core/api/AppError';
 import { getDocumentPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { readDocument } from './documents';
+import { CONTENDED_TRANSACTION_OPTIONS, readDocument } from './documents';
 import { firestore } from './firebaseApp';
 
 export interface RateLimit {
@@ -38,5 +38,5 @@ export async function consumeRateLimit(
       );
     }
     transaction.set(firestore.doc(path), { ...counter, callCount: counter.callCount + 1 });
-  });
+  }, CONTENDED_TRANSACTION_OPTIONS);
 }

@@ -3,10 +3,10 @@ import { getUserPath } from '@tornante/core/paths';
 import { applyUserDefaults, type User, type UserDocument } from '@tornante/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { readDocument } from './documents';
+import { CONTENDED_TRANSACTION_OPTIONS, readDocument } from './documents';
 import { firestore } from './firebaseApp';
 
-/** One life of an account: `id` changes when the user deletes their data and starts again. */
+/** Identifies one profile: `id` changes when the user deletes their data and starts again. */
 export type UserIdentity = Pick<User, 'id' | 'authSubject'>;
 
 export async function readUser(uid: string, transaction?: Transaction): Promise<User | null> {
@@ -28,7 +28,7 @@ export function runUserTransaction<Result>(
       throw new AppError('profileMissing', `User.id ${id} no longer exists`);
     }
     return update(transaction, currentUser);
-  });
+  }, CONTENDED_TRANSACTION_OPTIONS);
 }
 
 /** Ends background work without a retry if its user has deleted their data meanwhile. */
