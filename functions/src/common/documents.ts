@@ -1,6 +1,8 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 
 import { firestore } from './firebaseApp';
+
+export const PAGE_SIZE = 500;
 
 /** For documents that a user's simultaneous calls all write. The default is 5 attempts. */
 export const CONTENDED_TRANSACTION_OPTIONS = { maxAttempts: 12 };
@@ -23,9 +25,21 @@ export async function readDocuments<Data>(
   return snapshot.docs.map((document) => document.data() as Data);
 }
 
-/** Deletes every document that `query` matches, without their subcollections. */
+/** The results of a query that can match more documents than fit in memory. */
+export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
+  let pageQuery = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    yield docs;
+    if (docs.length < PAGE_SIZE) return;
+    pageQuery = pageQuery.startAfter(docs[docs.length - 1]);
+  }
+}
+
+/** Deletes every document that an equality `query` matches, without their subcollections. */
 export async function deleteDocuments(query: Query): Promise<void> {
-  const snapshot = await query.select().get();
-  const writer = firestore.bulkWriter();
-  await Promise.all([...snapshot.docs.map(({ ref }) => writer.delete(ref)), writer.close()]);
+  for await (const page of readPages(query.select())) {
+    const writer = firestore.bulkWriter();
+    await Promise.all([...page.map(({ ref }) => writer.delete(ref)), writer.close()]);
+  }
 }

@@ -2,7 +2,7 @@ import { getGroupCollectionPath } from '@tornante/core/paths';
 import { getFeedPath, type Story } from '@tornante/core/stories/story';
 import type { User } from '@tornante/core/users/user';
 
-import { deleteDocuments, readDocuments } from '../common/documents';
+import { deleteDocuments, readDocuments, readPages } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { readUser } from '../common/users';
 import { areFriends, readMembership } from '../social/access';
@@ -60,12 +60,16 @@ export async function handleGroupDeletion(groupId: string): Promise<void> {
 
 /** A copy that is deleted meanwhile fails its update, and the event's retry finishes the rest. */
 export async function copyAuthorName({ authSubject, displayName }: User): Promise<void> {
-  const copies = await queryCopies(authSubject).select('authorName').get();
-  const writer = firestore.bulkWriter();
-  const updates = copies.docs
-    .filter((copy) => copy.get('authorName') !== displayName)
-    .map(({ ref }) => writer.update(ref, { authorName: displayName }));
-  await Promise.all([...updates, writer.close()]);
+  for await (const copies of readPages(queryCopies(authSubject).select('authorName'))) {
+    const writer = firestore.bulkWriter();
+    const updates = copies
+      .filter((copy) => copy.get('authorName') !== displayName)
+      .map(({ ref }) => writer.update(ref, { authorName: displayName }));
+    await Promise.all([...updates, writer.close()]);
+  }
+  // These writes may have overwritten those of a later change of name.
+  const currentUser = await readUser(authSubject);
+  if (currentUser && currentUser.displayName !== displayName) await copyAuthorName(currentUser);
 }
 
 export function deleteAllCopies(uid: string): Promise<void> {

@@ -86,6 +86,15 @@ test('a new display name reaches the copies', async () => {
   await waitForBothCopies({ authorName: 'Annika' });
 });
 
+test('a late event does not restore an earlier display name', async () => {
+  await updateDoc(doc(author.firestore, getUserPath(author.uid)), { displayName: 'Annika' });
+  await waitForBothCopies({ authorName: 'Annika' });
+
+  await publishEvent('displayNameChanged', { user: author.profile });
+
+  expect(await listFriendFeed(reader)).toMatchObject([{ authorName: 'Annika' }]);
+});
+
 test('an ex-friend loses the story', async () => {
   await endFriendship(reader.profile, author.uid);
 
