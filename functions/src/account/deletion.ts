@@ -2,6 +2,8 @@ import type { DeletionRequest } from '@tornante/core/account/deletionRequest';
 import { getDocumentPath, getUserPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
 import type { User } from '@tornante/core/users/user';
 import { differenceInDays } from 'date-fns';
+import type { Transaction } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
 import { deleteDocuments, readDocument } from '../common/documents';
 import { publishEvent } from '../common/domainEvents';
@@ -16,23 +18,30 @@ export interface EraseTask {
   uid: string;
 }
 
-function getRequestPath(uid: string): string {
+function getDeletionRequestPath(uid: string): string {
   return getDocumentPath(SERVER_COLLECTIONS.deletionRequests, uid);
 }
 
-export function readDeletionRequest(uid: string): Promise<DeletionRequest | null> {
-  return readDocument<DeletionRequest>(getRequestPath(uid));
+export function readDeletionRequest(
+  uid: string,
+  transaction?: Transaction,
+): Promise<DeletionRequest | null> {
+  return readDocument<DeletionRequest>(getDeletionRequestPath(uid), transaction);
 }
 
 export async function isErasing(uid: string): Promise<boolean> {
   return (await readDeletionRequest(uid))?.state === 'erasing';
 }
 
+function enqueueErase(uid: string): Promise<void> {
+  return enqueueTask('eraseUserData', { uid } satisfies EraseTask);
+}
+
 /** Deletes the profile, which stops all running work for the user, and queues the erase. */
 export async function requestDeletion(user: User): Promise<void> {
   const uid = user.authSubject;
   await runUserTransaction(user, async (transaction, currentUser) => {
-    const earlierRequest = await readDocument<DeletionRequest>(getRequestPath(uid), transaction);
+    const earlierRequest = await readDeletionRequest(uid, transaction);
     // A profile that has never asked the coach inherits the count of the deleted one.
     const { coachQuestionsThisMonth, coachQuestionMonth } =
       currentUser.coachQuestionMonth === null && earlierRequest ? earlierRequest : currentUser;
@@ -42,10 +51,10 @@ export async function requestDeletion(user: User): Promise<void> {
       coachQuestionsThisMonth,
       coachQuestionMonth,
     };
-    transaction.set(firestore.doc(getRequestPath(uid)), request);
+    transaction.set(firestore.doc(getDeletionRequestPath(uid)), request);
     transaction.delete(firestore.doc(getUserPath(uid)));
   });
-  await enqueueTask('eraseUserData', { uid } satisfies EraseTask);
+  await enqueueErase(uid);
 }
 
 /** Erases every document of and about the user. Safe to repeat after a failure at any point. */
@@ -58,29 +67,38 @@ export async function eraseUser(uid: string): Promise<void> {
   await deleteDocuments(
     firestore.collection(SERVER_COLLECTIONS.rateCounters).where('uid', '==', uid),
   );
-  await firestore.doc(getRequestPath(uid)).update({ state: 'erased' });
+  await firestore.doc(getDeletionRequestPath(uid)).update({ state: 'erased' });
 }
 
-async function removeExpiredRequest(uid: string): Promise<void> {
-  if (!(await readUser(uid))) {
-    const { getAuth } = await import('firebase-admin/auth');
-    // Unlike deleteUser, deleteUsers accepts a uid that an earlier attempt has deleted.
-    const { errors } = await getAuth(firebaseApp).deleteUsers([uid]);
-    if (errors.length > 0)
-      throw new Error(`Deleting uid ${uid} failed: ${errors[0].error.message}`);
+async function deleteAuthRecord(uid: string): Promise<void> {
+  const { FirebaseAuthError, getAuth } = await import('firebase-admin/auth');
+  try {
+    await getAuth(firebaseApp).deleteUser(uid);
+  } catch (error) {
+    const isAlreadyDeleted =
+      error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
+    if (!isAlreadyDeleted) throw error;
   }
-  await firestore.doc(getRequestPath(uid)).delete();
+}
+
+async function processDeletionRequest(
+  uid: string,
+  { state, requestedAt }: DeletionRequest,
+  now: Date,
+): Promise<void> {
+  if (state === 'erasing') return enqueueErase(uid);
+  if (differenceInDays(now, requestedAt) < REQUEST_RETENTION_DAYS) return;
+  if (!(await readUser(uid))) await deleteAuthRecord(uid);
+  await firestore.doc(getDeletionRequestPath(uid)).delete();
 }
 
 /** Queues unfinished erases again, and removes the requests and sign-ins whose retention is over. */
 export async function processDeletionRequests(now: Date): Promise<void> {
   const requests = await firestore.collection(SERVER_COLLECTIONS.deletionRequests).get();
-  for (const document of requests.docs) {
-    const { state, requestedAt } = document.data() as DeletionRequest;
-    if (state === 'erasing') {
-      await enqueueTask('eraseUserData', { uid: document.id } satisfies EraseTask);
-    } else if (differenceInDays(now, requestedAt) >= REQUEST_RETENTION_DAYS) {
-      await removeExpiredRequest(document.id);
-    }
-  }
+  await pMap(
+    requests.docs,
+    (request) => processDeletionRequest(request.id, request.data() as DeletionRequest, now),
+    // One at a time, because Firebase Auth limits deletions to 10 a second.
+    { concurrency: 1, stopOnError: false },
+  );
 }

@@ -103,3 +103,12 @@ test('the daily job keeps the sign-in of a user who started again', async () => 
     email: user.email,
   });
 });
+
+test('the daily job removes an expired request whose sign-in is already gone', async () => {
+  const requestPath = 'deletionRequests/without-sign-in';
+  await mergeAsAdmin(requestPath, { state: 'erased', ...EXPIRED_REQUEST });
+
+  await runScheduledFunction(testAddresses, 'finishDeletions');
+
+  expect(await readAsAdmin(requestPath)).toBeUndefined();
+});
