@@ -12,7 +12,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createAuthenticatedCallable, createUserCallable } from '../common/callables';
 import { publishEvent } from '../common/domainEvents';
-import { SOURCE_SECRETS } from '../common/secrets';
+import { EVENT_PUBLISHER_OPTIONS } from '../common/runtimeOptions';
 import { readUser } from '../common/users';
 import { buildAppleReturnUrl } from './appleRelay';
 import {
@@ -35,8 +35,7 @@ export const getDeletionState = createAuthenticatedCallable(
 
 export const eraseUserData = onTaskDispatched<EraseTask>(
   {
-    secrets: [SOURCE_SECRETS],
-    timeoutSeconds: 1800,
+    ...EVENT_PUBLISHER_OPTIONS,
     retryConfig: { maxAttempts: 5, minBackoffSeconds: 10 },
   },
   ({ data }) => eraseUser(data.uid),
@@ -48,7 +47,7 @@ export const finishDeletions = onSchedule(
 );
 
 export const onUserUpdated = onDocumentUpdated(
-  { document: getUserPath('{uid}'), retry: true },
+  { ...EVENT_PUBLISHER_OPTIONS, document: getUserPath('{uid}'), retry: true },
   async ({ data, params }) => {
     if (data?.before.get('displayName') === data?.after.get('displayName')) return;
     const user = await readUser(params.uid);

@@ -5,6 +5,7 @@ import {
 } from '@tornante/core/history/activityCallables';
 
 import { createUserCallable } from '../common/callables';
+import { STREAM_READER_OPTIONS } from '../common/runtimeOptions';
 import { editActivity, removeActivity } from './activityEdits';
 import { importFile } from './importFile';
 
@@ -17,7 +18,7 @@ export const importActivityFile = createUserCallable(
 
 export const updateActivity = createUserCallable(
   UPDATE_ACTIVITY,
-  { memory: '1GiB', rateLimit: { maxCallCount: 600, windowSec: 3600 } },
+  { ...STREAM_READER_OPTIONS, rateLimit: { maxCallCount: 600, windowSec: 3600 } },
   (user, { activityId, changes }) => editActivity(user, activityId, changes),
 );
 

@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createUserCallable } from '../common/callables';
+import { EVENT_PUBLISHER_OPTIONS, STREAM_READER_OPTIONS } from '../common/runtimeOptions';
 import { ignoreDeletedUser, type UserIdentity } from '../common/users';
 import { resumeExpiredLeases } from './expiredLeases';
 import { getHistoryVersionPath, type HistoryVersion } from './historyVersion';
@@ -12,7 +13,7 @@ import { recomputeHistory } from './recompute';
 import { changeThresholds } from './thresholds';
 
 export const onHistoryVersionWritten = onDocumentWritten(
-  { document: getHistoryVersionPath('{uid}'), retry: true, memory: '1GiB', timeoutSeconds: 540 },
+  { ...EVENT_PUBLISHER_OPTIONS, document: getHistoryVersionPath('{uid}'), retry: true },
   async ({ data, params }) => {
     const change = data?.after.data() as HistoryVersion | undefined;
     if (change) await recomputeHistory(params.uid, change);
@@ -26,7 +27,11 @@ export const updateThresholds = createUserCallable(
 );
 
 export const reanalyzeActivities = onTaskDispatched<UserIdentity>(
-  { memory: '1GiB', timeoutSeconds: 540, retryConfig: { maxAttempts: 5, minBackoffSeconds: 5 } },
+  {
+    ...STREAM_READER_OPTIONS,
+    timeoutSeconds: 540,
+    retryConfig: { maxAttempts: 5, minBackoffSeconds: 5 },
+  },
   ({ data }) => ignoreDeletedUser(continueReanalysis(data)),
 );
 

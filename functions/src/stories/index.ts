@@ -5,6 +5,7 @@ import { onDocumentDeleted } from 'firebase-functions/firestore';
 
 import { createUserCallable } from '../common/callables';
 import { subscribeToEvent } from '../common/domainEvents';
+import { STREAM_READER_OPTIONS } from '../common/runtimeOptions';
 import { ignoreDeletedUser } from '../common/users';
 import { createStories } from './reconcileStories';
 import { previewStoryCard } from './storyCards';
@@ -30,7 +31,11 @@ subscribeToEvent('displayNameChanged', ({ user }) => copyAuthorName(user));
 subscribeToEvent('userErasing', ({ uid }) => deleteAllCopies(uid));
 
 export const onStoryDeleted = onDocumentDeleted(
-  { document: getUserDocumentPath('{uid}', 'stories', '{storyId}'), retry: true },
+  {
+    ...STREAM_READER_OPTIONS,
+    document: getUserDocumentPath('{uid}', 'stories', '{storyId}'),
+    retry: true,
+  },
   ({ data }) => {
     const story = data?.data() as Story | undefined;
     return story && ignoreDeletedUser(reconcileStoriesOfUid(story.userId, [story]));
@@ -39,12 +44,12 @@ export const onStoryDeleted = onDocumentDeleted(
 
 export const previewStory = createUserCallable(
   PREVIEW_STORY,
-  { rateLimit: { maxCallCount: 300, windowSec: 3600 } },
+  { ...STREAM_READER_OPTIONS, rateLimit: { maxCallCount: 300, windowSec: 3600 } },
   (user, { activityId }) => previewStoryCard(user, activityId),
 );
 
 export const postStory = createUserCallable(
   POST_STORY,
-  { rateLimit: { maxCallCount: 60, windowSec: 3600 } },
+  { ...STREAM_READER_OPTIONS, rateLimit: { maxCallCount: 60, windowSec: 3600 } },
   (user, { activityId, groupIds }) => createStories(user, activityId, groupIds),
 );
