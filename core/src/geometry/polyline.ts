@@ -3,6 +3,10 @@ import simplify from 'simplify-js';
 
 import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, type Coordinate } from './coordinate';
 
+const MAX_TRACK_POINT_COUNT = 800;
+/** Simplification is quadratic at worst, so a longer track is thinned first. */
+const MAX_INPUT_POINT_COUNT = 6000;
+
 /** Google's encoded polyline format at precision 5 (about 1 m). */
 export function encodePolyline(coordinates: Coordinate[]): string {
   return encode(coordinates);
@@ -20,4 +24,18 @@ export function simplifyLine(coordinates: Coordinate[], toleranceM: number): Coo
   // simplify-js returns a subset of the objects that it was given.
   const keptPoints = simplify(points, toleranceM / METERS_PER_DEGREE) as typeof points;
   return keptPoints.map(({ lat, lng }) => ({ lat, lng }));
+}
+
+/** Simplifies the pieces of one track, by more than `minToleranceM` if they keep too many points. */
+export function simplifyTrack(pieces: Coordinate[][], minToleranceM: number): Coordinate[][] {
+  const stride = Math.ceil(pieces.flat().length / MAX_INPUT_POINT_COUNT);
+  let lines = pieces.map((piece) =>
+    piece.filter((_, index) => index % stride === 0 || index === piece.length - 1),
+  );
+  // No tolerance removes the two ends of a piece.
+  const maxPointCount = Math.max(MAX_TRACK_POINT_COUNT, 2 * pieces.length);
+  for (let toleranceM = minToleranceM; ; toleranceM *= 2) {
+    lines = lines.map((line) => simplifyLine(line, toleranceM));
+    if (lines.flat().length <= maxPointCount) return lines;
+  }
 }

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { computeDistanceM } from '../geometry/coordinate';
 import { displaceCoordinate } from '../geometry/localPlane';
-import { createPrivacyOffset, trimTrack } from './privacyZones';
+import { decodePolyline } from '../geometry/polyline';
+import { createPrivacyOffset, encodeTrackPieces, trimTrack } from './privacyZones';
 
 const HOME = { lat: 46.5, lng: 10.4 };
 const NO_OFFSET = { eastM: 0, northM: 0 };
@@ -92,4 +93,20 @@ test('shows nothing without GPS', () => {
   expect(trimTrack({ tSec: Float64Array.of(0), lat: null, lng: null }, null, NO_OFFSET)).toEqual(
     [],
   );
+});
+
+test('encodes a long, winding track in at most 800 points', () => {
+  const track = Array.from({ length: 40_000 }, (_, index) =>
+    displaceCoordinate(HOME, { eastM: 8 * index, northM: 100 * Math.sin(index / 10) }),
+  );
+
+  const [polyline] = encodeTrackPieces([track]);
+
+  expect(decodePolyline(polyline).length).toBeLessThanOrEqual(800);
+});
+
+test('encodes every piece of a track that has more than 400', () => {
+  const piece = [HOME, displaceCoordinate(HOME, { eastM: 100, northM: 0 })];
+
+  expect(encodeTrackPieces(Array(500).fill(piece))).toHaveLength(500);
 });

@@ -1,6 +1,6 @@
 import { computeDistanceM, type Coordinate } from '../geometry/coordinate';
 import { displaceCoordinate, type PlanePoint } from '../geometry/localPlane';
-import { encodePolyline, simplifyLine } from '../geometry/polyline';
+import { encodePolyline, simplifyTrack } from '../geometry/polyline';
 import { extractTrack, type PositionStream, type TrackPoint } from '../geometry/track';
 import type { TimeRange } from '../imports/recording';
 
@@ -58,5 +58,5 @@ export function trimTrack(
 
 /** One simplified polyline per piece. Draw them as separate lines. */
 export function encodeTrackPieces(pieces: Coordinate[][]): string[] {
-  return pieces.map((piece) => encodePolyline(simplifyLine(piece, SHARED_LINE_TOLERANCE_M)));
+  return simplifyTrack(pieces, SHARED_LINE_TOLERANCE_M).map((line) => encodePolyline(line));
 }
