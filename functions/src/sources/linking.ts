@@ -18,6 +18,7 @@ import {
   getLinkReferences,
   INITIAL_SYNC_STATE,
   readLinkDocuments,
+  setLinkDocuments,
   type LinkKey,
   type StoredTokens,
 } from './sourceDocuments';
@@ -77,14 +78,15 @@ export async function completeLink(user: User, response: AuthorizationResponse):
       pauseReason: null,
       counts: continued?.state.run ? continued.link.counts : EMPTY_SYNC_COUNTS,
     };
-    const references = getLinkReferences(key);
-    transaction.set(references.link, link);
-    transaction.set(references.tokens, { ...tokens, externalAthleteId } satisfies StoredTokens);
-    transaction.set(references.state, { ...state, leaseId: null });
+    setLinkDocuments(key, transaction, {
+      link,
+      tokens: { ...tokens, externalAthleteId },
+      state: { ...state, leaseId: null },
+    });
     return continued ? undefined : previous?.tokens;
   });
-  await enqueueSync(key);
   if (replacedTokens) await enqueueRevocation(key, replacedTokens);
+  await enqueueSync(key);
 }
 
 /** Stops any sync and revokes the app's access. The imported activities stay. */
@@ -96,7 +98,13 @@ export async function removeLink(user: User, provider: SourceProvider): Promise<
     return storedDocuments;
   });
   if (!documents) return;
-  await enqueueRevocation(key, documents.tokens);
+  try {
+    await enqueueRevocation(key, documents.tokens);
+  } catch (error) {
+    // Without the stored tokens, another attempt could not revoke them.
+    await runUserTransaction(user, (transaction) => setLinkDocuments(key, transaction, documents));
+    throw error;
+  }
   await finishHistoryImport(user);
 }
 

@@ -86,6 +86,17 @@ export async function readLinkDocuments(
   return link ? ({ link, tokens, state } as LinkDocuments) : null;
 }
 
+export function setLinkDocuments(
+  key: LinkKey,
+  transaction: Transaction,
+  { link, tokens, state }: LinkDocuments,
+): void {
+  const references = getLinkReferences(key);
+  transaction.set(references.link, link);
+  transaction.set(references.tokens, tokens);
+  transaction.set(references.state, state);
+}
+
 export function updateLinkDocuments(
   key: LinkKey,
   transaction: Transaction,

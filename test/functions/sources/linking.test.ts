@@ -5,6 +5,7 @@ import {
   LIST_SOURCES,
   UNLINK_SOURCE,
 } from '@tornante/core/sources/sourceCallables';
+import { TaskQueue } from 'firebase-admin/functions';
 import { Timestamp } from 'firebase/firestore';
 
 import {
@@ -12,6 +13,7 @@ import {
   linkSourceAccount,
 } from '../../../dev/standIns/sources/controlClient';
 import { buildDailyRides } from '../../../dev/standIns/sources/generatedHistories';
+import { removeLink } from '../../../functions/src/sources/linking';
 import {
   createTestSourceAccount,
   linkAndSyncTestSource,
@@ -139,4 +141,17 @@ test('linking again after an unlink downloads nothing twice', async () => {
 
   await waitForSourceLink(user, 'activitySourceA', { status: 'linked' });
   expect((await account.readCounters()).downloadCount).toBe(2);
+});
+
+test('an unlink that could not queue its revocation can be repeated', async () => {
+  const user = await createTestUser();
+  const account = await linkAndSyncTestSource(user, 'activitySourceA', []);
+  const enqueue = jest.spyOn(TaskQueue.prototype, 'enqueue');
+  enqueue.mockRejectedValueOnce(new Error('Queue unavailable'));
+  await expect(removeLink(user.profile, 'activitySourceA')).rejects.toThrow('Queue unavailable');
+  enqueue.mockRestore();
+
+  await user.call(UNLINK_SOURCE, { provider: 'activitySourceA' });
+
+  await waitUntil(async () => expect((await account.readCounters()).revocationCount).toBe(1));
 });
