@@ -11,6 +11,7 @@ import {
   sendBearerRequest,
   sendRequest,
 } from './httpRequests';
+import { parseListEntries } from './listEntries';
 import { createOAuthClient } from './oauth';
 import {
   buildRecordings,
@@ -37,7 +38,7 @@ const rejectedGrantSchema = z.object({
 });
 const athleteSchema = z.object({ athlete: z.object({ id: externalIdSchema }) });
 
-// The other fields are checked per activity, so that one bad activity does not fail its page.
+// `parseSummary` checks the other fields.
 const listEntrySchema = z.looseObject({
   id: z.number(),
   id_str: externalIdSchema.optional(),
@@ -134,9 +135,16 @@ export function createSourceAClient(config: SourceConfig): SourceClient {
         run,
         `/athlete/activities?per_page=${PAGE_SIZE}${bound}`,
       );
-      const entries = parseResponse(z.array(listEntrySchema), response);
-      const activities = entries.map((entry) => convertEntry(run, entry));
-      return { activities, nextCursor: computeNextCursor(activities, cursor) };
+      const entries = parseResponse(z.array(z.unknown()), response);
+      const { validEntries, unreadableActivities } = parseListEntries(listEntrySchema, entries);
+      if (unreadableActivities.length === PAGE_SIZE) {
+        throw new SourceError('unreadable', 'No entry of a full page gives the next cursor');
+      }
+      const activities = validEntries.map((entry) => convertEntry(run, entry));
+      return {
+        activities: [...unreadableActivities, ...activities],
+        nextCursor: computeNextCursor(activities, cursor),
+      };
     },
   };
 }

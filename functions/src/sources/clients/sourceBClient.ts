@@ -11,6 +11,7 @@ import {
   sendBearerRequest,
   sendRequest,
 } from './httpRequests';
+import { parseListEntries } from './listEntries';
 import { createOAuthClient } from './oauth';
 import { buildRecordings, parseWorkout } from './sourceBRecordings';
 import type { SourceClient } from './sourceClient';
@@ -24,9 +25,10 @@ const rejectedGrantSchema = z.object({ error: z.literal('invalid_grant') });
 const grantedScopeSchema = z.object({ scope: z.string().optional() });
 const userSchema = z.object({ id: externalIdSchema });
 
-// The other fields are checked per workout, so that one bad workout does not fail its page.
+// `parseWorkout` checks the other fields.
+const listEntrySchema = z.looseObject({ id: externalIdSchema, starts: externalInstantSchema });
 const workoutPageSchema = z.object({
-  workouts: z.array(z.looseObject({ id: externalIdSchema, starts: externalInstantSchema })),
+  workouts: z.array(z.unknown()),
   total: z.int(),
   page: z.int(),
   per_page: z.int().positive(),
@@ -95,8 +97,9 @@ export function createSourceBClient(config: SourceConfig): SourceClient {
       const path = `/workouts?page=${cursor ?? 1}&per_page=${PAGE_SIZE}`;
       const response = await runWithAccessToken((token) => sendApiRequest(token, path));
       const { workouts, total, page, per_page } = parseResponse(workoutPageSchema, response);
+      const { validEntries, unreadableActivities } = parseListEntries(listEntrySchema, workouts);
       // A workout without a summary is only planned. It is listed again once it has been done.
-      const activities = workouts
+      const activities = validEntries
         .filter((entry) => entry.workout_summary)
         .map((entry) => ({
           externalId: entry.id,
@@ -104,7 +107,10 @@ export function createSourceBClient(config: SourceConfig): SourceClient {
           isPrivate: false,
           fetchRecordings: () => fetchRecordings(entry),
         }));
-      return { activities, nextCursor: page * per_page < total ? page + 1 : null };
+      return {
+        activities: [...unreadableActivities, ...activities],
+        nextCursor: page * per_page < total ? page + 1 : null,
+      };
     },
   };
 }

@@ -21,7 +21,7 @@ export interface ListedActivity {
 }
 
 export interface ActivityPage {
-  /** Newest first. */
+  /** Newest first, after those whose list entry is unreadable. */
   activities: ListedActivity[];
   /** Null after the last page. */
   nextCursor: number | null;

@@ -96,6 +96,22 @@ describe.each([SOURCE_A, SOURCE_B])('source $name', (source) => {
     expect([...externalIds]).toEqual(rides.map(({ id }) => String(id)));
   });
 
+  describe('a list entry with an invalid ID', () => {
+    const [firstRide, secondRide] = buildDailyRides(2);
+    const rides = [{ ...firstRide, id: NaN }, secondRide];
+
+    test('does not fail its page', async () => {
+      const { client } = await connectClient(source, rides);
+      const { activities } = await client.listActivities(runWithAccessToken, null);
+      expect(activities.at(-1)?.externalId).toBe(String(secondRide.id));
+    });
+
+    test('is an unreadable activity', async () => {
+      const { fetchNewestRecordings } = await connectClient(source, rides);
+      await expect(fetchNewestRecordings()).rejects.toMatchObject({ kind: 'unreadable' });
+    });
+  });
+
   test('a ride arrives with its name, start and samples', async () => {
     const [ride] = buildDailyRides(1);
     const { fetchNewestRecordings } = await connectClient(source, [ride]);
