@@ -15,9 +15,8 @@ export async function importFile(
   const items = recordings.map((recording) => ({ recording }));
 
   const activities: ImportedActivity[] = [];
-  for (const result of await storeRecordings(user, items, { timeZone })) {
-    if (result.outcome === 'rejected') throw result.error;
-    if (result.outcome === 'deleted') continue;
+  for (const result of await storeRecordings(user, items, { timeZone, isAtomic: true })) {
+    if (!('activity' in result)) continue;
     const { id, name, sport, startAt, utcOffsetMin, distanceM, movingSec } = result.activity;
     const summary = { name, sport, startAt, utcOffsetMin, distanceM, movingSec };
     activities.push({ outcome: result.outcome, activityId: id, ...summary });

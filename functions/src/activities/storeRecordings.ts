@@ -24,7 +24,7 @@ import { readTombstonesNear, type Tombstone } from './tombstones';
 export type { RecordingItem };
 
 /** Together these keep a transaction well under Firestore's 10 MiB. */
-const MAX_BATCH_RECORDING_COUNT = 100;
+export const MAX_BATCH_RECORDING_COUNT = 100;
 const MAX_BATCH_STREAM_BYTE_COUNT = 4_000_000;
 
 export interface StoreOptions {
@@ -32,6 +32,8 @@ export interface StoreOptions {
   timeZone?: string;
   /** Defers medals and scores until `finishHistoryImport`. */
   isHistoryImport?: boolean;
+  /** A rejected item fails the call, and nothing of its batch is stored. */
+  isAtomic?: boolean;
 }
 
 export type StoreResult =
@@ -119,6 +121,7 @@ async function storeRecording(
 async function storeBatch(
   activities: ActivityTransaction,
   batch: IncomingRecording[],
+  isAtomic: boolean,
 ): Promise<StoreResult[]> {
   const lookup = await readSourceLookup(activities, batch);
   const results: StoreResult[] = [];
@@ -126,7 +129,7 @@ async function storeBatch(
     try {
       results.push(await storeRecording(activities, incoming, lookup));
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
+      if (isAtomic || !(error instanceof AppError)) throw error;
       results.push({ outcome: 'rejected', error });
     }
   }
@@ -139,7 +142,11 @@ function splitIntoBatches(recordings: IncomingRecording[]): IncomingRecording[][
   for (const recording of recordings) {
     const batch = batches.at(-1);
     byteCount += recording.streamData.length;
-    if (batch && batch.length < MAX_BATCH_RECORDING_COUNT && byteCount <= MAX_BATCH_STREAM_BYTE_COUNT) {
+    if (
+      batch &&
+      batch.length < MAX_BATCH_RECORDING_COUNT &&
+      byteCount <= MAX_BATCH_STREAM_BYTE_COUNT
+    ) {
       batch.push(recording);
     } else {
       batches.push([recording]);
@@ -153,14 +160,14 @@ function splitIntoBatches(recordings: IncomingRecording[]): IncomingRecording[][
 export async function storeRecordings(
   user: User,
   items: RecordingItem[],
-  { timeZone = user.timeZone, isHistoryImport = false }: StoreOptions = {},
+  { timeZone = user.timeZone, isHistoryImport = false, isAtomic = false }: StoreOptions = {},
 ): Promise<StoreResult[]> {
   const recordings = items.map((item) => prepareRecording(user.authSubject, item, timeZone));
   const results: StoreResult[] = [];
   for (const batch of splitIntoBatches(recordings)) {
     const batchResults = await runActivityTransaction(
       user,
-      (activities) => storeBatch(activities, batch),
+      (activities) => storeBatch(activities, batch, isAtomic),
       { isSettlementDeferred: isHistoryImport },
     );
     results.push(...batchResults);

@@ -3,6 +3,7 @@ import { createEmptyStream } from '@tornante/core/imports/streamChannels';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import { latLngToCell } from 'h3-js';
 
+import type { LocalUser } from '../../../dev/backend/localUser';
 import { storeRecordings } from '../../../functions/src/activities/storeRecordings';
 import { buildStoredRow } from '../../support/buildStoredRow';
 import { readHistoryState, readSettledState } from '../../support/historyState';
@@ -23,7 +24,10 @@ test.each([
 test('the UTC offset of the recording takes precedence over the time zone', async () => {
   const user = await createTestUser({ timeZone: 'Europe/Rome' });
 
-  const activity = await storeTestActivity(user, { startAt: '2026-05-05T09:30:00.000Z', utcOffsetMin: -600 });
+  const activity = await storeTestActivity(user, {
+    startAt: '2026-05-05T09:30:00.000Z',
+    utcOffsetMin: -600,
+  });
 
   expect(activity.localDate).toBe('2026-05-04');
 });
@@ -47,7 +51,11 @@ test('an activity that is private at its source is stored as private', async () 
 test('a climb stores the H3 cell of its start', async () => {
   const user = await createTestUser();
 
-  const activity = await storeTestActivity(user, { start: { lat: 46, lng: 10 }, speedMPerSec: 4, gradePct: 7 });
+  const activity = await storeTestActivity(user, {
+    start: { lat: 46, lng: 10 },
+    speedMPerSec: 4,
+    gradePct: 7,
+  });
 
   expect(activity.climbStartCells).toEqual([latLngToCell(46, 10, 8)]);
 });
@@ -68,26 +76,68 @@ test('a manual activity without samples is stored from its totals', async () => 
     source: {},
   });
 
-  await storeRecordings(user.profile, [{ ...item, recording: { ...item.recording, stream: createEmptyStream() } }]);
+  await storeRecordings(user.profile, [
+    { ...item, recording: { ...item.recording, stream: createEmptyStream() } },
+  ]);
 
-  expect((await readSettledState(user.uid)).rows).toMatchObject([{ distanceM: 20_000, isRanked: false }]);
+  expect((await readSettledState(user.uid)).rows).toMatchObject([
+    { distanceM: 20_000, isRanked: false },
+  ]);
 });
 
-test('a full year rejects its item with the limit, and the rest of the batch is stored', async () => {
-  const user = await createTestUser();
-  const rows = Array.from({ length: MAX_ACTIVITY_COUNT_PER_YEAR }, (_, index) =>
-    buildStoredRow('2025-01-01', { activityId: `earlier${index}` }),
+describe('a full year', () => {
+  const items = ['2025-06-01', '2026-06-01'].map((date) =>
+    buildTestItem({ startAt: `${date}T08:00:00.000Z` }),
   );
-  await mergeAsAdmin(getUserDocumentPath(user.uid, 'yearSummaries', '2025'), encodeYearSummary(2025, rows, 0));
-  const items = ['2025-06-01', '2026-06-01'].map((date) => buildTestItem({ startAt: `${date}T08:00:00.000Z` }));
+  let user: LocalUser;
 
-  // The seeded rows have no activity documents to score, so settlement stays deferred.
-  const results = await storeRecordings(user.profile, items, { isHistoryImport: true });
+  beforeEach(async () => {
+    user = await createTestUser();
+    const rows = Array.from({ length: MAX_ACTIVITY_COUNT_PER_YEAR }, (_, index) =>
+      buildStoredRow('2025-01-01', { activityId: `earlier${index}` }),
+    );
+    await mergeAsAdmin(
+      getUserDocumentPath(user.uid, 'yearSummaries', '2025'),
+      encodeYearSummary(2025, rows, 0),
+    );
+  });
 
-  expect(results).toMatchObject([
-    { outcome: 'rejected', error: { code: 'yearLimitReached', parameters: { year: 2025, maxCount: 1500 } } },
-    { outcome: 'created' },
-  ]);
+  test('rejects its item with the limit, and the rest of the batch is stored', async () => {
+    // The seeded rows have no activity documents to score, so settlement stays deferred.
+    const results = await storeRecordings(user.profile, items, { isHistoryImport: true });
+
+    expect(results).toMatchObject([
+      {
+        outcome: 'rejected',
+        error: { code: 'yearLimitReached', parameters: { year: 2025, maxCount: 1500 } },
+      },
+      { outcome: 'created' },
+    ]);
+  });
+
+  test('fails an atomic import, which stores nothing', async () => {
+    const results = storeRecordings(user.profile, [...items].reverse(), { isAtomic: true });
+
+    await expect(results).rejects.toMatchObject({ code: 'yearLimitReached' });
+    expect((await readHistoryState(user.uid)).activities).toEqual([]);
+  });
+});
+
+test('a stream that does not fit in a document is rejected', async () => {
+  const user = await createTestUser();
+  const { recording } = buildTestItem({ durationSec: 140_000 });
+  // Random values do not compress.
+  const buildNoise = (range: number) => recording.stream.tSec.map(() => range * Math.random());
+  const stream = {
+    ...recording.stream,
+    lat: buildNoise(80),
+    lng: buildNoise(170),
+    altM: buildNoise(5000),
+  };
+
+  const results = await storeRecordings(user.profile, [{ recording: { ...recording, stream } }]);
+
+  expect(results).toMatchObject([{ outcome: 'rejected', error: { code: 'streamTooLarge' } }]);
 });
 
 test('an import that started before the user deleted their data stores nothing', async () => {
