@@ -12,6 +12,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createUserCallable } from '../common/callables';
 import { subscribeToEvent } from '../common/domainEvents';
+import { STREAM_READER_OPTIONS } from '../common/runtimeOptions';
 import { openRace } from './climbRaces/openRace';
 import { removeFormerFriend, removeRacer, retimeActivities } from './climbRaces/raceUpdates';
 import { buildFriendReplay } from './friendReplay';
@@ -26,9 +27,8 @@ import {
 import { deleteGauntlet, disqualifyAttempt, startGauntlet } from './gauntlets/ownerActions';
 import { settleDueGauntlets } from './gauntlets/settlement';
 
-/** For the callables that decode streams. */
-const STREAM_OPTIONS = {
-  memory: '1GiB',
+const STREAM_CALLABLE_OPTIONS = {
+  ...STREAM_READER_OPTIONS,
   rateLimit: { maxCallCount: 120, windowSec: 3600 },
 } as const;
 
@@ -47,17 +47,17 @@ subscribeToEvent('activitiesChanged', ({ user, activityIds }) =>
 subscribeToEvent('friendshipChanged', ({ uid, friendUid }) => removeFormerFriend(uid, friendUid));
 subscribeToEvent('userErasing', ({ uid }) => removeRacer(uid));
 
-export const openClimbRace = createUserCallable(OPEN_CLIMB_RACE, STREAM_OPTIONS, openRace);
+export const openClimbRace = createUserCallable(OPEN_CLIMB_RACE, STREAM_CALLABLE_OPTIONS, openRace);
 
 export const getFriendReplay = createUserCallable(
   GET_FRIEND_REPLAY,
-  STREAM_OPTIONS,
+  STREAM_CALLABLE_OPTIONS,
   (user, { friendUid, activityId }) => buildFriendReplay(user, friendUid, activityId),
 );
 
 export const createGauntlet = createUserCallable(
   CREATE_GAUNTLET,
-  STREAM_OPTIONS,
+  STREAM_CALLABLE_OPTIONS,
   async (user, request) => ({
     gauntletId: await startGauntlet(user, request, new Date()),
   }),
@@ -76,15 +76,15 @@ export const disqualifyGauntletEntry = createUserCallable(
 
 export const listGauntletAttempts = createUserCallable(
   LIST_GAUNTLET_ATTEMPTS,
-  STREAM_OPTIONS,
+  STREAM_CALLABLE_OPTIONS,
   async (user, key) => ({ attempts: await explainAttempts(user, key, new Date()) }),
 );
 
 export const onGauntletCreated = onDocumentCreated(
   {
+    ...STREAM_READER_OPTIONS,
     document: getGroupDocumentPath('{groupId}', 'gauntlets', '{gauntletId}'),
     retry: true,
-    memory: '1GiB',
     timeoutSeconds: 540,
   },
   ({ params }) => backfillGauntlet({ groupId: params.groupId, gauntletId: params.gauntletId }),

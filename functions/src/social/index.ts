@@ -18,6 +18,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { createUserCallable } from '../common/callables';
 import { subscribeToEvent } from '../common/domainEvents';
+import { EVENT_PUBLISHER_OPTIONS, STREAM_READER_OPTIONS } from '../common/runtimeOptions';
 import {
   consumeCodeLookup,
   getOrCreateFriendCode,
@@ -38,9 +39,9 @@ subscribeToEvent('userErasing', ({ uid }) => eraseSocialData(uid));
 
 export const onSocialChangeRecorded = onDocumentCreated(
   {
+    ...EVENT_PUBLISHER_OPTIONS,
     document: getDocumentPath(SERVER_COLLECTIONS.socialOutbox, '{changeId}'),
     retry: true,
-    timeoutSeconds: 540,
   },
   ({ document }) => deliverChange(document),
 );
@@ -115,6 +116,6 @@ export const deleteGroup = createUserCallable(DELETE_GROUP, {}, (user, { groupId
 
 export const getMemberProfile = createUserCallable(
   GET_MEMBER_PROFILE,
-  { rateLimit: { maxCallCount: 120, windowSec: 600 } },
+  { ...STREAM_READER_OPTIONS, rateLimit: { maxCallCount: 120, windowSec: 600 } },
   (viewer, { uid }) => readMemberProfile(viewer, uid),
 );
