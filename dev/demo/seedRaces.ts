@@ -1,8 +1,8 @@
 import type { Activity } from '@tornante/core/history/activity';
 import { addDays, endOfDay, startOfDay } from 'date-fns';
 
+import { queryActivities } from '../../functions/src/activities/activityDocuments';
 import { readDocuments } from '../../functions/src/common/documents';
-import { queryActivities } from '../../functions/src/races/activityTracks';
 import { backfillGauntlet } from '../../functions/src/races/gauntlets/entryEvents';
 import { startGauntlet } from '../../functions/src/races/gauntlets/ownerActions';
 import { settleGauntlet } from '../../functions/src/races/gauntlets/settlement';

@@ -1,5 +1,6 @@
 import { millisecondsInDay, secondsInHour } from 'date-fns/constants';
 
+import { roundToDecimals } from '../numeric/statistics';
 import type { ScoreParts } from './activity';
 import type { Medal } from './medal';
 import type { SummaryRow } from './summaryRow';
@@ -26,7 +27,7 @@ function getScoringTss(row: SummaryRow): number {
 }
 
 function roundToTenth(value: number): number {
-  return Math.round(value * 10) / 10;
+  return roundToDecimals(value, 1);
 }
 
 function computeScore(row: SummaryRow, referenceTss: number, medalCount: number): ActivityScore {

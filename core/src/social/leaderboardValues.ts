@@ -6,6 +6,7 @@ import {
   selectRowsBetween,
   type SummaryRow,
 } from '../history/summaryRow';
+import { roundToDecimals } from '../numeric/statistics';
 import { addLocalDays, getLocalDate, type LocalDate } from '../time/localDate';
 import { SPORTS } from '../users/user';
 import {
@@ -26,7 +27,7 @@ const MAX_FUTURE_DAYS = 366;
 
 /** Drops floating-point noise, so that equal histories give equal entries. */
 function roundCtl(ctl: number): number {
-  return Number(ctl.toFixed(3));
+  return roundToDecimals(ctl, 3);
 }
 
 /** `rows` must be of one sport. */

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../numeric/statistics';
 import { toDisplayPace, toDisplayWeight, toPaceSecPerKm, toWeightKg } from '../units/conversion';
 import { formatClock } from '../units/numberFormat';
 import { THRESHOLD_RANGES, type ThresholdField, type UnitSystem } from './user';
@@ -25,7 +26,7 @@ function parseMetricValue(field: ThresholdField, text: string, units: UnitSystem
   switch (field) {
     case 'weightKg': {
       const weight = parseDecimal(text, units === 'metric' ? ['kg'] : ['lb', 'lbs']);
-      return Math.round(toWeightKg(weight, units) * 100) / 100;
+      return roundToDecimals(toWeightKg(weight, units), 2);
     }
     case 'ftpW':
       return Math.round(parseDecimal(text, ['w', 'watts']));
@@ -57,7 +58,7 @@ export function formatThresholdInput(
 ): string {
   if (value === null) return '';
   if (field === 'thresholdPaceSecPerKm') return formatClock(toDisplayPace(value, units));
-  return String(field === 'weightKg' ? Math.round(toDisplayWeight(value, units) * 10) / 10 : value);
+  return String(field === 'weightKg' ? roundToDecimals(toDisplayWeight(value, units), 1) : value);
 }
 
 /** The lowest and highest values that a user may type, in their units. */

@@ -4,10 +4,11 @@ import type { StreamDocument } from '@tornante/core/history/streamDocument';
 import type { RecordedSpan } from '@tornante/core/history/yearSummary';
 import type { Stream } from '@tornante/core/imports/recording';
 import { decodeStream } from '@tornante/core/imports/streamCodec';
-import { getUserDocumentPath } from '@tornante/core/paths';
-import type { Transaction } from 'firebase-admin/firestore';
+import { getUserCollectionPath, getUserDocumentPath } from '@tornante/core/paths';
+import type { CollectionReference, Transaction } from 'firebase-admin/firestore';
 
 import { readDocument } from '../common/documents';
+import { firestore } from '../common/firebaseApp';
 
 /** An activity with the fields that only duplicate detection needs. */
 export interface StoredActivity extends Activity {
@@ -15,6 +16,10 @@ export interface StoredActivity extends Activity {
   recordingQuality: RecordingQuality;
   /** One per source activity that was merged into this one; see `getSourceKey`. */
   sourceKeys: string[];
+}
+
+export function queryActivities(uid: string): CollectionReference {
+  return firestore.collection(getUserCollectionPath(uid, 'activities'));
 }
 
 export function readActivity(

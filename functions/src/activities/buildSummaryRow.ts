@@ -1,4 +1,5 @@
 import type { StoredSummaryRow } from '@tornante/core/history/yearSummary';
+import { sumValues } from '@tornante/core/numeric/statistics';
 
 import type { StoredActivity } from './activityDocuments';
 
@@ -15,9 +16,11 @@ export function buildSummaryRow(activity: StoredActivity): StoredSummaryRow {
     distanceM: Math.round(activity.distanceM),
     elevGainM: Math.round(activity.elevGainM),
     tss: activity.tss,
-    climbScoreSum: Math.round(climbScores.reduce((sum, climbScore) => sum + climbScore, 0)),
+    climbScoreSum: Math.round(sumValues(climbScores)),
     maxClimbScore: Math.round(Math.max(0, ...climbScores)),
-    powerCurveW: activity.recording.isEBike ? null : (activity.powerCurveW?.map(Math.round) ?? null),
+    powerCurveW: activity.recording.isEBike
+      ? null
+      : (activity.powerCurveW?.map(Math.round) ?? null),
     weightKg: activity.thresholds.weightKg,
     isPrivate: activity.isPrivate,
     isRanked: activity.unrankedReason === null,

@@ -6,10 +6,9 @@ import { cleanActivityName } from '@tornante/core/history/activityName';
 import { getRecordedSpan, getRecordingQuality } from '@tornante/core/history/duplicates';
 import type { Recording, Stream } from '@tornante/core/imports/recording';
 import { encodeStream } from '@tornante/core/imports/streamCodec';
-import { getUserCollectionPath } from '@tornante/core/paths';
 import { getUtcOffsetMin } from '@tornante/core/time/localDate';
 
-import { firestore } from '../common/firebaseApp';
+import { queryActivities } from './activityDocuments';
 import { isValidCrop, type ActivityInput } from './analyzeActivity';
 import { getSourceKey } from './sourceKeys';
 
@@ -44,7 +43,7 @@ export function prepareRecording(
   const streamData = encodeStream(stream);
   const name = cleanActivityName(metadata.name);
   const input: ActivityInput = {
-    id: firestore.collection(getUserCollectionPath(uid, 'activities')).doc().id,
+    id: queryActivities(uid).doc().id,
     userId: uid,
     name,
     sourceId: source?.provider ?? null,

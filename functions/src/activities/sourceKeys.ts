@@ -2,10 +2,8 @@ import type { SourceProvider } from '@tornante/core/history/activity';
 import { getUserCollectionPath } from '@tornante/core/paths';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { splitListQuery } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
-
-/** Firestore's limit for `array-contains-any`. */
-const MAX_QUERY_VALUE_COUNT = 30;
 
 export function getSourceKey(provider: SourceProvider, externalId: string): string {
   return `${provider}:${externalId}`;
@@ -19,12 +17,13 @@ export async function findIdsBySourceKey(
   transaction: Transaction,
 ): Promise<Map<string, string>> {
   const idsBySourceKey = new Map<string, string>();
-  for (let index = 0; index < sourceKeys.length; index += MAX_QUERY_VALUE_COUNT) {
-    const keys = sourceKeys.slice(index, index + MAX_QUERY_VALUE_COUNT);
-    const query = firestore
+  const queries = splitListQuery(sourceKeys, (keys) =>
+    firestore
       .collection(getUserCollectionPath(uid, collection))
       .where('sourceKeys', 'array-contains-any', keys)
-      .select('sourceKeys');
+      .select('sourceKeys'),
+  );
+  for (const query of queries) {
     for (const document of (await transaction.get(query)).docs) {
       for (const key of document.get('sourceKeys')) idsBySourceKey.set(key, document.id);
     }

@@ -3,6 +3,8 @@ import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/f
 import { firestore } from './firebaseApp';
 
 export const PAGE_SIZE = 500;
+/** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
+const MAX_FILTER_VALUE_COUNT = 30;
 
 /** For documents that a user's simultaneous calls all write. The default is 5 attempts. */
 export const CONTENDED_TRANSACTION_OPTIONS = { maxAttempts: 12 };
@@ -23,6 +25,15 @@ export async function readDocuments<Data>(
 ): Promise<Data[]> {
   const snapshot = await (transaction ? transaction.get(query) : query.get());
   return snapshot.docs.map((document) => document.data() as Data);
+}
+
+/** One query per chunk of `values` that a list filter can hold. */
+export function splitListQuery(values: string[], buildQuery: (chunk: string[]) => Query): Query[] {
+  const queries: Query[] = [];
+  for (let index = 0; index < values.length; index += MAX_FILTER_VALUE_COUNT) {
+    queries.push(buildQuery(values.slice(index, index + MAX_FILTER_VALUE_COUNT)));
+  }
+  return queries;
 }
 
 /** The results of a query that can match more documents than fit in memory. */

@@ -1,4 +1,4 @@
-import { getUserCollectionPath, getUserDocumentPath } from '@tornante/core/paths';
+import { getUserDocumentPath } from '@tornante/core/paths';
 import type { LocalDate } from '@tornante/core/time/localDate';
 import {
   REANALYSIS_STATUS_ID,
@@ -6,6 +6,7 @@ import {
 } from '@tornante/core/users/thresholdCallables';
 import { FieldPath, type Query, type Transaction } from 'firebase-admin/firestore';
 
+import { queryActivities } from '../activities/activityDocuments';
 import { readDocument } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { enqueueTask } from '../common/tasks';
@@ -40,8 +41,7 @@ export function queryRemainingActivities(
   uid: string,
   { fromDate, cursor }: Pick<ReanalysisJob, 'fromDate' | 'cursor'>,
 ): Query {
-  const query = firestore
-    .collection(getUserCollectionPath(uid, 'activities'))
+  const query = queryActivities(uid)
     .where('localDate', '>=', fromDate ?? '')
     .orderBy('localDate', 'desc')
     .orderBy(FieldPath.documentId(), 'desc');
@@ -71,7 +71,13 @@ export async function planJob(
   const countQuery = queryRemainingActivities(user.authSubject, range).count();
   const totalCount = (await transaction.get(countQuery)).data().count;
   if (totalCount === 0) return null;
-  return { ...range, userId: user.id, leaseExpiresAt: getLeaseExpiry(), processedCount: 0, totalCount };
+  return {
+    ...range,
+    userId: user.id,
+    leaseExpiresAt: getLeaseExpiry(),
+    processedCount: 0,
+    totalCount,
+  };
 }
 
 export function enqueueReanalysis({ id, authSubject }: UserIdentity): Promise<void> {

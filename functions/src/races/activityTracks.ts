@@ -1,31 +1,12 @@
 import { AppError } from '@tornante/core/api/AppError';
 import type { Activity } from '@tornante/core/history/activity';
 import type { Stream } from '@tornante/core/imports/recording';
-import { getUserCollectionPath } from '@tornante/core/paths';
-import type { CollectionReference, Query } from 'firebase-admin/firestore';
 
 import { readActivity, readStream } from '../activities/activityDocuments';
-import { firestore } from '../common/firebaseApp';
-
-/** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
-const MAX_FILTER_VALUE_COUNT = 30;
 
 export interface ActivityWithStream {
   activity: Activity;
   stream: Stream;
-}
-
-export function queryActivities(uid: string): CollectionReference {
-  return firestore.collection(getUserCollectionPath(uid, 'activities'));
-}
-
-/** One query per chunk of `values` that a list filter can hold. */
-export function splitListQuery(values: string[], buildQuery: (chunk: string[]) => Query): Query[] {
-  const queries: Query[] = [];
-  for (let index = 0; index < values.length; index += MAX_FILTER_VALUE_COUNT) {
-    queries.push(buildQuery(values.slice(index, index + MAX_FILTER_VALUE_COUNT)));
-  }
-  return queries;
 }
 
 export async function requireActivityWithStream(

@@ -1,13 +1,12 @@
 import { AppError } from '@tornante/core/api/AppError';
 import { SOURCE_PROVIDERS, type SourceProvider } from '@tornante/core/history/activity';
-import { getUserCollectionPath } from '@tornante/core/paths';
 import type { AuthorizationResponse } from '@tornante/core/sources/sourceCallables';
 import { EMPTY_SYNC_COUNTS, type SourceLink } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
 import { logger } from 'firebase-functions';
 
+import { queryActivities } from '../activities/activityDocuments';
 import { readDocument, readDocuments } from '../common/documents';
-import { firestore } from '../common/firebaseApp';
 import { runUserTransaction } from '../common/users';
 import { finishHistoryImport } from '../history/historyVersion';
 import { createSourceClient } from './clients/createSourceClient';
@@ -44,10 +43,7 @@ function throwAsAppError(error: unknown): never {
 /** What an earlier link to the source imported, which a new one need not download again. */
 async function listImportedIds({ uid, provider }: LinkKey): Promise<string[]> {
   const activities = await readDocuments<{ externalId: string }>(
-    firestore
-      .collection(getUserCollectionPath(uid, 'activities'))
-      .where('sourceId', '==', provider)
-      .select('externalId'),
+    queryActivities(uid).where('sourceId', '==', provider).select('externalId'),
   );
   return activities.map(({ externalId }) => externalId);
 }

@@ -2,15 +2,13 @@ import { getGroupCollectionPath } from '@tornante/core/paths';
 import { getFeedPath, type Story } from '@tornante/core/stories/story';
 import type { User } from '@tornante/core/users/user';
 
-import { deleteDocuments, readDocuments, readPages } from '../common/documents';
+import { deleteDocuments, readDocuments, readPages, splitListQuery } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { readUser } from '../common/users';
 import { areFriends, readMembership } from '../social/access';
 import { reconcileStories } from './reconcileStories';
 import { getStoriesCollection, queryCopies } from './storyQueries';
 
-/** Firestore's limit for an `in` filter. */
-const MAX_IN_FILTER_VALUE_COUNT = 30;
 /** A new friend's feed starts with this many of the author's stories. */
 const BACKFILL_STORY_COUNT = 5;
 
@@ -21,11 +19,10 @@ export async function reconcileStoriesOfUid(uid: string, stories: Story[]): Prom
 }
 
 export async function handleActivitiesChange(user: User, activityIds: string[]): Promise<void> {
-  for (let start = 0; start < activityIds.length; start += MAX_IN_FILTER_VALUE_COUNT) {
-    const chunk = activityIds.slice(start, start + MAX_IN_FILTER_VALUE_COUNT);
-    const query = getStoriesCollection(user.authSubject).where('activityId', 'in', chunk);
-    await reconcileStories(user, await readDocuments<Story>(query));
-  }
+  const queries = splitListQuery(activityIds, (ids) =>
+    getStoriesCollection(user.authSubject).where('activityId', 'in', ids),
+  );
+  for (const query of queries) await reconcileStories(user, await readDocuments<Story>(query));
 }
 
 export async function handleFriendshipChange(uid: string, friendUid: string): Promise<void> {

@@ -10,9 +10,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Query } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
+import { queryActivities } from '../../activities/activityDocuments';
 import { readDocuments } from '../../common/documents';
 import { listFriendUids } from '../../social/access';
-import { queryActivities } from '../activityTracks';
 
 /** Another device can put the foot of the same climb some way off. Two rings reach about 2 km. */
 const CELL_RING_COUNT = 2;

@@ -6,10 +6,9 @@ import type { DocumentReference, Query, Transaction } from 'firebase-admin/fires
 import pMap from 'p-map';
 
 import { readActivity, readStream } from '../../activities/activityDocuments';
-import { readDocument } from '../../common/documents';
+import { readDocument, splitListQuery } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { areFriends } from '../../social/access';
-import { splitListQuery } from '../activityTracks';
 import { replaceGhosts, selectCurrentGhosts, timeGhost } from './ghosts';
 
 const UPDATE_CONCURRENCY = 8;

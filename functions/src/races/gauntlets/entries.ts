@@ -7,13 +7,12 @@ import type { User } from '@tornante/core/users/user';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { readActivity, readStream } from '../../activities/activityDocuments';
+import { queryActivities, readActivity, readStream } from '../../activities/activityDocuments';
 import { readDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { runUserTransaction } from '../../common/users';
 import { getPrivacyOffset } from '../../privacy/privacyOffset';
 import { readMembership } from '../../social/access';
-import { queryActivities } from '../activityTracks';
 import {
   getAttemptReference,
   getGauntletKey,

@@ -5,11 +5,10 @@ import type { User } from '@tornante/core/users/user';
 import type { Query } from 'firebase-admin/firestore';
 
 import { readActivity } from '../../activities/activityDocuments';
-import { deleteDocuments, readDocuments } from '../../common/documents';
+import { deleteDocuments, readDocuments, splitListQuery } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { ignoreDeletedUser, readUser } from '../../common/users';
 import { listGroupIds, readMembership, readMemberships } from '../../social/access';
-import { splitListQuery } from '../activityTracks';
 import { enterEarlierUploads, isCandidate, removeEntry, updateEntry } from './entries';
 import {
   getGauntletKey,
