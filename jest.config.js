@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const ES_MODULE_PACKAGES = [
@@ -65,8 +66,9 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 module.exports = {
   testTimeout: 180_000,
-  // Each concurrent request costs the Functions emulator a process.
-  maxWorkers: 2,
+  // The emulators need a core of their own, and each concurrent request costs them a process.
+  maxWorkers: Math.max(2, Math.min(3, availableParallelism() - 1)),
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     defineNodeProject('unit', ['<rootDir>/{core,functions,dev,scripts}/**/*.test.ts']),
     defineNodeProject('rules', ['<rootDir>/test/rules/**/*.test.ts']),

@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
     email: rider,
     hasAllStates: true,
     open: openGroups,
-    prepare: ({ page }) => waitForText(page, /\d+ members/),
+    prepare: ({ page }) => waitForText(page, /\d+\smembers/),
   },
   {
     name: 'social-groups-empty',

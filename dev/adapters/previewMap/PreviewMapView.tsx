@@ -22,7 +22,7 @@ import {
   type Size,
 } from './camera';
 import { MovingPreviewMarker, PreviewMarker } from './PreviewMarkers';
-import { RegionLayer } from './RegionLayer';
+import { RegionLayer, VillageLabels } from './RegionLayer';
 import { usePointerDrag } from './usePointerDrag';
 
 const SETTLE_DELAY_MS = 150;
@@ -127,6 +127,7 @@ export function PreviewMapView({
                 strokeWidth={width}
               />
             ))}
+            <VillageLabels camera={camera} />
           </svg>
           {markers.map((marker) => (
             <PreviewMarker key={marker.id} marker={marker} camera={camera} />

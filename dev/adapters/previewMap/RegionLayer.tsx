@@ -38,7 +38,7 @@ function renderRelief(): string {
 
 let reliefUrl: string | undefined;
 
-/** The relief, lakes, ways and village names of the generated region. */
+/** The relief, lakes and ways of the generated region. */
 export const RegionLayer = memo(function RegionLayer({ camera }: { camera: Camera }): ReactElement {
   const { colors } = useTheme();
   reliefUrl ??= renderRelief();
@@ -73,16 +73,25 @@ export const RegionLayer = memo(function RegionLayer({ camera }: { camera: Camer
       />
       <path d={buildWayData('gravel')} stroke={colors.map.road} strokeWidth={1.5} />
       <path d={buildWayData('road')} stroke={colors.map.road} strokeWidth={3.5} />
+    </g>
+  );
+});
+
+/** Drawn above the lines, so that a track does not cut through a name. */
+export function VillageLabels({ camera }: { camera: Camera }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <g pointerEvents="none" strokeLinejoin="round">
       {REGION.villages.map((village) => (
         <text
           key={village.name}
           {...projectCoordinate(camera, village)}
-          dy={-12}
+          dy={-14}
           textAnchor="middle"
-          fontFamily="system-ui"
+          fontFamily="-apple-system, 'Segoe UI', Roboto, sans-serif"
           fontSize={10}
           fontWeight={600}
-          fill={colors.textTertiary}
+          fill={colors.textSecondary}
           stroke={colors.map.land}
           strokeWidth={3}
           paintOrder="stroke"
@@ -92,4 +101,4 @@ export const RegionLayer = memo(function RegionLayer({ camera }: { camera: Camer
       ))}
     </g>
   );
-});
+}
