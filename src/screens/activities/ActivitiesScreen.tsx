@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPORT_ICONS } from '../../components/activities/sportIcons';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { IconButton } from '../../components/common/IconButton';
 import { ListSkeleton } from '../../components/common/ListSkeleton';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScrollableState } from '../../components/common/ScrollableState';
 import { SyncButton } from '../../components/sources/SyncButton';
 import { SyncProgress } from '../../components/sources/SyncProgress';
 import { useToday } from '../../hooks/useNow';
@@ -99,7 +100,7 @@ export function ActivitiesScreen(): ReactElement {
           onRefresh={firstPage.refresh}
         />
       ) : (
-        <ScrollView contentContainerStyle={LIST_CONTENT_STYLE}>{renderPlaceholder()}</ScrollView>
+        <ScrollableState>{renderPlaceholder()}</ScrollableState>
       )}
     </Screen>
   );

@@ -1,11 +1,12 @@
 import type { SummarySection } from '@tornante/core/coach/coachMessage';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { ErrorState } from '../../components/common/ErrorState';
+import { ScrollableState } from '../../components/common/ScrollableState';
 import { SkeletonBlock } from '../../components/common/Skeleton';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AnswerCard } from './AnswerCard';
@@ -44,14 +45,13 @@ export function MessageList({
 
   if (messages.status === 'loading') return <ThreadSkeleton />;
   if (messages.status === 'error')
-    return <ErrorState error={messages.error} onRetry={messages.refresh} />;
+    return (
+      <ScrollableState>
+        <ErrorState error={messages.error} onRetry={messages.refresh} />
+      </ScrollableState>
+    );
   if (messages.data.length === 0 && !sentQuestion)
     return <CoachIntro onSelectQuestion={form.setDraft} />;
-
-  function showSummary(summary: SummarySection[]): void {
-    Keyboard.dismiss();
-    setOpenSummary(summary);
-  }
 
   const isUnanswered =
     sentQuestion && !messages.data.some(({ id }) => id === sentQuestion.questionId);
@@ -68,7 +68,7 @@ export function MessageList({
           item.role === 'user' ? (
             <QuestionBubble text={item.text} />
           ) : (
-            <AnswerCard message={item} onOpenSummary={showSummary} />
+            <AnswerCard message={item} onOpenSummary={setOpenSummary} />
           )
         }
         ListHeaderComponent={

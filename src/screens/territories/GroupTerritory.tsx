@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
+import { ScrollableState } from '../../components/common/ScrollableState';
 import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
 import { territoryStore } from '../../stores/territoryStore';
@@ -21,17 +22,23 @@ export function GroupTerritory({
   const territory = useResource(territoryStore, group.groupId);
   if (territory.status === 'loading') return <TerritorySkeleton />;
   if (territory.status === 'error')
-    return <ErrorState error={territory.error} onRetry={territory.refresh} />;
+    return (
+      <ScrollableState>
+        <ErrorState error={territory.error} onRetry={territory.refresh} />
+      </ScrollableState>
+    );
   if (territory.data.standings.length > 0)
     return <TerritoryMap group={group} territory={territory.data} />;
 
   const context = getWordingContext(group.sport);
   return (
-    <EmptyState
-      icon="flag-outline"
-      title={t('territories.noTiles.title')}
-      description={t('territories.noTiles.description', { context, groupName: group.name })}
-      action={{ label: t('territories.noTiles.action'), onPress: onOpenRules }}
-    />
+    <ScrollableState>
+      <EmptyState
+        icon="flag-outline"
+        title={t('territories.noTiles.title')}
+        description={t('territories.noTiles.description', { context, groupName: group.name })}
+        action={{ label: t('territories.noTiles.action'), onPress: onOpenRules }}
+      />
+    </ScrollableState>
   );
 }

@@ -8,6 +8,7 @@ import { ErrorState } from '../../components/common/ErrorState';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScrollableState } from '../../components/common/ScrollableState';
 import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
 import { openTab } from '../../navigation/navigationRef';
@@ -32,15 +33,21 @@ export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactE
   function renderContent(): ReactElement {
     if (joinedGroups.status === 'loading') return <TerritorySkeleton />;
     if (joinedGroups.status === 'error')
-      return <ErrorState error={joinedGroups.error} onRetry={joinedGroups.refresh} />;
+      return (
+        <ScrollableState>
+          <ErrorState error={joinedGroups.error} onRetry={joinedGroups.refresh} />
+        </ScrollableState>
+      );
     if (group) return <GroupTerritory key={group.groupId} group={group} onOpenRules={openRules} />;
     return (
-      <EmptyState
-        icon="people-outline"
-        title={t('territories.noGroups.title')}
-        description={t('territories.noGroups.description', { context })}
-        action={{ label: t('territories.noGroups.action'), onPress: () => openTab('SocialTab') }}
-      />
+      <ScrollableState>
+        <EmptyState
+          icon="people-outline"
+          title={t('territories.noGroups.title')}
+          description={t('territories.noGroups.description', { context })}
+          action={{ label: t('territories.noGroups.action'), onPress: () => openTab('SocialTab') }}
+        />
+      </ScrollableState>
     );
   }
 

@@ -14,6 +14,7 @@ import { ListFooter } from '../../../components/common/ListFooter';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { ScrollableState } from '../../../components/common/ScrollableState';
 import { useActivityPages } from '../../../hooks/useActivityPages';
 import { useResource } from '../../../hooks/useResource';
 import { firstActivityPageStore } from '../../../stores/activityListStore';
@@ -39,15 +40,17 @@ function ActivityChoices({
   const activities = pages.activities.filter(canHoldSegment);
   if (activities.length === 0 && !pages.hasMore) {
     return (
-      <EmptyState
-        icon="map-outline"
-        title={t('races.create.noActivitiesTitle')}
-        description={t('races.create.noActivities')}
-        action={{
-          label: t('races.create.importFile'),
-          onPress: () => navigation.navigate('ImportFiles'),
-        }}
-      />
+      <ScrollableState>
+        <EmptyState
+          icon="map-outline"
+          title={t('races.create.noActivitiesTitle')}
+          description={t('races.create.noActivities')}
+          action={{
+            label: t('races.create.importFile'),
+            onPress: () => navigation.navigate('ImportFiles'),
+          }}
+        />
+      </ScrollableState>
     );
   }
   return (
