@@ -6,7 +6,12 @@ import { updateActivityPasses, updateMembershipPasses, updateStandingName } from
 import { enqueueDueRebuilds, rebuildTerritory, type RebuildTask } from './territoryRebuild';
 
 export const rebuildGroupTerritory = onTaskDispatched<RebuildTask>(
-  { memory: '1GiB', timeoutSeconds: 300, retryConfig: { maxAttempts: 5, minBackoffSeconds: 10 } },
+  {
+    memory: '1GiB',
+    concurrency: 4,
+    timeoutSeconds: 300,
+    retryConfig: { maxAttempts: 5, minBackoffSeconds: 10 },
+  },
   ({ data }) => rebuildTerritory(data.groupId, new Date()),
 );
 

@@ -82,5 +82,6 @@ export async function enqueueDueRebuilds(now: Date): Promise<void> {
     .get();
   await pMap(overviews.docs, (overview) => enqueueRebuild(overview.get('groupId')), {
     concurrency: ENQUEUE_CONCURRENCY,
+    stopOnError: false,
   });
 }
