@@ -22,11 +22,20 @@ function getDeletionRequestPath(uid: string): string {
   return getDocumentPath(SERVER_COLLECTIONS.deletionRequests, uid);
 }
 
-export function readDeletionRequest(
+function readDeletionRequest(
   uid: string,
   transaction?: Transaction,
 ): Promise<DeletionRequest | null> {
   return readDocument<DeletionRequest>(getDeletionRequestPath(uid), transaction);
+}
+
+/** A profile that has never asked the coach inherits the count of the one that the user deleted. */
+export async function readCoachCounter(
+  user: User,
+  transaction?: Transaction,
+): Promise<Pick<User, 'coachQuestionMonth' | 'coachQuestionsThisMonth'>> {
+  if (user.coachQuestionMonth !== null) return user;
+  return (await readDeletionRequest(user.authSubject, transaction)) ?? user;
 }
 
 export async function isErasing(uid: string): Promise<boolean> {
@@ -41,10 +50,10 @@ function enqueueErase(uid: string): Promise<void> {
 export async function requestDeletion(user: User): Promise<void> {
   const uid = user.authSubject;
   await runUserTransaction(user, async (transaction, currentUser) => {
-    const earlierRequest = await readDeletionRequest(uid, transaction);
-    // A profile that has never asked the coach inherits the count of the deleted one.
-    const { coachQuestionsThisMonth, coachQuestionMonth } =
-      currentUser.coachQuestionMonth === null && earlierRequest ? earlierRequest : currentUser;
+    const { coachQuestionsThisMonth, coachQuestionMonth } = await readCoachCounter(
+      currentUser,
+      transaction,
+    );
     const request: DeletionRequest = {
       state: 'erasing',
       requestedAt: new Date().toISOString(),

@@ -6,6 +6,7 @@ import { getUserCollectionPath } from '@tornante/core/paths';
 import { getLocalDateInZone } from '@tornante/core/time/localDate';
 import type { User } from '@tornante/core/users/user';
 
+import { queryActivities } from '../activities/activityDocuments';
 import { readDocuments } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { readSummaryRows } from '../history/summaryRows';
@@ -18,8 +19,7 @@ export async function readTrainingSummary(user: User, now: Date): Promise<Summar
   const [{ rows }, activities] = await Promise.all([
     readSummaryRows(user.authSubject),
     readDocuments<CoachActivity>(
-      firestore
-        .collection(getUserCollectionPath(user.authSubject, 'activities'))
+      queryActivities(user.authSubject)
         .where('localDate', '>=', getRecentPeriodStart(today))
         .where('localDate', '<=', today)
         .orderBy('localDate', 'desc')

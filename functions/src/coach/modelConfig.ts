@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import { COACH_SECRETS } from '../common/secrets';
+import { baseUrlSchema } from '../common/urlSchemas';
 
 /** Leaves `askCoach` time to refund the question before its own timeout. */
 const MAX_MODEL_TIMEOUT_SEC = 100;
 
 const environmentSchema = z.object({
-  COACH_API_URL: z.url().transform((url) => url.replace(/\/+$/, '')),
+  COACH_API_URL: baseUrlSchema,
   COACH_MODEL: z.string().min(1),
   COACH_TIMEOUT_SEC: z.coerce.number().positive().max(MAX_MODEL_TIMEOUT_SEC).default(60),
   COACH_MAX_TOKENS: z.coerce.number().int().positive().default(1024),

@@ -1,16 +1,11 @@
-import type { DeletionRequest } from '@tornante/core/account/deletionRequest';
 import { ASK_COACH } from '@tornante/core/coach/coachCallables';
 import { countQuestion, refundQuestion, type CoachUsage } from '@tornante/core/coach/coachQuota';
-import {
-  getDocumentPath,
-  getUserDocumentPath,
-  getUserPath,
-  SERVER_COLLECTIONS,
-} from '@tornante/core/paths';
+import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
 import type { User } from '@tornante/core/users/user';
 import { differenceInSeconds } from 'date-fns';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { readCoachCounter } from '../account/deletion';
 import { readDocument } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 
@@ -60,34 +55,22 @@ export function refundReservation(ledger: QuestionLedger, questionId: string): Q
   return settleReservation({ ...ledger, usage }, questionId);
 }
 
-/** A profile that has never asked inherits the count of the one that the user deleted. */
-async function readMonthCount(
-  user: User,
-  transaction?: Transaction,
-): Promise<Pick<CoachUsage, 'month' | 'monthCount'>> {
-  const requestPath = getDocumentPath(SERVER_COLLECTIONS.deletionRequests, user.authSubject);
-  const counter =
-    user.coachQuestionMonth === null
-      ? ((await readDocument<DeletionRequest>(requestPath, transaction)) ?? user)
-      : user;
-  return { month: counter.coachQuestionMonth, monthCount: counter.coachQuestionsThisMonth };
-}
-
 /** Refunds each reservation that has outlived its function, which must have crashed. */
 export async function readLedger(
   user: User,
   now: Date,
   transaction?: Transaction,
 ): Promise<QuestionLedger> {
-  const [monthCount, state] = await Promise.all([
-    readMonthCount(user, transaction),
-    readDocument<CoachState>(getStatePath(user.authSubject), transaction),
-  ]);
+  const [{ coachQuestionMonth: month, coachQuestionsThisMonth: monthCount }, state] =
+    await Promise.all([
+      readCoachCounter(user, transaction),
+      readDocument<CoachState>(getStatePath(user.authSubject), transaction),
+    ]);
   const { reservations, ...dayCount } = state ?? INITIAL_STATE;
   return reservations
     .filter(({ reservedAt }) => differenceInSeconds(now, reservedAt) > ASK_COACH.timeoutSec)
     .reduce((ledger, { questionId }) => refundReservation(ledger, questionId), {
-      usage: { ...monthCount, ...dayCount },
+      usage: { month, monthCount, ...dayCount },
       reservations,
     });
 }

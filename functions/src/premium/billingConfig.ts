@@ -2,6 +2,7 @@ import { AppError } from '@tornante/core/api/AppError';
 import { z } from 'zod';
 
 import { BILLING_SECRETS } from '../common/secrets';
+import { baseUrlSchema } from '../common/urlSchemas';
 
 export const STORE_REQUEST_TIMEOUT_MS = 15_000;
 
@@ -9,8 +10,6 @@ const listSchema = z
   .string()
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
-
-const baseUrlSchema = z.url().transform((url) => url.replace(/\/+$/, ''));
 
 const policySchema = z.object({
   BILLING_PRODUCT_IDS: listSchema,

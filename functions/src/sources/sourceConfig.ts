@@ -3,23 +3,21 @@ import type { ConfiguredSource } from '@tornante/core/sources/sourceCallables';
 import { z } from 'zod';
 
 import { SOURCE_SECRETS } from '../common/secrets';
+import { baseUrlSchema, httpUrlSchema } from '../common/urlSchemas';
 
 const VARIABLE_PREFIXES: Record<SourceProvider, string> = {
   activitySourceA: 'ACTIVITY_SOURCE_A',
   activitySourceB: 'ACTIVITY_SOURCE_B',
 };
 
-const urlSchema = z.url({ protocol: /^https?$/ });
-const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/+$/, ''));
-
 const sourceConfigSchema = z.object({
   displayName: z.string().trim().min(1),
   oauthUrl: baseUrlSchema,
   apiUrl: baseUrlSchema,
-  callbackUrl: urlSchema,
+  callbackUrl: httpUrlSchema,
   clientId: z.string().min(1),
   clientSecret: z.string().min(1),
-  downloadOrigins: z.array(urlSchema.transform((url) => new URL(url).origin)),
+  downloadOrigins: z.array(httpUrlSchema.transform((url) => new URL(url).origin)),
 });
 export type SourceConfig = z.infer<typeof sourceConfigSchema>;
 

@@ -1,14 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import type { Activity } from '@tornante/core/history/activity';
-import { getUserCollectionPath } from '@tornante/core/paths';
 import { trimTrack } from '@tornante/core/privacy/privacyZones';
 import type { JoinedGroup } from '@tornante/core/social/group';
 import { getPassCutoff } from '@tornante/core/territories/territory';
 import type { User } from '@tornante/core/users/user';
 import pMap, { pMapSkip } from 'p-map';
 
-import { readActivity, readStream } from '../activities/activityDocuments';
+import { queryActivities, readActivity, readStream } from '../activities/activityDocuments';
 import { readDocument } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { readUser, runUserTransaction } from '../common/users';
@@ -139,8 +138,7 @@ export async function updateStandingName(user: User): Promise<void> {
 async function addMemberPasses(user: User, groupId: string): Promise<void> {
   const uid = user.authSubject;
   const groups = (await readJoinedGroups(uid)).filter((group) => group.groupId === groupId);
-  const recentActivities = await firestore
-    .collection(getUserCollectionPath(uid, 'activities'))
+  const recentActivities = await queryActivities(uid)
     .where('startAt', '>', getPassCutoff(new Date()))
     .select()
     .get();
