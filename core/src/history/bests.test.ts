@@ -1,8 +1,11 @@
 import { buildFlatPowerCurve, buildStoredRow } from '../../../test/support/buildStoredRow';
-import { computeBests, computePowerCurve, suggestFtp } from './bests';
+import { computeBests, computeBestPowerCurve, suggestFtp } from './bests';
 
 function buildPowerRow(localDate: string, powerW: number, durationSec?: number, weightKg = 70) {
-  return buildStoredRow(localDate, { powerCurveW: buildFlatPowerCurve(powerW, durationSec), weightKg });
+  return buildStoredRow(localDate, {
+    powerCurveW: buildFlatPowerCurve(powerW, durationSec),
+    weightKg,
+  });
 }
 
 test('a ride sets a best only for the durations that it covers', () => {
@@ -22,7 +25,10 @@ test.each([
 });
 
 test('the power curve takes the highest value of each duration', () => {
-  const curve = computePowerCurve([buildPowerRow('2026-05-04', 700, 5), buildPowerRow('2026-05-05', 280, 10)]);
+  const curve = computeBestPowerCurve([
+    buildPowerRow('2026-05-04', 700, 5),
+    buildPowerRow('2026-05-05', 280, 10),
+  ]);
 
   expect(curve).toEqual([
     { durationSec: 1, watts: 700, wattsPerKg: 10 },
@@ -34,7 +40,7 @@ test('the power curve takes the highest value of each duration', () => {
 test('the W/kg curve uses the weight of each ride', () => {
   const rows = [buildPowerRow('2026-05-04', 320, 1, 80), buildPowerRow('2026-05-05', 300, 1, 60)];
 
-  expect(computePowerCurve(rows)).toEqual([{ durationSec: 1, watts: 320, wattsPerKg: 5 }]);
+  expect(computeBestPowerCurve(rows)).toEqual([{ durationSec: 1, watts: 320, wattsPerKg: 5 }]);
 });
 
 test.each([

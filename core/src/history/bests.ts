@@ -49,7 +49,10 @@ export function findRecords(
 }
 
 /** The row's best average power over `durationSec`, or null if it has none. */
-export function getMeanMaxPowerW(row: Pick<SummaryRow, 'powerCurveW'>, durationSec: CurveDurationSec): number | null {
+export function getMeanMaxPowerW(
+  row: Pick<SummaryRow, 'powerCurveW'>,
+  durationSec: CurveDurationSec,
+): number | null {
   return row.powerCurveW?.[POWER_CURVE_DURATIONS_SEC.indexOf(durationSec)] ?? null;
 }
 
@@ -77,7 +80,7 @@ export interface PowerCurvePoint {
 }
 
 /** The highest power of `rows` at each of the `POWER_CURVE_DURATIONS_SEC` that they cover. */
-export function computePowerCurve(rows: SummaryRow[]): PowerCurvePoint[] {
+export function computeBestPowerCurve(rows: SummaryRow[]): PowerCurvePoint[] {
   const points: PowerCurvePoint[] = [];
   for (const { powerCurveW, weightKg } of rows) {
     powerCurveW?.forEach((watts, index) => {
@@ -95,7 +98,7 @@ export interface PowerRecords {
 }
 
 export function computePowerRecords(rows: SummaryRow[]): PowerRecords {
-  return { bests: computeBests(rows), curve: computePowerCurve(rows) };
+  return { bests: computeBests(rows), curve: computeBestPowerCurve(rows) };
 }
 
 export interface FtpSuggestion {

@@ -49,7 +49,7 @@ export function storeRoute(
       ...request,
       ...plan,
       id: routeId,
-      userId: user.id,
+      userId: user.authSubject,
       previewPolyline,
       createdAt: storedRoute?.createdAt ?? now.toISOString(),
       updatedAt: now.toISOString(),

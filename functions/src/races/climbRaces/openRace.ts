@@ -18,10 +18,7 @@ import { isActivityUnchanged, replaceGhosts, selectCurrentGhosts, timeGhost } fr
 const MATCH_CONCURRENCY = 8;
 
 /** The race on one of the activity's climbs, without ghosts. */
-export function buildClimbRace(
-  { activity, stream }: ActivityWithStream,
-  climbIndex: number,
-): ClimbRace {
+function buildClimbRace({ activity, stream }: ActivityWithStream, climbIndex: number): ClimbRace {
   const climb = activity.climbs.at(climbIndex);
   if (!climb) throw new AppError('notFound', `Activity ${activity.id} has no climb ${climbIndex}`);
   const range = { startSec: stream.tSec[climb.startIdx], endSec: stream.tSec[climb.endIdx] };

@@ -108,6 +108,7 @@ export function isDisqualified(
   disqualifications: Disqualification[],
 ): boolean {
   return disqualifications.some(
-    (barred) => barred.activityId === effort.activityId || areConcurrent(barred, effort),
+    (disqualification) =>
+      disqualification.activityId === effort.activityId || areConcurrent(disqualification, effort),
   );
 }

@@ -152,14 +152,14 @@ export async function disqualifyAttempt(owner: User, key: AttemptKey, now: Date)
     if (!gauntlet || !membership || !effort) {
       throw new AppError('notFound', `Activity ${activityId} has no effort in ${key.gauntletId}`);
     }
-    const barred: Disqualification = {
+    const disqualification: Disqualification = {
       ...key,
       startAt: effort.startAt,
       elapsedSec: effort.elapsedSec,
     };
-    const attempts = { efforts, disqualifications: [...disqualifications, barred] };
+    const attempts = { efforts, disqualifications: [...disqualifications, disqualification] };
     await saveEntry(transaction, gauntlet, userId, buildEntry(attempts, membership.displayName));
-    transaction.set(getAttemptReference('disqualifications', key), barred);
+    transaction.set(getAttemptReference('disqualifications', key), disqualification);
   });
   await settleGauntlet(key, now);
 }
