@@ -47,8 +47,11 @@ async function reanalyzeNextPage(activities: ActivityTransaction): Promise<boole
 }
 
 /** Continues the user's job from its cursor, and hands over to a new task before the timeout. */
-export async function continueReanalysis(user: UserIdentity): Promise<void> {
-  for (let pageCount = 0; pageCount < MAX_PAGE_COUNT_PER_TASK; pageCount++) {
+export async function continueReanalysis(
+  user: UserIdentity,
+  maxPageCount = MAX_PAGE_COUNT_PER_TASK,
+): Promise<void> {
+  for (let pageCount = 0; pageCount < maxPageCount; pageCount++) {
     const hasMorePages = await runActivityTransaction(user, reanalyzeNextPage, {
       isSettlementDeferred: true,
     });

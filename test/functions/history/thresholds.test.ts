@@ -8,8 +8,14 @@ import type { Thresholds } from '@tornante/core/users/user';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { storeRecordings } from '../../../functions/src/activities/storeRecordings';
+import { runUserTransaction } from '../../../functions/src/common/users';
 import { resumeExpiredLeases } from '../../../functions/src/history/expiredLeases';
-import type { ReanalysisJob } from '../../../functions/src/history/reanalysisJob';
+import { continueReanalysis } from '../../../functions/src/history/reanalysis';
+import {
+  planJob,
+  writeJob,
+  type ReanalysisJob,
+} from '../../../functions/src/history/reanalysisJob';
 import { readSettledState } from '../../support/historyState';
 import { buildTestItem, storeTestActivity } from '../../support/storeTestRecordings';
 import { createTestUser, mergeAsAdmin, readAsAdmin } from '../../support/testBackend';
@@ -36,7 +42,9 @@ function updateThresholds(
 
 function waitUntilReanalyzed(uid: string) {
   return waitUntil(async () => {
-    const status = await readAsAdmin<ReanalysisStatus>(getUserDocumentPath(uid, 'status', REANALYSIS_STATUS_ID));
+    const status = await readAsAdmin<ReanalysisStatus>(
+      getUserDocumentPath(uid, 'status', REANALYSIS_STATUS_ID),
+    );
     expect(status?.state).toBe('finished');
     return status;
   });
@@ -76,12 +84,29 @@ test('the first FTP gives earlier rides their TSS', async () => {
 
 test('a change to all history re-analyses every page of activities and reports the count', async () => {
   const user = await createTestUser({ ftpW: 250 });
-  await storeRides(user, Array.from({ length: 30 }, (_, index) => index + 1));
+  await storeRides(
+    user,
+    Array.from({ length: 30 }, (_, index) => index + 1),
+  );
 
   await updateThresholds(user, { ftpW: 500 }, 'allHistory');
 
   expect(await readReanalyzedTss(user.uid)).toEqual(Array(30).fill(2.5));
   expect(await waitUntilReanalyzed(user.uid)).toMatchObject({ processedCount: 30, totalCount: 30 });
+});
+
+test('a task that reaches its page limit hands the re-analysis to the next task', async () => {
+  const user = await createTestUser({ ftpW: 250 });
+  const daysOfMonth = Array.from({ length: 26 }, (_, index) => index + 1);
+  await storeRides(user, daysOfMonth);
+  await mergeAsAdmin(getUserPath(user.uid), { ftpW: 500 });
+  await runUserTransaction(user.profile, async (transaction) =>
+    writeJob(transaction, user.uid, (await planJob(transaction, user.profile, null))!),
+  );
+
+  await continueReanalysis(user.profile, 1);
+
+  expect(await readReanalyzedTss(user.uid)).toEqual(daysOfMonth.map(() => 2.5));
 });
 
 test('an interrupted re-analysis resumes after its cursor', async () => {
