@@ -28,5 +28,5 @@ test('acceptance 10: a run hides power, shows km splits and says "run"', async (
   expect(await screen.findAllByLabelText(/^km \d, Pace 5:00/)).toHaveLength(3);
   expect(screen.getByText('Run score')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Replay run' })).toBeOnTheScreen();
-  expect(screen.queryByText(/power|\b(NP|IF|FTP|W|kJ|ride)\b/i)).toBeNull();
+  expect(screen.queryByText(/power|\b(NP|IF|FTP|W|kJ|ride)\b/i)).not.toBeOnTheScreen();
 });

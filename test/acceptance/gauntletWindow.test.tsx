@@ -31,5 +31,5 @@ test('acceptance 6: an activity dated after endsAt is not listed in the standing
   await screen.findByText('20 s behind Olga');
   await pressControl('Why isn’t my ride here?');
   await screen.findByText('Outside the window');
-  expect(screen.queryByText('8:00')).toBeNull();
+  expect(screen.queryByText('8:00')).not.toBeOnTheScreen();
 });

@@ -61,7 +61,9 @@ test('a change made offline is refused and not sent on reconnecting', async () =
   await screen.findByText('You’re offline. Connect and try again.');
   setConnected(true);
 
-  await waitFor(() => expect(screen.queryByText('You’re offline. Showing saved data.')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('You’re offline. Showing saved data.')).not.toBeOnTheScreen(),
+  );
   expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({ units: 'metric' });
 });
 

@@ -61,7 +61,7 @@ describe('reading an activity', () => {
     await showImportedActivity({ ...SHORT_RIDE, hasGps: false });
 
     expect(await screen.findByLabelText(/^Power chart/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/map/i)).toBeNull();
+    expect(screen.queryByLabelText(/map/i)).not.toBeOnTheScreen();
   });
 
   test('a runner who uses miles gets mile splits', async () => {
@@ -128,7 +128,7 @@ describe('editing an activity', () => {
     await chooseAction('Ignore power');
 
     expect(await screen.findByText('Power ignored')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/^(NP|Power chart)/)).toBeNull();
+    expect(screen.queryByLabelText(/^(NP|Power chart)/)).not.toBeOnTheScreen();
   });
 
   test('making it private shows the Private tag', async () => {
@@ -155,7 +155,9 @@ describe('editing an activity', () => {
     await pressControl('Delete');
 
     await screen.findByText('Activity deleted');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen(),
+    );
     expect(
       await readAsAdmin(getUserDocumentPath(user.uid, 'activities', activityId)),
     ).toBeUndefined();

@@ -58,7 +58,7 @@ test('the sport filter leaves only that sport', async () => {
   await pressControl('Runs');
 
   expect(await findRow('Morning run')).toBeOnTheScreen();
-  expect(screen.queryByText('Morning ride')).toBeNull();
+  expect(screen.queryByText('Morning ride')).not.toBeOnTheScreen();
 });
 
 test('the date filter leaves only that period', async () => {
@@ -74,7 +74,7 @@ test('the date filter leaves only that period', async () => {
   await pressControl('Last 30 days', 'radio');
 
   expect(await findRow('Inside')).toBeOnTheScreen();
-  expect(screen.queryByText('Outside')).toBeNull();
+  expect(screen.queryByText('Outside')).not.toBeOnTheScreen();
 });
 
 describe('with more than one page', () => {
@@ -103,7 +103,7 @@ describe('with more than one page', () => {
 
     await user.call(DELETE_ACTIVITY, { activityId });
 
-    await waitFor(() => expect(screen.queryByText('Morning ride')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Morning ride')).not.toBeOnTheScreen());
   });
 });
 

@@ -118,7 +118,9 @@ describe('after 20 min at 350 W long ago and at 280 W yesterday, over a longer d
 
     await pressControl('Set FTP to 266 W');
 
-    await waitFor(() => expect(screen.queryByText('Time to raise your FTP?')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Time to raise your FTP?')).not.toBeOnTheScreen(),
+    );
     expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({ ftpW: 266 });
   });
 
@@ -130,6 +132,6 @@ describe('after 20 min at 350 W long ago and at 280 W yesterday, over a longer d
     await pressControl('Distance: 1');
 
     expect(screen.getByText('Longest ride')).toBeOnTheScreen();
-    expect(screen.queryByText('20 min power')).toBeNull();
+    expect(screen.queryByText('20 min power')).not.toBeOnTheScreen();
   });
 });

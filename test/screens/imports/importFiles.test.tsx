@@ -47,7 +47,7 @@ test('an archive imports its activities and ignores the rest', async () => {
   await pressControl('Choose files');
 
   expect(await screen.findByText('Import finished')).toBeOnTheScreen();
-  expect(screen.queryByText(/3\.gpx|photo/)).toBeNull();
+  expect(screen.queryByText(/3\.gpx|photo/)).not.toBeOnTheScreen();
   expect(await listAsAdmin(getUserCollectionPath(user.uid, 'activities'))).toHaveLength(2);
 });
 

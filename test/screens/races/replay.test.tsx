@@ -69,7 +69,7 @@ test('replays an indoor ride on its charts', async () => {
 
   expect(await screen.findByRole('button', { name: 'Play' })).toBeVisible();
   expect(screen.getByRole('img', { name: /^Power/ })).toBeVisible();
-  expect(screen.queryByLabelText('Map of the replay')).toBeNull();
+  expect(screen.queryByLabelText('Map of the replay')).not.toBeOnTheScreen();
 });
 
 test('a subscriber replays a friend’s trimmed ride', async () => {

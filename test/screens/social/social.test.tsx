@@ -74,7 +74,7 @@ describe('leaderboards', () => {
     await pressControl('Lake Runners', 'radio');
 
     await screen.findAllByText('No runs');
-    expect(screen.queryByRole('button', { name: '20 min power' })).toBeNull();
+    expect(screen.queryByRole('button', { name: '20 min power' })).not.toBeOnTheScreen();
   });
 });
 
@@ -145,7 +145,7 @@ describe('groups', () => {
     await fillField('Group name', `VELO ${suffix}`);
 
     await waitFor(() => {
-      expect(screen.queryByText('Largest groups')).toBeNull();
+      expect(screen.queryByText('Largest groups')).not.toBeOnTheScreen();
       expect(screen.getByText(`Vélo ${suffix} Club`)).toBeOnTheScreen();
     });
   });

@@ -14,6 +14,16 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+// On Android the date picker requires these native modules at import.
+for (const name of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  require('react-native').NativeModules[name] = {};
+}
+
 require('react-native-reanimated').setUpTests();
 
 // Expo replaces fetch with a native module, which is a stub under Jest.
