@@ -26,6 +26,8 @@ export function createAppProps(): AppProps {
       fileSharing: previewFileSharing,
       networkStatus: previewNetworkStatus,
       sourceAuthorization: previewSourceAuthorization,
+      // A browser makes no copies.
+      temporaryFiles: { deleteAll: async () => {} },
     },
   };
 }

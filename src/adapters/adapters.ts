@@ -9,6 +9,7 @@ import type { MapViewProps } from './mapView';
 import type { NetworkStatus } from './networkStatus';
 import type { SocialSignIn } from './socialSignIn';
 import type { SourceAuthorization } from './sourceAuthorization';
+import type { TemporaryFiles } from './temporaryFiles';
 
 /** Everything that the app needs from the device or a vendor. An entry point passes it to `App`. */
 export interface Adapters {
@@ -21,6 +22,7 @@ export interface Adapters {
   networkStatus: NetworkStatus;
   socialSignIn: SocialSignIn;
   sourceAuthorization: SourceAuthorization;
+  temporaryFiles: TemporaryFiles;
 }
 
 let currentAdapters: Adapters | undefined;

@@ -4,6 +4,7 @@ import { GoogleMapView } from './googleMap/GoogleMapView';
 import { deviceLocation } from './location';
 import { deviceNetworkStatus } from './networkStatus';
 import { browserSourceAuthorization } from './sourceAuthorization';
+import { deviceTemporaryFiles } from './temporaryFiles';
 
 /** The adapters that need a phone but no vendor account. Only entry points import this module. */
 export const deviceAdapters = {
@@ -13,4 +14,5 @@ export const deviceAdapters = {
   location: deviceLocation,
   networkStatus: deviceNetworkStatus,
   sourceAuthorization: browserSourceAuthorization,
+  temporaryFiles: deviceTemporaryFiles,
 };

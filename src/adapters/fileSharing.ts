@@ -1,6 +1,8 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { EXPORT_DIRECTORY_NAME } from './temporaryFiles';
+
 export interface SharedFile {
   /** A safe file name, without a directory. */
   fileName: string;
@@ -14,8 +16,8 @@ export interface FileSharing {
 
 export const deviceFileSharing: FileSharing = {
   async shareFile({ fileName, mimeType, bytes }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
   },

@@ -40,7 +40,10 @@ export function setProfileTransition(transition: ProfileTransition): void {
 function switchAccount(account: Account | null | undefined): void {
   resetAccountStores();
   accountStore.setState({ account });
-  if (account === null) clearOfflineCache().catch(reportIfUnexpected);
+  if (account === null) {
+    clearOfflineCache().catch(reportIfUnexpected);
+    getAdapters().temporaryFiles.deleteAll().catch(reportIfUnexpected);
+  }
   if (account) {
     profileStore.activate();
     sendPendingCrashReport();

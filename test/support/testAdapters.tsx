@@ -84,6 +84,7 @@ export function createTestDevice(isInitiallyConnected: boolean) {
     },
     socialSignIn: createFakeSocialSignIn(randomUUID()),
     sourceAuthorization: { authorize: async () => null },
+    temporaryFiles: { deleteAll: jest.fn().mockResolvedValue(undefined) },
   };
 
   return {

@@ -1,4 +1,3 @@
-import type { Coordinate } from '../geometry/coordinate';
 import type { Stream } from './recording';
 
 /** The optional columns of a Stream. The stored format depends on this order. */
@@ -54,10 +53,4 @@ export function selectValues(values: Float64Array, indexes: number[]): Float64Ar
     selected[position] = values[indexes[position]];
   }
   return selected;
-}
-
-/** The positions of the samples that have one. */
-export function listCoordinates({ lat, lng }: Stream): Coordinate[] {
-  if (!lat || !lng) return [];
-  return listPresentIndexes(lat).map((index) => ({ lat: lat[index], lng: lng[index] }));
 }

@@ -72,7 +72,9 @@ export async function eraseUser(uid: string): Promise<void> {
   await publishEvent('userErasing', { uid });
   // A repeated delivery that finished first may have let the user start again.
   if (!(await isErasing(uid))) return;
-  await firestore.recursiveDelete(firestore.doc(getUserPath(uid)));
+  for (const collection of await firestore.doc(getUserPath(uid)).listCollections()) {
+    await firestore.recursiveDelete(collection);
+  }
   await deleteDocuments(
     firestore.collection(SERVER_COLLECTIONS.rateCounters).where('uid', '==', uid),
   );

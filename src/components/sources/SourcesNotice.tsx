@@ -11,7 +11,7 @@ export function SourcesNotice({ onRetry }: { onRetry?: () => void }): ReactEleme
     <Notice
       icon="cloud-offline"
       message={t('sources.loadFailed')}
-      action={{ label: t('sources.reload'), variant: 'outline', onPress: onRetry }}
+      action={{ label: t('sources.reload'), onPress: onRetry }}
     />
   );
 }

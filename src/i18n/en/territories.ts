@@ -14,7 +14,7 @@ export const territories = {
     title: 'Territories are played in groups',
     description_ride: 'Join or create a group, then ride to claim tiles on its map.',
     description_run: 'Join or create a group, then run to claim tiles on its map.',
-    action: 'Go to Social',
+    action: 'Find a group',
   },
   noTiles: {
     title: 'The map is wide open',

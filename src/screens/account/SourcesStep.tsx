@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { SourceLinkButtons } from '../../components/sources/SourceLinkButtons';
 import { useSportWording } from '../../hooks/useSportWording';
 import { setProfileTransition } from '../../stores/sessionStore';
+import { SPACING } from '../../theme/tokens';
+import { HairpinArtwork } from './HairpinArtwork';
 import { OnboardingStep } from './OnboardingStep';
 
 export function SourcesStep(): ReactElement {
@@ -25,7 +28,12 @@ export function SourcesStep(): ReactElement {
         />
       }
     >
+      <View style={styles.artwork}>
+        <HairpinArtwork />
+      </View>
       <SourceLinkButtons onLinked={() => setHasLinked(true)} />
     </OnboardingStep>
   );
 }
+
+const styles = StyleSheet.create({ artwork: { height: 200, marginHorizontal: -SPACING.gutter } });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +12,6 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollableState } from '../../components/common/ScrollableState';
 import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
-import { openTab } from '../../navigation/navigationRef';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { joinedGroupsStore } from '../../stores/groupStore';
 import { useUser } from '../../stores/sessionStore';
@@ -21,6 +21,7 @@ import { TerritorySkeleton } from './TerritorySkeleton';
 
 export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const user = useUser();
   const joinedGroups = useResource(joinedGroupsStore);
   const [selectedGroupId, setSelectedGroupId] = useState(route.params?.groupId);
@@ -45,7 +46,10 @@ export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactE
           icon="people-outline"
           title={t('territories.noGroups.title')}
           description={t('territories.noGroups.description', { context })}
-          action={{ label: t('territories.noGroups.action'), onPress: () => openTab('SocialTab') }}
+          action={{
+            label: t('territories.noGroups.action'),
+            onPress: () => navigation.navigate('GroupSearch'),
+          }}
         />
       </ScrollableState>
     );

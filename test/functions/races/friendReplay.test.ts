@@ -1,6 +1,6 @@
 import { computeDistanceM } from '@tornante/core/geometry/coordinate';
 import { decodePolyline } from '@tornante/core/geometry/polyline';
-import { listCoordinates } from '@tornante/core/imports/streamChannels';
+import { extractTrack } from '@tornante/core/geometry/track';
 import { decodeStream } from '@tornante/core/imports/streamCodec';
 import { getUserPath } from '@tornante/core/paths';
 import { GET_FRIEND_REPLAY } from '@tornante/core/races/raceCallables';
@@ -45,11 +45,11 @@ beforeAll(async () => {
 });
 
 test('keeps every position 300 to 600 m from the start and finish', async () => {
-  const recorded = listCoordinates(buildHairpinRide(RIDE).stream);
+  const recorded = extractTrack(buildHairpinRide(RIDE).stream);
 
   const { polylines } = await requestReplay(subscriber);
   const shared = [
-    ...listCoordinates(await requestStream()),
+    ...extractTrack(await requestStream()),
     ...polylines.flatMap((line) => decodePolyline(line)),
   ];
 

@@ -1,6 +1,6 @@
 import { computeDistanceM } from '@tornante/core/geometry/coordinate';
 import { decodePolyline } from '@tornante/core/geometry/polyline';
-import { listCoordinates } from '@tornante/core/imports/streamChannels';
+import { extractTrack } from '@tornante/core/geometry/track';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import { GET_MEMBER_PROFILE } from '@tornante/core/social/memberProfile';
 
@@ -92,7 +92,7 @@ describe('a friend sees', () => {
   });
 
   test('no point within 300 m of the start or the finish', async () => {
-    const track = listCoordinates(PUBLIC_RIDE.stream);
+    const track = extractTrack(PUBLIC_RIDE.stream);
     const endPoints = [track[0], track[track.length - 1]];
 
     const { recentActivities } = await fetchProfile();

@@ -79,3 +79,12 @@ test('signing out empties the offline cache', async () => {
     ).toEqual([]),
   );
 });
+
+test('signing out deletes the copies of picked and exported files', async () => {
+  const { adapters } = await openSettings();
+
+  await pressControl('Sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(adapters.temporaryFiles.deleteAll).toHaveBeenCalledTimes(1);
+});

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { listCoordinates } from '@tornante/core/imports/streamChannels';
+import { extractTrack } from '@tornante/core/geometry/track';
 import { getGroupDocumentPath } from '@tornante/core/paths';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
@@ -38,7 +38,7 @@ test('the owner starts a Gauntlet on a stretch picked on the map', async () => {
   await renderApp({ user: owner });
   await openScreen('CreateGauntlet', { groupId: group.id });
   await pressControl(/ride/);
-  const coordinates = listCoordinates(RIDE.stream);
+  const coordinates = extractTrack(RIDE.stream);
 
   fireEvent(await screen.findByLabelText('Map of your activity'), 'mapPress', coordinates[160]);
   await pressControl('Move finish', 'radio');
