@@ -4,7 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
-import { clickControl, openScreen, waitForText, type Scene } from './scene';
+import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
 async function signUp(page: Page): Promise<void> {
   await clickControl(page, /Create an account/);
@@ -31,7 +31,7 @@ export const scenes: Scene[] = [
   {
     name: 'account-sign-up-invalid',
     email: null,
-    async prepare({ page }) {
+    async prepare({ page }: SceneContext): Promise<void> {
       await page.reload();
       await clickControl(page, /Create an account/);
       await clickControl(page, 'Create account');

@@ -2,7 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { cropStream, findCropIndexes } from '../imports/cropStream';
 import { NO_DEVICE_TOTALS, type Recording, type Stream } from '../imports/recording';
-import { roundToDecimals, sumValues } from '../numeric/statistics';
+import { findMaximum, roundToDecimals, sumValues } from '../numeric/statistics';
 import { isFootSport, type Sport, type Thresholds } from '../users/user';
 import {
   NO_ANALYSIS_EDITS,
@@ -26,10 +26,6 @@ type StressAnalysis = Pick<ActivityAnalysis, 'intensityFactor' | 'tss' | 'tssSou
 
 function roundOptional(value: number | null, decimalCount: number): number | null {
   return value === null ? null : roundToDecimals(value, decimalCount);
-}
-
-function findMaximum(values: Float64Array | null): number | null {
-  return values?.reduce((maximum, value) => (value > maximum ? value : maximum), 0) || null;
 }
 
 /** The samples behind an activity's numbers: cropped, and without power that does not count. */
@@ -123,7 +119,7 @@ export function analyzeRecording(
     ...power,
     ...analyzeStress(movingSec, power.npW, hrZoneSec, thresholds),
     avgHr: roundOptional(summary.avgHr, 0),
-    peakHr: findMaximum(stream.hr),
+    peakHr: (stream.hr && findMaximum(stream.hr)) || null,
     avgCadence: roundOptional(summary.avgCadence, 0),
     hrZoneSec,
     paceZoneSec: footSpeeds && computePaceZoneSec(footSpeeds, durationsSec, thresholds),

@@ -10,14 +10,15 @@ const STEP_TOLERANCE_M = 3;
 const MAX_GRADE = 0.5;
 
 function computeCenteredMedians(timesSec: Float64Array, values: Float64Array): Float64Array {
+  const radiusSec = ALTITUDE_SMOOTHING_RADIUS_SEC;
   const medians = new Float64Array(values.length);
   // Samples are at least 1 s apart, which bounds the window.
-  const sortedWindow = new Float64Array(2 * ALTITUDE_SMOOTHING_RADIUS_SEC + 1);
+  const sortedWindow = new Float64Array(2 * radiusSec + 1);
   for (let index = 0, start = 0, end = 0; index < values.length; index++) {
-    for (; timesSec[start] < timesSec[index] - ALTITUDE_SMOOTHING_RADIUS_SEC; start++) {
+    for (; timesSec[start] < timesSec[index] - radiusSec; start++) {
       removeSorted(sortedWindow, end - start, values[start]);
     }
-    const endSec = timesSec[index] + ALTITUDE_SMOOTHING_RADIUS_SEC;
+    const endSec = timesSec[index] + radiusSec;
     for (; end < values.length && timesSec[end] <= endSec; end++) {
       insertSorted(sortedWindow, end - start, values[end]);
     }
@@ -57,14 +58,16 @@ function removeFalseSteps(
 
 function resampleByDistance(distancesM: Float64Array, heightsM: Float64Array): Float64Array {
   const lastIndex = distancesM.length - 1;
-  let index = 0;
-  return new Float64Array(Math.floor(distancesM[lastIndex] / PROFILE_STEP_M) + 1).map((_, step) => {
+  const profileM = new Float64Array(Math.floor(distancesM[lastIndex] / PROFILE_STEP_M) + 1);
+  for (let step = 0, index = 0; step < profileM.length; step++) {
     const atM = step * PROFILE_STEP_M;
     while (index < lastIndex && distancesM[index + 1] <= atM) index++;
-    if (index === lastIndex || atM <= distancesM[index]) return heightsM[index];
+    profileM[step] = heightsM[index];
+    if (index === lastIndex || atM <= distancesM[index]) continue;
     const fraction = (atM - distancesM[index]) / (distancesM[index + 1] - distancesM[index]);
-    return heightsM[index] + fraction * (heightsM[index + 1] - heightsM[index]);
-  });
+    profileM[step] += fraction * (heightsM[index + 1] - heightsM[index]);
+  }
+  return profileM;
 }
 
 /** Smoothed relative altitude at every `PROFILE_STEP_M` of distance. */
@@ -78,6 +81,7 @@ export function buildClimbProfile({ tSec, distanceM, altM }: Stream): Float64Arr
     distancesM,
     removeFalseSteps(timesSec, distancesM, medianAltM),
   );
-  const steps = profileM.map((_, step) => step);
+  const steps = new Float64Array(profileM.length);
+  for (let step = 0; step < steps.length; step++) steps[step] = step;
   return computeCenteredMeans(steps, profileM, PROFILE_SMOOTHING_RADIUS_STEPS);
 }

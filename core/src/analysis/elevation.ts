@@ -24,7 +24,9 @@ export function computeSampleGainsM({ tSec, altM }: Stream): Float64Array {
       ALTITUDE_SMOOTHING_RADIUS_SEC,
     );
     const risesM = computeRises(smoothedM, REVERSAL_THRESHOLD_M);
-    indexes.forEach((index, position) => (gainsM[index] = risesM[position]));
+    for (let position = 0; position < indexes.length; position++) {
+      gainsM[indexes[position]] = risesM[position];
+    }
   }
   return gainsM;
 }

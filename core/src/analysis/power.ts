@@ -1,4 +1,4 @@
-import { computePrefixSums, sumValues } from '../numeric/statistics';
+import { computePrefixSums, findMaximum, sumValues } from '../numeric/statistics';
 import { POWER_CURVE_DURATIONS_SEC } from './activityAnalysis';
 import { getPowerHoldSec } from './sampleDurations';
 
@@ -36,26 +36,40 @@ export function computeNormalizedPower(seriesW: Float64Array): number | null {
  */
 export function computePowerCurve(tSec: Float64Array, powerW: Float64Array): number[] {
   // Only the seconds with power are listed, so a pause of a month costs nothing.
-  const holdsSec = powerW.map((watts, index) => (watts > 0 ? getPowerHoldSec(tSec, index) : 0));
+  const holdsSec = new Float64Array(powerW.length);
+  for (let index = 0; index < powerW.length; index++) {
+    if (powerW[index] > 0) holdsSec[index] = getPowerHoldSec(tSec, index);
+  }
   const workSumsJ = computePrefixSums(resamplePower(powerW, holdsSec));
-  const poweredSeconds = new Float64Array(workSumsJ.length - 1);
+  const poweredSeconds = new Int32Array(workSumsJ.length - 1);
   for (let index = 0, length = 0; index < tSec.length; index++) {
     for (let second = 0; second < holdsSec[index]; second++) {
       poweredSeconds[length++] = tSec[index] + second;
     }
   }
+  const peakW = findMaximum(powerW);
   const coveredSec = tSec[tSec.length - 1] - tSec[0] + 1;
   return POWER_CURVE_DURATIONS_SEC.filter((durationSec) => durationSec <= coveredSec).map(
-    (durationSec) => Math.round(findMaxWorkJ(poweredSeconds, workSumsJ, durationSec) / durationSec),
+    (durationSec) =>
+      Math.round(findMaxWorkJ(poweredSeconds, workSumsJ, durationSec, peakW) / durationSec),
   );
 }
 
-function findMaxWorkJ(seconds: Float64Array, workSumsJ: Float64Array, durationSec: number): number {
+/** The most work in any window of `durationSec`. No second has more than `peakW`. */
+function findMaxWorkJ(
+  seconds: Int32Array,
+  workSumsJ: Float64Array,
+  durationSec: number,
+  peakW: number,
+): number {
   let maxWorkJ = 0;
-  for (let start = 0, end = 0; end < seconds.length; end++) {
+  for (let start = 0, end = 0; end < seconds.length;) {
+    start = Math.max(start, end + 1 - durationSec);
     while (seconds[end] - seconds[start] >= durationSec) start++;
     const workJ = workSumsJ[end + 1] - workSumsJ[start];
     if (workJ > maxWorkJ) maxWorkJ = workJ;
+    // Each further second adds at most `peakW`, so the windows in between cannot beat the maximum.
+    end += 1 + Math.floor((maxWorkJ - workJ) / peakW);
   }
   return maxWorkJ;
 }

@@ -34,7 +34,9 @@ export function computePowerDurationsSec(
   tSec: Float64Array,
   durationsSec: Float64Array,
 ): Float64Array {
-  return durationsSec.map((durationSec, index) =>
-    Math.min(durationSec, getPowerHoldSec(tSec, index)),
-  );
+  const powerDurationsSec = new Float64Array(durationsSec.length);
+  for (let index = 0; index < durationsSec.length; index++) {
+    powerDurationsSec[index] = Math.min(durationsSec[index], getPowerHoldSec(tSec, index));
+  }
+  return powerDurationsSec;
 }

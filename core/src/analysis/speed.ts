@@ -3,8 +3,6 @@ import { listPresentIndexes, selectValues } from '../imports/streamChannels';
 import { computePrefixSums } from '../numeric/statistics';
 import { computeSampleDurationsSec } from './sampleDurations';
 
-export const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
-
 const SPEED_RADIUS_SEC = 5;
 const GRADE_RADIUS_M = 50;
 const MIN_GRADE_SPAN_M = 10;
@@ -19,10 +17,11 @@ export function computeMovement(stream: Stream): Movement | null {
   const { tSec, distanceM } = stream;
   if (!distanceM) return null;
   const durationsSec = computeSampleDurationsSec(stream).subarray(0, -1);
-  const stepsM = durationsSec.map(
-    (durationSec, index) =>
-      ((distanceM[index + 1] - distanceM[index]) * durationSec) / (tSec[index + 1] - tSec[index]),
-  );
+  const stepsM = new Float64Array(durationsSec.length);
+  for (let index = 0; index < stepsM.length; index++) {
+    const stepM = distanceM[index + 1] - distanceM[index];
+    stepsM[index] = (stepM * durationsSec[index]) / (tSec[index + 1] - tSec[index]);
+  }
   return { timerSec: computePrefixSums(durationsSec), distanceM: computePrefixSums(stepsM) };
 }
 

@@ -1,7 +1,7 @@
 import type { Stream } from '../imports/recording';
 import { computePercentile } from '../numeric/statistics';
 import type { Sport } from '../users/user';
-import { computeMovement, KM_PER_HOUR_PER_M_PER_SEC, type Movement } from './speed';
+import { computeMovement, type Movement } from './speed';
 
 interface SpeedLimit {
   windowSec: number;
@@ -17,6 +17,7 @@ const SPEED_LIMITS: Record<Sport, SpeedLimit[]> = {
   run: [{ windowSec: 300, maxKmPerHour: 26, isWaivedDownhill: false }],
   walk: [{ windowSec: 300, maxKmPerHour: 16, isWaivedDownhill: false }],
 };
+const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
 const DOWNHILL_GRADE = -0.02;
 
 const CLASSIFICATION_WINDOW_SEC = 60;

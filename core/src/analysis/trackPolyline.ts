@@ -1,4 +1,4 @@
-import { encodePolyline, simplifyTrack } from '../geometry/polyline';
+import { encodePolyline, simplifyTrack, thinTrack } from '../geometry/polyline';
 import type { Stream } from '../imports/recording';
 import { listPresentIndexes } from '../imports/streamChannels';
 
@@ -7,7 +7,10 @@ const MIN_TOLERANCE_M = 5;
 /** An encoded polyline that is detailed enough for a map and small enough for a list row. */
 export function buildTrackPolyline({ lat, lng }: Stream): string {
   if (!lat || !lng) return '';
-  const track = listPresentIndexes(lat).map((index) => ({ lat: lat[index], lng: lng[index] }));
+  const track = thinTrack(listPresentIndexes(lat)).map((index) => ({
+    lat: lat[index],
+    lng: lng[index],
+  }));
   const [line] = simplifyTrack([track], MIN_TOLERANCE_M);
   return encodePolyline(line);
 }

@@ -14,8 +14,9 @@ export interface ZoneRange {
 
 /** The index of the first bound that `isWithin`, or that of the open zone after the last bound. */
 function findZoneIndex(bounds: number[], isWithin: (bound: number) => boolean): number {
-  const index = bounds.findIndex(isWithin);
-  return index === -1 ? bounds.length : index;
+  let index = 0;
+  while (index < bounds.length && !isWithin(bounds[index])) index++;
+  return index;
 }
 
 export function getPowerZoneIndex(powerW: number, ftpW: number, boundsPct: number[]): number {
@@ -65,9 +66,9 @@ function sumZoneDurations(
   getZoneIndex: (value: number) => number,
 ): number[] {
   const zoneSec = new Array<number>(bounds.length + 1).fill(0);
-  values.forEach((value, index) => {
-    if (!Number.isNaN(value)) zoneSec[getZoneIndex(value)] += durationsSec[index];
-  });
+  for (let index = 0; index < values.length; index++) {
+    if (!Number.isNaN(values[index])) zoneSec[getZoneIndex(values[index])] += durationsSec[index];
+  }
   return zoneSec;
 }
 

@@ -26,16 +26,26 @@ export function simplifyLine(coordinates: Coordinate[], toleranceM: number): Coo
   return keptPoints.map(({ lat, lng }) => ({ lat, lng }));
 }
 
+function countPoints(lines: Coordinate[][]): number {
+  return lines.reduce((pointCount, line) => pointCount + line.length, 0);
+}
+
+/** Keeps both ends and every nth point, so that a track of `trackPointCount` is quick to simplify. */
+export function thinTrack<Point>(points: Point[], trackPointCount = points.length): Point[] {
+  const stride = Math.ceil(trackPointCount / MAX_INPUT_POINT_COUNT);
+  const keptPoints: Point[] = [];
+  for (let index = 0; index < points.length - 1; index += stride) keptPoints.push(points[index]);
+  return keptPoints.concat(points.slice(-1));
+}
+
 /** Simplifies the pieces of one track, by more than `minToleranceM` if they keep too many points. */
 export function simplifyTrack(pieces: Coordinate[][], minToleranceM: number): Coordinate[][] {
-  const stride = Math.ceil(pieces.flat().length / MAX_INPUT_POINT_COUNT);
-  let lines = pieces.map((piece) =>
-    piece.filter((_, index) => index % stride === 0 || index === piece.length - 1),
-  );
+  const pointCount = countPoints(pieces);
+  let lines = pieces.map((piece) => thinTrack(piece, pointCount));
   // No tolerance removes the two ends of a piece.
   const maxPointCount = Math.max(MAX_TRACK_POINT_COUNT, 2 * pieces.length);
   for (let toleranceM = minToleranceM; ; toleranceM *= 2) {
     lines = lines.map((line) => simplifyLine(line, toleranceM));
-    if (lines.flat().length <= maxPointCount) return lines;
+    if (countPoints(lines) <= maxPointCount) return lines;
   }
 }

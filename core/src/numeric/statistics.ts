@@ -10,6 +10,15 @@ export function sumValues(values: ArrayLike<number>): number {
   return sum;
 }
 
+/** The largest value, or 0 if none is positive. NaN is ignored. */
+export function findMaximum(values: Float64Array): number {
+  let maximum = 0;
+  for (let index = 0; index < values.length; index++) {
+    if (values[index] > maximum) maximum = values[index];
+  }
+  return maximum;
+}
+
 /** Element `i` is the sum of the first `i` values, so the result is one longer than `values`. */
 export function computePrefixSums(values: ArrayLike<number>): Float64Array {
   const sums = new Float64Array(values.length + 1);
