@@ -6,10 +6,11 @@ import { LOOPBACK_HOST, type LocalAddresses } from '../backend/localAddresses';
 export const DEV_DIRECTORY = path.resolve(__dirname, '..');
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
-/** Keeps the Expo CLI from contacting Expo's servers or downloading its debugger. */
+/** Keeps the Expo CLI from contacting Expo, downloading its debugger or writing a tsconfig.json. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 

@@ -56,7 +56,10 @@ function updateList(update: (summaries: RouteSummary[]) => RouteSummary[]): void
 export async function saveRoute(request: SaveRouteRequest): Promise<void> {
   const route = await submitRoute(request);
   routeStore.setData(route.id, route);
-  updateList((summaries) => [summarizeRoute(route), ...summaries.filter(({ id }) => id !== route.id)]);
+  updateList((summaries) => [
+    summarizeRoute(route),
+    ...summaries.filter(({ id }) => id !== route.id),
+  ]);
 }
 
 export async function renameRoute(route: Route, name: string): Promise<void> {

@@ -4,13 +4,21 @@ import { addLocalDays } from '../time/localDate';
 import { computeFitnessDays, decayCtl, getProvisionalEndDate } from './fitness';
 
 test('a day of 84 TSS from zero gives CTL 2, ATL 12 and TSB -10', () => {
-  const days = computeFitnessDays([{ localDate: '2026-05-04', tss: 84 }], '2026-05-04', '2026-05-04');
+  const days = computeFitnessDays(
+    [{ localDate: '2026-05-04', tss: 84 }],
+    '2026-05-04',
+    '2026-05-04',
+  );
 
   expect(days).toEqual([{ date: '2026-05-04', tss: 84, ctl: 2, atl: 12, tsb: -10 }]);
 });
 
 test('a rest day counts as 0 TSS', () => {
-  const days = computeFitnessDays([{ localDate: '2026-05-04', tss: 84 }], '2026-05-04', '2026-05-05');
+  const days = computeFitnessDays(
+    [{ localDate: '2026-05-04', tss: 84 }],
+    '2026-05-04',
+    '2026-05-05',
+  );
 
   expect(days[1].ctl).toBeCloseTo(1.952381, 6);
   expect(days[1].atl).toBeCloseTo(10.285714, 6);
@@ -23,7 +31,11 @@ test('activities of one day add up, and one without TSS adds nothing', () => {
 });
 
 test('an activity after the end date does not count', () => {
-  const days = computeFitnessDays([{ localDate: '2026-05-05', tss: 84 }], '2026-05-04', '2026-05-04');
+  const days = computeFitnessDays(
+    [{ localDate: '2026-05-05', tss: 84 }],
+    '2026-05-04',
+    '2026-05-04',
+  );
 
   expect(days[0].ctl).toBe(0);
 });
@@ -38,13 +50,22 @@ test('a late start date gives the same values as the day-by-day recurrence', () 
   const dailyTss = fc.array(fc.integer({ min: 0, max: 400 }), { minLength: 1, maxLength: 200 });
   fc.assert(
     fc.property(dailyTss, (tssValues) => {
-      const rows = tssValues.map((tss, index) => ({ localDate: addLocalDays('2026-01-01', index), tss }));
+      const rows = tssValues.map((tss, index) => ({
+        localDate: addLocalDays('2026-01-01', index),
+        tss,
+      }));
       const lastDate = rows[rows.length - 1].localDate;
 
       const [day] = computeFitnessDays(rows, lastDate, lastDate);
 
-      expect(day.ctl).toBeCloseTo(tssValues.reduce((ctl, tss) => ctl + (tss - ctl) / 42, 0), 8);
-      expect(day.atl).toBeCloseTo(tssValues.reduce((atl, tss) => atl + (tss - atl) / 7, 0), 8);
+      expect(day.ctl).toBeCloseTo(
+        tssValues.reduce((ctl, tss) => ctl + (tss - ctl) / 42, 0),
+        8,
+      );
+      expect(day.atl).toBeCloseTo(
+        tssValues.reduce((atl, tss) => atl + (tss - atl) / 7, 0),
+        8,
+      );
     }),
     { seed: 1 },
   );

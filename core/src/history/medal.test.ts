@@ -7,7 +7,10 @@ function listMedalIds(rows: SummaryRow[]): string[] {
 }
 
 test('a first ride earns one medal per duration that it covers, and none for distance', () => {
-  const row = buildStoredRow('2026-05-04', { activityId: 'a', powerCurveW: buildFlatPowerCurve(300, 300) });
+  const row = buildStoredRow('2026-05-04', {
+    activityId: 'a',
+    powerCurveW: buildFlatPowerCurve(300, 300),
+  });
 
   expect(listMedalIds([row])).toEqual(['a_powerBest_5', 'a_powerBest_60', 'a_powerBest_300']);
 });
@@ -45,7 +48,10 @@ test('a climb medal needs an earlier climb to beat', () => {
 });
 
 test('an unranked activity earns no distance medal', () => {
-  const rows = [buildStoredRow('2026-05-04'), buildStoredRow('2026-05-05', { distanceM: 300_000, isRanked: false })];
+  const rows = [
+    buildStoredRow('2026-05-04'),
+    buildStoredRow('2026-05-05', { distanceM: 300_000, isRanked: false }),
+  ];
 
   expect(listMedalIds(rows)).toEqual([]);
 });
@@ -53,7 +59,11 @@ test('an unranked activity earns no distance medal', () => {
 test('groups list the newest activity first, with its medals in display order', () => {
   const medals = computeMedals([
     buildStoredRow('2026-05-04', { activityId: 'a', powerCurveW: buildFlatPowerCurve(300, 5) }),
-    buildStoredRow('2026-05-05', { activityId: 'b', powerCurveW: buildFlatPowerCurve(320, 60), distanceM: 40_000 }),
+    buildStoredRow('2026-05-05', {
+      activityId: 'b',
+      powerCurveW: buildFlatPowerCurve(320, 60),
+      distanceM: 40_000,
+    }),
   ]);
 
   const groups = groupMedalsByActivity(medals.reverse());

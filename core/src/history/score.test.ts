@@ -26,7 +26,10 @@ test('the reference is the mean TSS of the 42 days before', () => {
 });
 
 test('the reference is at least 20 TSS', () => {
-  const { score } = scoreLastRow(buildStoredRow('2026-05-03', { tss: 2 }), buildStoredRow('2026-05-04', { tss: 20 }));
+  const { score } = scoreLastRow(
+    buildStoredRow('2026-05-03', { tss: 2 }),
+    buildStoredRow('2026-05-04', { tss: 20 }),
+  );
 
   expect(score).toBe(35);
 });
@@ -42,11 +45,20 @@ test('each medal adds 8 points', () => {
 });
 
 test('a summed climb score of 2,500 adds 10 points', () => {
-  expect(scoreLastRow(buildStoredRow('2026-05-04', { climbScoreSum: 2500 })).scoreParts.climbs).toBe(10);
+  expect(
+    scoreLastRow(buildStoredRow('2026-05-04', { climbScoreSum: 2500 })).scoreParts.climbs,
+  ).toBe(10);
 });
 
 test('each part and the total are capped', () => {
-  const row = buildStoredRow('2026-05-04', { tss: 900, climbScoreSum: 40_000, powerCurveW: buildFlatPowerCurve(300) });
+  const row = buildStoredRow('2026-05-04', {
+    tss: 900,
+    climbScoreSum: 40_000,
+    powerCurveW: buildFlatPowerCurve(300),
+  });
 
-  expect(scoreLastRow(row)).toEqual({ score: 100, scoreParts: { load: 70, bests: 24, climbs: 20 } });
+  expect(scoreLastRow(row)).toEqual({
+    score: 100,
+    scoreParts: { load: 70, bests: 24, climbs: 20 },
+  });
 });

@@ -27,11 +27,16 @@ test.each([
 test('a second change on the same day replaces the first', () => {
   const history = applyThresholdChanges(RAISED_HISTORY, { ftpW: 275 }, '2026-05-04');
 
-  expect(history).toMatchObject({ ftpW: 275, pastThresholds: [{ ftpW: 250, replacedOn: '2026-05-04' }] });
+  expect(history).toMatchObject({
+    ftpW: 275,
+    pastThresholds: [{ ftpW: 250, replacedOn: '2026-05-04' }],
+  });
 });
 
 test('undoing a change on the same day leaves no past period', () => {
-  expect(applyThresholdChanges(RAISED_HISTORY, { ftpW: 250 }, '2026-05-04')).toEqual(INITIAL_HISTORY);
+  expect(applyThresholdChanges(RAISED_HISTORY, { ftpW: 250 }, '2026-05-04')).toEqual(
+    INITIAL_HISTORY,
+  );
 });
 
 test('a first value fills every earlier period', () => {

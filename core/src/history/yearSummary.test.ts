@@ -26,7 +26,9 @@ test('a stored summary of format version 1 still decodes', () => {
   const packedRows =
     '[["2026-05-04","ride","2026-05-04T08:00:00.000Z","2026-05-04",3600,3600,30000,0,50,0,0,null,70,false,true,["ride",1777881600,3600],null]]';
 
-  const rows = decodeYearSummaries([{ year: 2026, formatVersion: 1, historyVersion: 1, packedRows }]);
+  const rows = decodeYearSummaries([
+    { year: 2026, formatVersion: 1, historyVersion: 1, packedRows },
+  ]);
 
   expect(rows).toEqual([buildStoredRow('2026-05-04')]);
 });

@@ -39,11 +39,17 @@ function getChanges(request: RouteRequest, edit: DraftEdit): Partial<RouteReques
   switch (edit.type) {
     case 'insert':
       return {
-        waypoints: [...waypoints.slice(0, edit.index), edit.coordinate, ...waypoints.slice(edit.index)],
+        waypoints: [
+          ...waypoints.slice(0, edit.index),
+          edit.coordinate,
+          ...waypoints.slice(edit.index),
+        ],
       };
     case 'move':
       return {
-        waypoints: waypoints.map((point, index) => (index === edit.index ? edit.coordinate : point)),
+        waypoints: waypoints.map((point, index) =>
+          index === edit.index ? edit.coordinate : point,
+        ),
       };
     case 'remove':
       return { waypoints: waypoints.filter((_, index) => index !== edit.index) };

@@ -31,7 +31,9 @@ export async function readAchievements(
 
 function indexByPath(uid: string, { bests, medals }: Achievements): Map<string, Best | Medal> {
   return new Map<string, Best | Medal>([
-    ...bests.map((best) => [getUserDocumentPath(uid, 'bests', `${best.durationSec}`), best] as const),
+    ...bests.map(
+      (best) => [getUserDocumentPath(uid, 'bests', `${best.durationSec}`), best] as const,
+    ),
     ...medals.map((medal) => [getUserDocumentPath(uid, 'medals', medal.id), medal] as const),
   ]);
 }

@@ -55,7 +55,10 @@ async function settleScores(
         transaction.update(firestore.doc(path), { ...storedScore });
       }
       const summaryPath = getUserDocumentPath(uid, 'yearSummaries', String(year));
-      transaction.set(firestore.doc(summaryPath), encodeYearSummary(year, yearRows, historyVersion));
+      transaction.set(
+        firestore.doc(summaryPath),
+        encodeYearSummary(year, yearRows, historyVersion),
+      );
     });
   }
 }

@@ -22,7 +22,12 @@ export function ValueGrid({ axis, height, formatValue }: ValueGridProps): ReactE
     <View style={StyleSheet.absoluteFill}>
       {axis.ticks.map((tick) => (
         <View key={tick} style={[styles.tick, { top: getPlotY(axis, tick, height) }]}>
-          <AppText variant="caption" color="textTertiary" maxFontSizeMultiplier={1} style={styles.label}>
+          <AppText
+            variant="caption"
+            color="textTertiary"
+            maxFontSizeMultiplier={1}
+            style={styles.label}
+          >
             {formatValue(tick)}
           </AppText>
           <View style={styles.line} />
@@ -42,6 +47,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: LABEL_GAP,
   },
-  label: { width: AXIS_WIDTH, textAlign: 'right', fontSize: 10, lineHeight: LABEL_HEIGHT, fontWeight: '600' },
+  label: {
+    width: AXIS_WIDTH,
+    textAlign: 'right',
+    fontSize: 10,
+    lineHeight: LABEL_HEIGHT,
+    fontWeight: '600',
+  },
   line: { flex: 1, height: 1, backgroundColor: colors.divider },
 }));

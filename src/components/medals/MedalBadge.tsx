@@ -44,5 +44,12 @@ export function MedalBadge({ kind, size = 48 }: { kind: MedalKind; size?: number
 }
 
 const styles = StyleSheet.create({
-  icon: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
+  icon: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

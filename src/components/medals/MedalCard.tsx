@@ -59,7 +59,9 @@ function MedalFigure({ label, value, improvement }: MedalDescription): ReactElem
       </AppText>
       <AppText variant="label" align="center" numberOfLines={2}>
         {label}
-        {improvement !== null && <AppText variant="label" color="success">{`  ${improvement}`}</AppText>}
+        {improvement !== null && (
+          <AppText variant="label" color="success">{`  ${improvement}`}</AppText>
+        )}
       </AppText>
     </View>
   );

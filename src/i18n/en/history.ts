@@ -28,10 +28,10 @@ export const history = {
     chartSummary: 'Fitness curve: from {{startCtl}} to {{ctl}} over the last 90 days',
     flatSummary: 'Fitness curve: flat at zero',
     dayValue: '{{day}}: fitness {{ctl}}, fatigue {{atl}}, form {{tsb}}',
-    noRecentActivities: 'The curve covers the last 90 days, and none of your activities fall in them.',
+    noRecentActivities:
+      'The curve covers the last 90 days, and none of your activities fall in them.',
     noLoadTitle: 'No training load yet',
-    noLoad_ride:
-      'The curve needs power and your FTP, or heart rate and your maximum heart rate.',
+    noLoad_ride: 'The curve needs power and your FTP, or heart rate and your maximum heart rate.',
     noLoad_run: 'The curve needs runs with heart rate, and your maximum heart rate.',
     openSettings: 'Open Settings',
   },

@@ -9,4 +9,7 @@ export type HistoryParamList = { PowerBests: undefined; Medals: undefined };
 
 export const historyTabScreens: ScreenComponents<HistoryTabParamList> = { Home: HomeScreen };
 
-export const historyScreens: ScreenComponents<HistoryParamList> = { PowerBests: PowerBestsScreen, Medals: MedalsScreen };
+export const historyScreens: ScreenComponents<HistoryParamList> = {
+  PowerBests: PowerBestsScreen,
+  Medals: MedalsScreen,
+};

@@ -13,4 +13,6 @@ export type RoutesParamList = {
 export const routesTabScreens: ScreenComponents<RoutesTabParamList> = { Routes: RoutesScreen };
 
 export const routesScreens: ScreenComponents<RoutesParamList> = {
- RouteDetail: RouteDetailScreen, RoutePlanner: RoutePlannerScreen };
+  RouteDetail: RouteDetailScreen,
+  RoutePlanner: RoutePlannerScreen,
+};

@@ -17,7 +17,10 @@ function updateActivity(user: LocalUser, activityId: string, changes: ActivityCh
 /** A ride at 200 W, then one at 300 W that takes every best. */
 async function createUserWithBeatenBests() {
   const user = await createTestUser();
-  const earlier = await storeTestActivity(user, { startAt: '2026-05-04T08:00:00.000Z', powerW: 200 });
+  const earlier = await storeTestActivity(user, {
+    startAt: '2026-05-04T08:00:00.000Z',
+    powerW: 200,
+  });
   const later = await storeTestActivity(user, { startAt: '2026-05-05T08:00:00.000Z', powerW: 300 });
   await readSettledState(user.uid);
   return { user, earlierId: earlier.id, laterId: later.id };
@@ -100,7 +103,9 @@ test('another user’s activity is not found', async () => {
   const [owner, otherUser] = await Promise.all([createTestUser(), createTestUser()]);
   const { id } = await storeTestActivity(owner);
 
-  await expect(updateActivity(otherUser, id, { name: 'Mine' })).rejects.toMatchObject({ code: 'notFound' });
+  await expect(updateActivity(otherUser, id, { name: 'Mine' })).rejects.toMatchObject({
+    code: 'notFound',
+  });
 });
 
 test('deleting restores the previous bests and withdraws the medals', async () => {

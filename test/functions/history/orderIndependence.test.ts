@@ -60,7 +60,9 @@ async function storeAndSettleEach(user: LocalUser, rides: TestItemOptions[]) {
 }
 
 test('any import order gives the same derived data', async () => {
-  const shuffledRides = RIDES.chain((rides) => fc.shuffledSubarray(rides, { minLength: rides.length }));
+  const shuffledRides = RIDES.chain((rides) =>
+    fc.shuffledSubarray(rides, { minLength: rides.length }),
+  );
   await fc.assert(
     fc.asyncProperty(shuffledRides, async (rides) => {
       const user = await createTestUser();

@@ -20,7 +20,10 @@ export function buildGeometry(shapePoints: Coordinate[]): RouteGeometry {
   let distanceM = 0;
 
   function appendPoint(lat: number, lng: number): void {
-    const point = { lat: roundToDecimals(lat, STORED_DECIMAL_COUNT), lng: roundToDecimals(lng, STORED_DECIMAL_COUNT) };
+    const point = {
+      lat: roundToDecimals(lat, STORED_DECIMAL_COUNT),
+      lng: roundToDecimals(lng, STORED_DECIMAL_COUNT),
+    };
     const previous = points.at(-1);
     if (previous?.lat === point.lat && previous.lng === point.lng) return;
     distanceM += previous ? computeDistanceM(previous, point) : 0;

@@ -66,9 +66,24 @@ export function FitnessCard({ rows, today, hasActivities }: FitnessCardProps): R
       <StatGrid
         size="large"
         stats={[
-          { metric: 'fitness', label: t('history.fitness.ctl'), value: formatNumber(ctl), color: colors.metric.fitness },
-          { metric: 'fatigue', label: t('history.fitness.atl'), value: formatNumber(atl), color: colors.metric.fatigue },
-          { metric: 'form', label: t('history.fitness.tsb'), value: formatSignedNumber(tsb), color: colors.metric.form },
+          {
+            metric: 'fitness',
+            label: t('history.fitness.ctl'),
+            value: formatNumber(ctl),
+            color: colors.metric.fitness,
+          },
+          {
+            metric: 'fatigue',
+            label: t('history.fitness.atl'),
+            value: formatNumber(atl),
+            color: colors.metric.fatigue,
+          },
+          {
+            metric: 'form',
+            label: t('history.fitness.tsb'),
+            value: formatSignedNumber(tsb),
+            color: colors.metric.form,
+          },
         ]}
       />
       <FitnessChart
@@ -85,14 +100,19 @@ export function FitnessCard({ rows, today, hasActivities }: FitnessCardProps): R
         </AppText>
       )}
       {hasActivities && !hasRecentActivities && (
-<AppText variant="caption" color="textSecondary">{t('history.fitness.noRecentActivities')}</AppText>
-)}
-{hasActivities && !isLoadMissing && <FormAdvice day={days[todayIndex]} />}
+        <AppText variant="caption" color="textSecondary">
+          {t('history.fitness.noRecentActivities')}
+        </AppText>
+      )}
+      {hasActivities && !isLoadMissing && <FormAdvice day={days[todayIndex]} />}
       {isLoadMissing && (
         <Notice
           title={t('history.fitness.noLoadTitle')}
           message={t('history.fitness.noLoad', { context })}
-          action={{ label: t('history.fitness.openSettings'), onPress: () => navigation.navigate('Settings') }}
+          action={{
+            label: t('history.fitness.openSettings'),
+            onPress: () => navigation.navigate('Settings'),
+          }}
         />
       )}
     </Card>

@@ -64,7 +64,10 @@ export function FitnessChart({
       selectedIndex={selectedIndex}
       onSelect={onSelect}
       xLabels={[
-        ...X_LABEL_INDEXES.map((index) => ({ index, text: format(parseISO(days[index].date), 'd MMM') })),
+        ...X_LABEL_INDEXES.map((index) => ({
+          index,
+          text: format(parseISO(days[index].date), 'd MMM'),
+        })),
         { index: lastIndex, text: t('components.today') },
       ]}
       label={summary}
@@ -103,5 +106,10 @@ export function FitnessChart({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  provisional: { position: 'absolute', top: 0, bottom: 0, backgroundColor: getTint(colors.text, 0.05) },
+  provisional: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: getTint(colors.text, 0.05),
+  },
 }));

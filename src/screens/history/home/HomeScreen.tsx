@@ -29,7 +29,7 @@ function HomeContent({ rows, recentActivities }: TrainingOverview): ReactElement
   return (
     <>
       <SyncProgress />
-<FitnessCard rows={rows} today={today} hasActivities />
+      <FitnessCard rows={rows} today={today} hasActivities />
       <WeekCard rows={rows} today={today} />
       <NewMedals today={today} />
       <RecentActivities activities={recentActivities} />
@@ -40,10 +40,16 @@ function HomeContent({ rows, recentActivities }: TrainingOverview): ReactElement
 export function HomeScreen(): ReactElement {
   const overview = useResource(trainingOverviewStore);
   return (
-    <Screen header={<HomeHeader />} onRefresh={overview.refresh} isRefreshing={overview.isRefreshing}>
+    <Screen
+      header={<HomeHeader />}
+      onRefresh={overview.refresh}
+      isRefreshing={overview.isRefreshing}
+    >
       <Greeting />
       {overview.status === 'loading' && <HomeSkeleton />}
-      {overview.status === 'error' && <ErrorState error={overview.error} onRetry={overview.refresh} />}
+      {overview.status === 'error' && (
+        <ErrorState error={overview.error} onRetry={overview.refresh} />
+      )}
       {overview.status === 'ready' && <HomeContent {...overview.data} />}
     </Screen>
   );

@@ -39,12 +39,23 @@ export function WeekBars({ rows, weekStart, today }: WeekBarsProps): ReactElemen
     .join(', ');
 
   return (
-    <View accessible role="img" aria-label={t('history.week.chartLabel', { days: summary })} style={styles.days}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('history.week.chartLabel', { days: summary })}
+      style={styles.days}
+    >
       {days.map(({ date, movingSec, lastWeekSec }) => (
         <View key={date} style={styles.day}>
           <View style={styles.bars}>
             <View style={[styles.bar, { height: getHeight(lastWeekSec) }]} />
-            <View style={[styles.bar, movingSec > 0 && styles.currentBar, { height: getHeight(movingSec) }]} />
+            <View
+              style={[
+                styles.bar,
+                movingSec > 0 && styles.currentBar,
+                { height: getHeight(movingSec) },
+              ]}
+            />
           </View>
           <AppText
             variant="caption"

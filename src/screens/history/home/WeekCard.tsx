@@ -33,9 +33,20 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
   const lastWeekRows = selectWeek(addLocalDays(weekStart, -daysInWeek));
 
   const stats: { label: string; formatTotal: (totals: ActivityTotals) => string }[] = [
-    { label: t('history.week.distance'), formatTotal: ({ distanceM }) => formatDistance(distanceM, distanceM >= 100_000 || distanceM === 0 ? 0 : 1).text },
-    { label: t('history.week.time'), formatTotal: ({ movingSec }) => (movingSec > 0 ? formatDuration(movingSec) : t('history.week.noTime')) },
-    { label: t('history.week.climbing'), formatTotal: ({ elevGainM }) => formatHeight(elevGainM).text },
+    {
+      label: t('history.week.distance'),
+      formatTotal: ({ distanceM }) =>
+        formatDistance(distanceM, distanceM >= 100_000 || distanceM === 0 ? 0 : 1).text,
+    },
+    {
+      label: t('history.week.time'),
+      formatTotal: ({ movingSec }) =>
+        movingSec > 0 ? formatDuration(movingSec) : t('history.week.noTime'),
+    },
+    {
+      label: t('history.week.climbing'),
+      formatTotal: ({ elevGainM }) => formatHeight(elevGainM).text,
+    },
   ];
 
   return (
@@ -55,7 +66,12 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
           const value = formatTotal(computeTotals(thisWeekRows));
           const lastValue = formatTotal(computeTotals(lastWeekRows));
           return (
-            <View key={label} accessible aria-label={t('history.week.statLabel', { label, value, lastValue })} style={styles.stat}>
+            <View
+              key={label}
+              accessible
+              aria-label={t('history.week.statLabel', { label, value, lastValue })}
+              style={styles.stat}
+            >
               <AppText variant="caption" color="textSecondary">
                 {label}
               </AppText>

@@ -34,7 +34,10 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
 
   return (
     <Card padding="compact">
-      <HeroFigure value={String(medals.length)} label={t('history.medals.total', { count: medals.length })} />
+      <HeroFigure
+        value={String(medals.length)}
+        label={t('history.medals.total', { count: medals.length })}
+      />
       <View style={styles.kinds}>
         {tallies.map(({ kind, label, count }) => (
           <Touchable
@@ -59,6 +62,12 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   kinds: { flexDirection: 'row' },
-  kind: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.md, borderRadius: radii.input },
+  kind: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.input,
+  },
   selectedKind: { backgroundColor: getTint(colors.primary, 0.14) },
 }));

@@ -30,7 +30,11 @@ function MedalList({ medals }: { medals: Medal[] }): ReactElement {
       keyExtractor={(group) => group.activityId}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
-        <MedalTally medals={medals} selectedKind={isFiltered ? selectedKind : null} onSelectKind={setSelectedKind} />
+        <MedalTally
+          medals={medals}
+          selectedKind={isFiltered ? selectedKind : null}
+          onSelectKind={setSelectedKind}
+        />
       }
       renderItem={({ item }) => (
         <MedalCard

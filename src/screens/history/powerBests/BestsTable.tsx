@@ -31,11 +31,18 @@ function BestTile({ period, durationSec, best, unit }: BestTileProps): ReactElem
   const { colors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
-  const names = { period: t(`history.powerBests.${period}`), duration: formatEffortDuration(durationSec) };
+  const names = {
+    period: t(`history.powerBests.${period}`),
+    duration: formatEffortDuration(durationSec),
+  };
 
   if (!best) {
     return (
-      <View accessible aria-label={t('history.powerBests.missingLabel', names)} style={[styles.tile, styles.missingTile]}>
+      <View
+        accessible
+        aria-label={t('history.powerBests.missingLabel', names)}
+        style={[styles.tile, styles.missingTile]}
+      >
         <Icon name="lock-closed" size={13} color={colors.textTertiary} />
         <AppText variant="caption" color="textTertiary">
           {t('history.powerBests.notYet')}
@@ -112,7 +119,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   duration: { width: 54, alignSelf: 'center' },
   heading: { flex: 1, paddingLeft: 10 },
-  tile: { flex: 1, minHeight: 57, paddingHorizontal: 10, paddingVertical: spacing.sm, borderRadius: radii.input },
+  tile: {
+    flex: 1,
+    minHeight: 57,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
   allTime: { backgroundColor: colors.inset },
   recent: { backgroundColor: getTint(colors.metric.power) },
   missingTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -12,7 +12,9 @@ export function FtpOffer({ ftpW, best }: FtpSuggestion): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatPower } = useFormatters();
   const currentFtpW = useUser().ftpW;
-  const acceptance = useAction(acceptSuggestedFtp, { successMessage: t('history.powerBests.ftpSaved') });
+  const acceptance = useAction(acceptSuggestedFtp, {
+    successMessage: t('history.powerBests.ftpSaved'),
+  });
   const values = {
     best: formatPower(best.watts).text,
     date: formatDate(best.localDate),

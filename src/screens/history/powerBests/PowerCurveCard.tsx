@@ -22,7 +22,11 @@ interface PowerCurveCardProps {
   unit: PowerUnit;
 }
 
-export function PowerCurveCard({ allTimeCurve, recentCurve, unit }: PowerCurveCardProps): ReactElement {
+export function PowerCurveCard({
+  allTimeCurve,
+  recentCurve,
+  unit,
+}: PowerCurveCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [selectedSec, setSelectedSec] = useState(FTP_TEST_DURATION_SEC);
@@ -45,7 +49,10 @@ export function PowerCurveCard({ allTimeCurve, recentCurve, unit }: PowerCurveCa
   );
 
   return (
-    <Card title={t('history.powerBests.curveTitle')} trailing={<Tag icon="stopwatch-outline" tone="neutral" label={duration} />}>
+    <Card
+      title={t('history.powerBests.curveTitle')}
+      trailing={<Tag icon="stopwatch-outline" tone="neutral" label={duration} />}
+    >
       <StatGrid
         columnCount={2}
         size="large"
@@ -60,7 +67,11 @@ export function PowerCurveCard({ allTimeCurve, recentCurve, unit }: PowerCurveCa
         onSelect={(index) => setSelectedSec(allTimeCurve[index].durationSec)}
         xLabels={xLabels}
         label={t('history.powerBests.curveTitle')}
-        valueText={t('history.powerBests.pointValue', { duration, allTime: allTime.text, recent: recent.text })}
+        valueText={t('history.powerBests.pointValue', {
+          duration,
+          allTime: allTime.text,
+          recent: recent.text,
+        })}
       >
         {(width) => (
           <TwoLinePlot

@@ -6,7 +6,10 @@ import { i18n } from '../../../i18n';
 export const POWER_UNITS = ['watts', 'wattsPerKg'] as const;
 export type PowerUnit = (typeof POWER_UNITS)[number];
 
-export function formatPowerIn(unit: PowerUnit, power: Record<PowerUnit, number> | undefined): Quantity {
+export function formatPowerIn(
+  unit: PowerUnit,
+  power: Record<PowerUnit, number> | undefined,
+): Quantity {
   const value = power?.[unit] ?? null;
   return unit === 'watts'
     ? formatPower(value)

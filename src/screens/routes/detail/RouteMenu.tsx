@@ -25,14 +25,27 @@ export function RouteMenu({ route }: { route: Route }): ReactElement {
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label={t('routes.detail.more')} onPress={() => setOpenLayer('menu')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('routes.detail.more')}
+        onPress={() => setOpenLayer('menu')}
+      />
       <ActionSheet
         isVisible={openLayer === 'menu'}
         title={route.name}
         onClose={closeLayer}
         actions={[
-          { icon: 'text-outline', label: t('routes.detail.rename'), onPress: () => setOpenLayer('rename') },
-          { icon: 'trash-outline', label: t('common.delete'), isDestructive: true, onPress: () => setOpenLayer('delete') },
+          {
+            icon: 'text-outline',
+            label: t('routes.detail.rename'),
+            onPress: () => setOpenLayer('rename'),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: () => setOpenLayer('delete'),
+          },
         ]}
       />
       <PromptDialog

@@ -27,6 +27,12 @@ export function FreeRouteUsage({ routeCount }: { routeCount: number }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+  },
   text: { flex: 1 },
 });

@@ -56,13 +56,18 @@ export function RoutesScreen(): ReactElement {
         data={routes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <RouteCard route={item} onPress={() => navigation.navigate('RouteDetail', { routeId: item.id })} />
+          <RouteCard
+            route={item}
+            onPress={() => navigation.navigate('RouteDetail', { routeId: item.id })}
+          />
         )}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={
           isFreeUser && routes.length > 0 ? <FreeRouteUsage routeCount={routes.length} /> : null
         }
-        refreshControl={<PullToRefresh refreshing={routeList.isRefreshing} onRefresh={routeList.refresh} />}
+        refreshControl={
+          <PullToRefresh refreshing={routeList.isRefreshing} onRefresh={routeList.refresh} />
+        }
         contentContainerStyle={[LIST_CONTENT_STYLE, styles.list]}
       />
     </Screen>

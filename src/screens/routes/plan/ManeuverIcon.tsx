@@ -46,5 +46,12 @@ export function ManeuverIcon({ maneuver }: { maneuver: Maneuver }): ReactElement
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  disc: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.inset },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.inset,
+  },
 }));

@@ -26,5 +26,10 @@ export function MapCredit({ style }: { style?: StyleProp<ViewStyle> }): ReactEle
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
-  credit: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: radii.tag, backgroundColor: colors.card },
+  credit: {
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: radii.tag,
+    backgroundColor: colors.card,
+  },
 }));

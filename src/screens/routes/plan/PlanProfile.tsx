@@ -22,7 +22,8 @@ interface PlanProfileProps {
 function computeGradePct({ distanceM, altM }: RouteProfile, centerM: number): number {
   const startM = Math.max(0, centerM - GRADE_WINDOW_M / 2);
   const endM = Math.min(distanceM[distanceM.length - 1], centerM + GRADE_WINDOW_M / 2);
-  const riseM = interpolateSeries(distanceM, altM, endM) - interpolateSeries(distanceM, altM, startM);
+  const riseM =
+    interpolateSeries(distanceM, altM, endM) - interpolateSeries(distanceM, altM, startM);
   return (riseM / (endM - startM)) * 100;
 }
 

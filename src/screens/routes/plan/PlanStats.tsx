@@ -15,7 +15,10 @@ export function PlanStats({ plan, sport }: { plan: RoutePlan; sport: Sport }): R
       stats={[
         { label: t('routes.plan.distance'), ...formatDistance(plan.distanceM) },
         { label: t('routes.plan.ascent'), ...formatHeight(plan.elevGainM) },
-        { label: t('routes.plan.duration'), value: formatDuration(estimateDurationSec(plan, sport)) },
+        {
+          label: t('routes.plan.duration'),
+          value: formatDuration(estimateDurationSec(plan, sport)),
+        },
       ]}
     />
   );

@@ -7,7 +7,9 @@ import { RADII } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
 export function getSurfaceColor(colors: Palette, surface: Surface): string {
-  return { road: colors.medal.silver, gravel: colors.medal.bronze, trail: colors.map.start }[surface];
+  return { road: colors.medal.silver, gravel: colors.medal.bronze, trail: colors.map.start }[
+    surface
+  ];
 }
 
 interface SurfaceBarProps {
@@ -23,7 +25,10 @@ export function SurfaceBar({ breakdown, height }: SurfaceBarProps): ReactElement
       {SURFACES.filter((surface) => breakdown[surface] > 0).map((surface) => (
         <View
           key={surface}
-          style={[styles.part, { flex: breakdown[surface], backgroundColor: getSurfaceColor(colors, surface) }]}
+          style={[
+            styles.part,
+            { flex: breakdown[surface], backgroundColor: getSurfaceColor(colors, surface) },
+          ]}
         />
       ))}
     </View>

@@ -17,7 +17,13 @@ function formatShare(fraction: number): string {
   return fraction < 0.005 ? '<1%' : `${Math.round(fraction * 100)}%`;
 }
 
-export function SurfaceBreakdown({ plan, view }: { plan: RoutePlan; view: PlanView }): ReactElement {
+export function SurfaceBreakdown({
+  plan,
+  view,
+}: {
+  plan: RoutePlan;
+  view: PlanView;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -43,7 +49,9 @@ export function SurfaceBreakdown({ plan, view }: { plan: RoutePlan; view: PlanVi
               style={[styles.tile, isSelected && styles.selectedTile]}
             >
               <View style={styles.nameRow}>
-                <View style={[styles.swatch, { backgroundColor: getSurfaceColor(colors, surface) }]} />
+                <View
+                  style={[styles.swatch, { backgroundColor: getSurfaceColor(colors, surface) }]}
+                />
                 <AppText variant="label">{name}</AppText>
               </View>
               <AppText variant="figure">{share}</AppText>

@@ -41,7 +41,9 @@ export function PlannerSheet(props: PlannerSheetProps): ReactElement {
     return (
       <View style={styles.message}>
         {state.status === 'idle' && <PlanHint hasStart={request.waypoints.length > 0} />}
-        {state.status === 'error' && <PlanError error={state.error} view={view} onRetry={onRetry} />}
+        {state.status === 'error' && (
+          <PlanError error={state.error} view={view} onRetry={onRetry} />
+        )}
         {state.status === 'planning' && (
           <Skeleton style={styles.section}>
             <SkeletonBlock height={60} />
@@ -61,11 +63,20 @@ export function PlannerSheet(props: PlannerSheetProps): ReactElement {
     <>
       <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.section}>
-          <Touchable aria-label={toggleLabel} aria-expanded={isExpanded} onPress={() => onExpandedChange(!isExpanded)} style={styles.toggle}>
+          <Touchable
+            aria-label={toggleLabel}
+            aria-expanded={isExpanded}
+            onPress={() => onExpandedChange(!isExpanded)}
+            style={styles.toggle}
+          >
             {isPlanning ? (
               <ActivityIndicator size="small" color={colors.primary} />
             ) : (
-              <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} size={16} color={colors.textSecondary} />
+              <Icon
+                name={isExpanded ? 'chevron-down' : 'chevron-up'}
+                size={16}
+                color={colors.textSecondary}
+              />
             )}
             <AppText variant="label" color="textSecondary">
               {isPlanning ? t('routes.planner.planning') : toggleLabel}
@@ -88,5 +99,12 @@ export function PlannerSheet(props: PlannerSheetProps): ReactElement {
 const useStyles = createThemedStyles(({ spacing }) => ({
   message: { paddingTop: spacing.xl },
   section: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  toggle: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.xs, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  toggle: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginBottom: -spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
 }));

@@ -25,7 +25,10 @@ interface PlannerToolsProps {
   dispatch: (action: DraftAction) => void;
 }
 
-export function PlannerTools({ draft: { request, undoStack }, dispatch }: PlannerToolsProps): ReactElement {
+export function PlannerTools({
+  draft: { request, undoStack },
+  dispatch,
+}: PlannerToolsProps): ReactElement {
   const { t } = useTranslation();
   const canCloseLoop = isRoutable(request) && !isLoop(request) && canAddWaypoint(request);
   const tools: Tool[] = [
@@ -56,5 +59,12 @@ export function PlannerTools({ draft: { request, undoStack }, dispatch }: Planne
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', marginHorizontal: -SPACING.md, marginVertical: -SPACING.xs },
-  tool: { flexGrow: 1, flexBasis: 'auto', minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs },
+  tool: {
+    flexGrow: 1,
+    flexBasis: 'auto',
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+  },
 });
