@@ -16,6 +16,7 @@ const STORES = { regex: '/(stores|hooks)/', message: 'Services are stateless.' }
 const VIEWS = { regex: '/(screens|components|navigation)/', message: 'Imports run one way.' };
 const SCREENS = { regex: '/screens/', message: 'Shared code cannot depend on a screen.' };
 const APP = { regex: '^(react|expo|@react)|^(\\.\\./)+src/', message: 'App only.' };
+const DATE_FNS_INDEX = { regex: '^date-fns$', message: 'Import each function from its subpath.' };
 const IO = { regex: '^(node:|firebase)', message: 'core performs no I/O.' };
 
 function restrictImports(files, patterns) {
@@ -23,7 +24,10 @@ function restrictImports(files, patterns) {
     files,
     ignores: TEST_FILES,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [TOOLING, ...patterns] }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { patterns: [TOOLING, DATE_FNS_INDEX, ...patterns] },
+      ],
     },
   };
 }

@@ -1,13 +1,11 @@
 import { addLocalDays, getDeviceDate } from '@tornante/core/time/localDate';
-import {
-  addMinutes,
-  differenceInDays,
-  differenceInMinutes,
-  format,
-  formatDistanceStrict,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '.';
 

@@ -1,7 +1,7 @@
 import type { DeletionRequest } from '@tornante/core/account/deletionRequest';
 import { getDocumentPath, getUserPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
 import type { User } from '@tornante/core/users/user';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Transaction } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 

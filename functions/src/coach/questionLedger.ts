@@ -2,7 +2,7 @@ import { ASK_COACH } from '@tornante/core/coach/coachCallables';
 import { countQuestion, refundQuestion, type CoachUsage } from '@tornante/core/coach/coachQuota';
 import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
 import type { User } from '@tornante/core/users/user';
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readCoachCounter } from '../account/deletion';

@@ -5,7 +5,7 @@ import { buildChatMessages } from '@tornante/core/coach/coachPrompt';
 import { computeCoachQuota } from '@tornante/core/coach/coachQuota';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import { isPremium, type User } from '@tornante/core/users/user';
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 
 import { readDocument } from '../common/documents';

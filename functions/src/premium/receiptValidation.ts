@@ -1,6 +1,7 @@
 import { AppError } from '@tornante/core/api/AppError';
 import type { BillingStore, Receipt, ReceiptStatus } from '@tornante/core/premium/premiumCallables';
-import { addHours, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 
 import type { UserIdentity } from '../common/users';
 import { getAccountToken } from './accountToken';

@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@tornante/core/api/AppError';
 import type { BillingStore } from '@tornante/core/premium/premiumCallables';
-import { addHours, differenceInDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 

@@ -3,7 +3,7 @@ import { SOURCE_PROVIDERS, type SourceProvider } from '@tornante/core/history/ac
 import type { AuthorizationResponse } from '@tornante/core/sources/sourceCallables';
 import { EMPTY_SYNC_COUNTS, type SourceLink } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 
 import { queryActivities } from '../activities/activityDocuments';
 import { readDocument, readDocuments } from '../common/documents';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { AppError } from '@tornante/core/api/AppError';
 import type { SourceProvider } from '@tornante/core/history/activity';
 import { getDocumentPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { deleteDocuments, readDocument } from '../common/documents';

@@ -1,5 +1,5 @@
 import type { Activity } from '@tornante/core/history/activity';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { i18n } from '../../i18n';
 

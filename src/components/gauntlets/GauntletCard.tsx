@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { getGauntletStatus, type Gauntlet } from '@tornante/core/races/gauntlet';
 import { formatClock } from '@tornante/core/units/numberFormat';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

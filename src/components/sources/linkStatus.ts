@@ -1,6 +1,6 @@
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
 import { formatNumber } from '@tornante/core/units/numberFormat';
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { i18n } from '../../i18n';
 import { formatRelativeTime, formatTime } from '../../i18n/dateFormat';

@@ -1,6 +1,6 @@
 import { normalizeSamples, type RawSample } from '@tornante/core/imports/normalizeSamples';
 import type { Recording } from '@tornante/core/imports/recording';
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 
 import { externalInstantSchema, parseValue } from './httpRequests';

@@ -1,5 +1,5 @@
 import type { Recording } from '@tornante/core/imports/recording';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { z } from 'zod';
 
 import type { SourceConfig } from '../sourceConfig';

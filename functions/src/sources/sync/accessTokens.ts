@@ -1,4 +1,5 @@
-import { isPast, subMinutes } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import type { AccessTokenRunner, SourceClient } from '../clients/sourceClient';
 import { isSourceError } from '../clients/SourceError';

@@ -1,6 +1,6 @@
 import type { Recording } from '@tornante/core/imports/recording';
 import type { SyncCounts } from '@tornante/core/sources/sourceLink';
-import { logger } from 'firebase-functions';
+import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 
 import { storeRecordings } from '../../activities/storeRecordings';

@@ -1,4 +1,5 @@
-import { isPast, subDays } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
+import { subDays } from 'date-fns/subDays';
 
 import type { ActivityPage, ListedActivity, SourceClient } from '../clients/sourceClient';
 import type { SyncState } from '../sourceDocuments';

@@ -1,6 +1,6 @@
 import { hasErrorCode } from '@tornante/core/api/AppError';
-import { addSeconds } from 'date-fns';
-import { logger } from 'firebase-functions';
+import { addSeconds } from 'date-fns/addSeconds';
+import * as logger from 'firebase-functions/logger';
 
 import { readUser } from '../../common/users';
 import { finishHistoryImport } from '../../history/historyVersion';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { SourceProvider } from '@tornante/core/history/activity';
 import { EMPTY_SYNC_COUNTS } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 
 import { runUserTransaction } from '../../common/users';
 import {

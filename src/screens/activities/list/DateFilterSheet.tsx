@@ -1,5 +1,5 @@
 import { getDeviceDate } from '@tornante/core/time/localDate';
-import { subMonths } from 'date-fns';
+import { subMonths } from 'date-fns/subMonths';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,6 +1,7 @@
 import type { FitnessDay } from '@tornante/core/history/fitness';
 import type { LocalDate } from '@tornante/core/time/localDate';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

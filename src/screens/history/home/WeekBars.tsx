@@ -1,7 +1,8 @@
 import { computeTotals, type TrainingRow } from '@tornante/core/history/summaryRow';
 import { addLocalDays, type LocalDate } from '@tornante/core/time/localDate';
 import { formatDuration } from '@tornante/core/units/numberFormat';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { daysInWeek } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -5,7 +5,8 @@ import {
 } from '@tornante/core/races/gauntlet';
 import { findWindowProblem } from '@tornante/core/races/raceCallables';
 import type { Segment } from '@tornante/core/segments/segment';
-import { isSameDay, startOfDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

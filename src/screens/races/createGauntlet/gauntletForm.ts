@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { GauntletWindow } from '@tornante/core/races/gauntlet';
 import { gauntletNameSchema } from '@tornante/core/races/raceCallables';
-import { addDays, endOfDay, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
