@@ -2,6 +2,7 @@ import type {
   ImportedActivity,
   ImportFileResponse,
 } from '@tornante/core/history/activityCallables';
+import { assertByteCount, MAX_UPLOAD_BYTES } from '@tornante/core/imports/importLimits';
 import type { User } from '@tornante/core/users/user';
 
 import { storeRecordings } from './storeRecordings';
@@ -10,6 +11,7 @@ export async function importFile(
   user: User,
   { contentBase64, timeZone }: { contentBase64: string; timeZone: string },
 ): Promise<ImportFileResponse> {
+  assertByteCount(Buffer.byteLength(contentBase64, 'base64'), MAX_UPLOAD_BYTES);
   const { decodeActivityFile } = await import('@tornante/core/imports/decodeActivityFile');
   const recordings = decodeActivityFile(Buffer.from(contentBase64, 'base64'));
   const items = recordings.map((recording) => ({ recording }));

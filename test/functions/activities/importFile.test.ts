@@ -66,3 +66,13 @@ test('an unknown time zone is an invalid request', async () => {
     code: 'invalidRequest',
   });
 });
+
+test('an upload over 20 MB is refused with the limit, even as plain XML', async () => {
+  const user = await createTestUser();
+  const bytes = Buffer.from('<gpx></gpx>'.padEnd(20 * 1024 * 1024 + 1));
+
+  await expect(importFileBytes(user, 'large.gpx', bytes)).rejects.toMatchObject({
+    code: 'fileTooLarge',
+    parameters: { limitMb: 20 },
+  });
+});
