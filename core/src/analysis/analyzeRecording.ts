@@ -95,7 +95,7 @@ export function analyzeRecording(
   const isCropped = stream.tSec.length < recording.stream.tSec.length;
 
   const durationsSec = computeSampleDurationsSec(stream);
-  const summarizeRange = createRangeSummarizer(stream);
+  const summarizeRange = createRangeSummarizer(stream, durationsSec);
   const summary = summarizeRange(0, stream.tSec.length - 1);
   const totals = selectTotals(
     isCropped ? NO_DEVICE_TOTALS : recording.deviceTotals,

@@ -38,7 +38,8 @@ function getGradePct(profileM: Float64Array, stretch: Stretch): number {
 
 /** The stretches within `bounds` from a minimum to a maximum of altitude − grade × distance. */
 function scanStretches(profileM: Float64Array, bounds: Stretch, gradePct: number): Stretch[] {
-  const getExcessM = (step: number) => profileM[step] - (gradePct / 100) * step * PROFILE_STEP_M;
+  const stepRiseM = (gradePct / 100) * PROFILE_STEP_M;
+  const getExcessM = (step: number) => profileM[step] - stepRiseM * step;
   const stretches: Stretch[] = [];
   let start = bounds.start;
   let end = start;

@@ -50,8 +50,10 @@ function computeNetChange(values: Float64Array | null, range: IndexRange): numbe
 }
 
 /** Does the work for the whole stream once, so that each range costs only its own length. */
-export function createRangeSummarizer(stream: Stream): RangeSummarizer {
-  const durationsSec = computeSampleDurationsSec(stream);
+export function createRangeSummarizer(
+  stream: Stream,
+  durationsSec = computeSampleDurationsSec(stream),
+): RangeSummarizer {
   const powerDurationsSec = computePowerDurationsSec(stream.tSec, durationsSec);
   const gainsM = computeSampleGainsM(stream);
   return (startIdx, endIdx) => {

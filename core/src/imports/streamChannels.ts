@@ -47,7 +47,10 @@ export function listPresentIndexes(values: Float64Array): number[] {
   return indexes;
 }
 
+/** The values at the ascending `indexes`, for reading only: consecutive ones are not copied. */
 export function selectValues(values: Float64Array, indexes: number[]): Float64Array {
+  const endIndex = indexes[0] + indexes.length;
+  if (indexes[indexes.length - 1] === endIndex - 1) return values.subarray(indexes[0], endIndex);
   const selected = new Float64Array(indexes.length);
   for (let position = 0; position < indexes.length; position++) {
     selected[position] = values[indexes[position]];
