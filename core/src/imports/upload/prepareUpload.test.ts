@@ -115,3 +115,48 @@ describe('a zip archive', () => {
     );
   });
 });
+
+// fflate cannot write ZIP64, so these archives come from two other writers.
+describe('a ZIP64 archive', () => {
+  test('yields a file whose size is in the extra field', async () => {
+    // Info-ZIP: zip -X -fz archive.zip b.gpx
+    const archive = Buffer.from(
+      `UEsDBC0AAAAIAOE9Kl5sNjlb//////////8FABQAYi5ncHgBABAAlwAAAAAAAAAUAAAAAAAAALNJL6iwK05Nzs9LURgU
+       lI0+yEUAUEsBAh4DLQAAAAgA4T0qXmw2OVsUAAAA/////wUADAAAAAAAAQAAAKSBAAAAAGIuZ3B4AQAIAJcAAAAAAAAA
+       UEsGBiwAAAAAAAAAHgMtAAAAAAAAAAAAAQAAAAAAAAABAAAAAAAAAD8AAAAAAAAASwAAAAAAAABQSwYHAAAAAIoAAAAA
+       AAAAAQAAAFBLBQYAAAAAAQABAD8AAAD/////AAA=`,
+      'base64',
+    );
+
+    const uploads = await prepareBytes(archive);
+
+    expect(String(gunzipSync(uploads['b.gpx']))).toBe(`<gpx>${'second '.repeat(20)}</gpx>`);
+  });
+
+  test('yields a file at an offset beyond 4 GiB', async () => {
+    // Python's zipfile: the bytes before and after the content of v.mp4, which is 4 GiB of zeros.
+    const head = Buffer.from(
+      'UEsDBC0AAAAAAAAAIQCN7wLS//////////8FABQAdi5tcDQBABAAAAAAAAEAAAAAAAAAAQAAAA==',
+      'base64',
+    );
+    const tail = Buffer.from(
+      `UEsDBBQAAAAIAAAAIQBXq9//FgAAABYAAAAFAAAAYS5ncHizSS+osEtMK0ktUjBRcM90stEHCQAAUEsBAi0DLQAAAAAA
+       AAAhAI3vAtL//////////wUAFAAAAAAAAAAAAIABAAAAAHYubXA0AQAQAAAAAAABAAAAAAAAAAEAAABQSwECLQMtAAAA
+       CAAAACEAV6vf/xYAAAAWAAAABQAMAAAAAAAAAAAAgAH/////YS5ncHgBAAgANwAAAAEAAABQSwYGLAAAAAAAAAAtAC0A
+       AAAAAAAAAAACAAAAAAAAAAIAAAAAAAAAhgAAAAAAAABwAAAAAQAAAFBLBgcAAAAA9gAAAAEAAAABAAAAUEsFBgAAAAAC
+       AAIAhgAAAP////8AAA==`,
+      'base64',
+    );
+    const tailOffset = head.length + 2 ** 32;
+    const readByte = (offset: number) => head[offset] ?? tail[offset - tailOffset] ?? 0;
+    const archive = createCandidate({
+      byteCount: tailOffset + tail.length,
+      readBytes: async (offset, length) =>
+        Uint8Array.from({ length }, (_, index) => readByte(offset + index)),
+    });
+
+    const uploads = await collectUploads(archive);
+
+    expect(String(gunzipSync(uploads['a.gpx']))).toBe('<gpx>after 4 GiB</gpx>');
+  });
+});
