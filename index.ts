@@ -5,6 +5,7 @@ import type { Adapters } from './src/adapters/adapters';
 import { createAuthSessionSignIn } from './src/adapters/authSessionSignIn';
 import { unavailableBilling } from './src/adapters/billing';
 import { deviceAdapters } from './src/adapters/deviceAdapters';
+import { createBrowserLegalPages } from './src/adapters/legalPages';
 import { App } from './src/App';
 import { getFirebaseOptions, readEnvironment } from './src/config/environment';
 import { getSocialSignInConfig } from './src/config/socialSignInConfig';
@@ -19,6 +20,10 @@ const adapters: Adapters = {
   ...deviceAdapters,
   billing: unavailableBilling,
   crashReporter: callableCrashReporter,
+  legalPages: createBrowserLegalPages({
+    terms: environment.EXPO_PUBLIC_TERMS_URL,
+    privacyPolicy: environment.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+  }),
   socialSignIn: createAuthSessionSignIn(getSocialSignInConfig(environment)),
 };
 

@@ -4,6 +4,7 @@ import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FilePicker } from './filePicker';
 import type { FileSharing } from './fileSharing';
+import type { LegalPages } from './legalPages';
 import type { LocationProvider } from './location';
 import type { MapViewProps } from './mapView';
 import type { NetworkStatus } from './networkStatus';
@@ -18,6 +19,7 @@ export interface Adapters {
   crashReporter: CrashReporter;
   filePicker: FilePicker;
   fileSharing: FileSharing;
+  legalPages: LegalPages;
   location: LocationProvider;
   networkStatus: NetworkStatus;
   socialSignIn: SocialSignIn;

@@ -7,6 +7,7 @@ const optionalText = z
   .string()
   .optional()
   .transform((value) => value || undefined);
+const optionalUrl = optionalText.pipe(z.url({ protocol: /^https$/ }).optional());
 
 const environmentSchema = z.object({
   EXPO_PUBLIC_FIREBASE_API_KEY: requiredText,
@@ -15,6 +16,8 @@ const environmentSchema = z.object({
   EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: optionalText,
   EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: optionalText,
   EXPO_PUBLIC_APPLE_SERVICES_ID: optionalText,
+  EXPO_PUBLIC_TERMS_URL: optionalUrl,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: optionalUrl,
 });
 
 export type Environment = z.output<typeof environmentSchema>;
@@ -28,6 +31,8 @@ export function readEnvironment(): Environment {
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
     EXPO_PUBLIC_APPLE_SERVICES_ID: process.env.EXPO_PUBLIC_APPLE_SERVICES_ID,
+    EXPO_PUBLIC_TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   });
   if (!result.success)
     throw new Error(`Invalid build environment:\n${z.prettifyError(result.error)}`);

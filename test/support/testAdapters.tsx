@@ -5,6 +5,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { createFakeBilling } from '../../dev/adapters/fakeBilling';
+import { fakeLegalPages } from '../../dev/adapters/fakeLegalPages';
 import { createFakeSocialSignIn } from '../../dev/adapters/fakeSocialSignIn';
 import type { Adapters } from '../../src/adapters/adapters';
 import type { SharedFile } from '../../src/adapters/fileSharing';
@@ -74,6 +75,7 @@ export function createTestDevice(isInitiallyConnected: boolean) {
         })),
     },
     fileSharing: { shareFile: async (file) => void sharedFiles.push(file) },
+    legalPages: { ...fakeLegalPages, openUrl: jest.fn().mockResolvedValue(undefined) },
     location: { getCurrentCoordinate: async () => null },
     networkStatus: {
       subscribe(onChange) {

@@ -5,6 +5,10 @@ export const account = {
   signOut: 'Sign out',
   loading: 'Loading Tornante',
   profileError: 'We couldn’t load your profile',
+  legal: {
+    title: { terms: 'Terms of use', privacyPolicy: 'Privacy policy' },
+    shortTitle: { terms: 'Terms', privacyPolicy: 'Privacy' },
+  },
   signIn: {
     tagline: 'Know your form. Own the climb.',
     email: 'E-mail',

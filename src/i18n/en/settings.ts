@@ -17,6 +17,7 @@ export const settings = {
     expired: 'Ended on {{date}}',
     free: 'You’re on the free plan',
   },
+  legal: 'Legal',
   account: 'Account',
   version: 'Tornante {{version}}',
   deletion: {

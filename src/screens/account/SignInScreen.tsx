@@ -8,6 +8,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { Wordmark } from '../../components/common/Wordmark';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { useAction } from '../../hooks/useAction';
 import { signInWithProvider } from '../../stores/signInActions';
 import { SPACING } from '../../theme/tokens';
@@ -58,6 +59,7 @@ export function SignInScreen(): ReactElement {
           }
           onPress={() => setMode(otherMode)}
         />
+        <LegalLinks />
       </View>
     </Screen>
   );

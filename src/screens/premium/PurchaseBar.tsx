@@ -1,15 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { PremiumOffer } from '../../adapters/billing';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
+import { LegalLinks } from '../../components/legal/LegalLinks';
 import { showToast } from '../../hooks/toasts';
 import { useAction } from '../../hooks/useAction';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useIsOffline } from '../../stores/networkStore';
 import { purchasePremium, restorePremium, type BillingOutcome } from '../../stores/premiumStore';
+import { SPACING } from '../../theme/tokens';
 
 type Result = { outcome: BillingOutcome } | { error: unknown };
 
@@ -72,14 +75,29 @@ export function PurchaseBar({ offer }: { offer: PremiumOffer }): ReactElement {
       <AppText variant="caption" color="textSecondary" align="center">
         {t('premium.renewal', { store: t(`premium.stores.${offer.store}`) })}
       </AppText>
-      <Button
-        variant="text"
-        size="small"
-        label={t('premium.restore')}
-        isLoading={restore.isPending}
-        isDisabled={isOffline || purchase.isPending}
-        onPress={restore.run}
-      />
+      <View style={styles.links}>
+        <Button
+          variant="text"
+          size="small"
+          label={t('premium.restore')}
+          isLoading={restore.isPending}
+          isDisabled={isOffline || purchase.isPending}
+          onPress={restore.run}
+          style={styles.restore}
+        />
+        <LegalLinks />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets are taller than their text, which would leave wide gaps around the row.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    marginVertical: -SPACING.sm,
+  },
+  restore: { paddingHorizontal: SPACING.sm },
+});

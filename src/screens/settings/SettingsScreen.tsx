@@ -15,6 +15,7 @@ import { useUser } from '../../stores/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { AccountSection } from './AccountSection';
 import { DisplaySection } from './DisplaySection';
+import { LegalSection } from './LegalSection';
 import { ProfileSection } from './ProfileSection';
 import { TrainingSection } from './TrainingSection';
 
@@ -53,6 +54,7 @@ export function SettingsScreen(): ReactElement {
       <LinkedSourcesSection />
       <PremiumSection />
       <DisplaySection />
+      <LegalSection />
       <AccountSection />
       <AppText variant="detail" color="textTertiary" align="center">
         {t('settings.version', { version: APP_VERSION })}

@@ -67,6 +67,14 @@ test('a change made offline is refused and not sent on reconnecting', async () =
   expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({ units: 'metric' });
 });
 
+test('Settings links to the privacy policy', async () => {
+  const { adapters } = await openSettings();
+
+  await pressControl('Privacy policy');
+
+  expect(adapters.legalPages.openUrl).toHaveBeenCalledWith('https://example.com/privacy');
+});
+
 test('signing out empties the offline cache', async () => {
   await openSettings();
 

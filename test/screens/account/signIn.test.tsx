@@ -65,6 +65,14 @@ test('a password reset sends a link to the address', async () => {
   );
 });
 
+test('Sign-in links only to the legal pages that have a URL', async () => {
+  const urls = { terms: undefined, privacyPolicy: 'https://example.com/privacy' };
+
+  await renderApp({ adapters: { legalPages: { urls, openUrl: jest.fn() } } });
+
+  expect(await screen.findByRole('link')).toHaveAccessibleName('Privacy policy');
+});
+
 test('onboarding stores a weight typed with a decimal comma', async () => {
   const { connection } = await renderApp();
   await signUpInApp();

@@ -14,8 +14,9 @@ function createBilling(options?: FakeBillingOptions) {
 }
 
 async function openPremium(billing: Billing, user?: LocalUser) {
-  await renderApp({ user: user ?? (await createTestUser()), adapters: { billing } });
+  const device = await renderApp({ user: user ?? (await createTestUser()), adapters: { billing } });
   await openScreen('Premium');
+  return device;
 }
 
 /** A purchase whose receipt has not reached the server. */
@@ -79,4 +80,12 @@ test('a build without a store adapter says that purchases are unavailable', asyn
   await openPremium(unavailableBilling);
 
   expect(await screen.findByText('Purchases are unavailable in this build')).toBeOnTheScreen();
+});
+
+test('the offer links to the terms of use', async () => {
+  const { adapters } = await openPremium(createBilling());
+
+  await pressControl('Terms of use', 'link');
+
+  expect(adapters.legalPages.openUrl).toHaveBeenCalledWith('https://example.com/terms');
 });
