@@ -4,6 +4,7 @@ import path from 'node:path';
 import { launchChromium, openPreviewPage } from './browser/chromium';
 import { runWithPreview } from './browser/previewServer';
 import { runScript } from './runScript';
+import { RESERVED_ID } from './screenshots/backendFaults';
 import { captureScene, SCREENSHOT_DIRECTORY } from './screenshots/captureScene';
 import type { Scene } from './screenshots/scene';
 
@@ -17,6 +18,10 @@ async function loadScenes(namePattern: RegExp): Promise<Scene[]> {
   return modules.flatMap(({ scenes }) => scenes).filter(({ name }) => namePattern.test(name));
 }
 
+function logUnexpectedCrash(message: string): void {
+  if (message.startsWith('Crash report') && !message.includes(RESERVED_ID)) console.error(message);
+}
+
 // Usage: npm run screenshots -- [SCENE_NAME_PATTERN]
 runScript(() =>
   runWithPreview(async (addresses) => {
@@ -25,10 +30,7 @@ runScript(() =>
     const browser = await launchChromium();
     const page = await openPreviewPage(browser, addresses);
     page.on('pageerror', (error) => console.error(error));
-    page.on(
-      'console',
-      (message) => message.text().startsWith('Crash report') && console.error(message.text()),
-    );
+    page.on('console', (message) => logUnexpectedCrash(message.text()));
 
     let failureCount = 0;
     for (const scene of await loadScenes(new RegExp(process.argv[2] ?? ''))) {

@@ -1,15 +1,19 @@
 import path from 'node:path';
 
-import type { Page, Route } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
 import { PHONE_VIEWPORT } from '../browser/chromium';
 import { PROJECT_DIRECTORY } from '../functionsBundle';
+import { runWithFailingBackend, runWithStalledBackend } from './backendFaults';
 import type { Scene, SceneContext } from './scene';
+import { runWithTextScale } from './textScale';
 
 export const SCREENSHOT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'artifacts/screenshots');
 const SMALL_VIEWPORT = { width: 320, height: 640 };
+const LARGE_TEXT_SCALE = 1.3;
 const ANIMATION_DURATION_MS = 400;
+const ERROR_RESPONSE_DURATION_MS = 1000;
 
 async function saveScreenshot(
   page: Page,
@@ -44,54 +48,57 @@ async function resetApp(page: Page, email: string | null): Promise<void> {
   await page.waitForFunction(() => window.previewControls.isNavigationReady());
 }
 
-/** Holds back every request to the backend until the returned function is called. */
-async function holdRequests({ page, addresses }: SceneContext): Promise<() => Promise<void>> {
-  const { firestore, functions } = addresses.ports;
-  const heldRoutes: Route[] = [];
-  const urlPattern = new RegExp(`:(${firestore}|${functions})/`);
-  let isHolding = true;
-  await page.route(urlPattern, (route) =>
-    isHolding ? void heldRoutes.push(route) : route.continue(),
-  );
-  return async () => {
-    isHolding = false;
-    // The page has already cancelled some of them.
-    await Promise.allSettled(heldRoutes.map((route) => route.continue()));
-    await page.unroute(urlPattern);
-  };
+async function openWithoutData(scene: Scene, context: SceneContext): Promise<void> {
+  await context.page.evaluate(() => window.previewControls.forgetData());
+  await scene.open?.(context);
 }
 
-async function captureLoadingAndError(scene: Scene, context: SceneContext): Promise<void> {
+async function captureServerError(scene: Scene, context: SceneContext): Promise<void> {
+  await runWithFailingBackend(context, async () => {
+    await openWithoutData(scene, context);
+    await context.page.waitForTimeout(ERROR_RESPONSE_DURATION_MS);
+    await saveBothThemes(context.page, `${scene.name}-error`);
+  });
+}
+
+async function captureLoadingAndUncached(scene: Scene, context: SceneContext): Promise<void> {
   const { page } = context;
-  const releaseRequests = await holdRequests(context);
-  try {
-    await page.evaluate(() => window.previewControls.forgetData());
-    await scene.open?.(context);
+  await runWithStalledBackend(context, async () => {
+    await openWithoutData(scene, context);
     await saveBothThemes(page, `${scene.name}-loading`);
     await setConnected(page, false);
-    await saveBothThemes(page, `${scene.name}-error`);
-  } finally {
-    await releaseRequests();
-  }
+    await saveBothThemes(page, `${scene.name}-offline-uncached`);
+  });
   await setConnected(page, true);
+}
+
+async function captureSizes({ name, fullHeight }: Scene, page: Page): Promise<void> {
+  if (fullHeight) {
+    await page.setViewportSize({ ...PHONE_VIEWPORT, height: fullHeight });
+    await saveBothThemes(page, `${name}-tall`);
+  }
+  await runWithTextScale(page, LARGE_TEXT_SCALE, () =>
+    saveScreenshot(page, `${name}-large-text`, 'dark'),
+  );
+  await page.setViewportSize({ ...SMALL_VIEWPORT, height: fullHeight ?? SMALL_VIEWPORT.height });
+  await saveScreenshot(page, `${name}-320`, 'light');
+  await page.setViewportSize(PHONE_VIEWPORT);
 }
 
 export async function captureScene(scene: Scene, context: SceneContext): Promise<void> {
   const { page } = context;
   await resetApp(page, scene.email);
-  if (scene.hasAllStates) await captureLoadingAndError(scene, context);
-  else await scene.open?.(context);
+  if (scene.hasAllStates) {
+    await captureServerError(scene, context);
+    await resetApp(page, scene.email);
+    await captureLoadingAndUncached(scene, context);
+  } else {
+    await scene.open?.(context);
+  }
   await scene.prepare(context);
   await saveBothThemes(page, scene.name);
-
-  if (scene.fullHeight) {
-    await page.setViewportSize({ ...PHONE_VIEWPORT, height: scene.fullHeight });
-    await saveBothThemes(page, `${scene.name}-tall`);
-  }
+  await captureSizes(scene, page);
   if (scene.hasAllStates) {
-    await page.setViewportSize(SMALL_VIEWPORT);
-    await saveScreenshot(page, `${scene.name}-320`, 'light');
-    await page.setViewportSize(PHONE_VIEWPORT);
     await setConnected(page, false);
     await saveBothThemes(page, `${scene.name}-offline`);
   }

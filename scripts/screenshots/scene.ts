@@ -9,7 +9,10 @@ export interface SceneContext {
   addresses: LocalAddresses;
 }
 
-/** One screen in one state. A `*.scenes.ts` file in this directory exports `scenes: Scene[]`. */
+/**
+ * One screen in one state, captured light, dark, 320 wide and with large text. A `*.scenes.ts` file
+ * in this directory exports `scenes: Scene[]`.
+ */
 export interface Scene {
   /** The prefix of the image files, such as `routes-empty`. */
   name: string;
@@ -19,7 +22,7 @@ export interface Scene {
   open?(context: SceneContext): Promise<unknown>;
   /** Waits for the content, and performs any further steps such as opening a sheet. */
   prepare(context: SceneContext): Promise<unknown>;
-  /** Also captures the screen while loading, failed, offline and 320 wide. */
+  /** Also captures the screen while loading, after a server error, and offline. */
   hasAllStates?: boolean;
   /** Also captures the screen on a page of this height, to show what lies below the fold. */
   fullHeight?: number;
