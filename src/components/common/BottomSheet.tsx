@@ -22,6 +22,8 @@ interface BottomSheetProps {
   onClose: () => void;
   /** Pinned below the scrolling content. */
   footer?: ReactNode;
+  /** When false, the children get no padding and scroll themselves: for a virtualized list. */
+  isScrollable?: boolean;
   children: ReactNode;
 }
 
@@ -37,6 +39,7 @@ function SheetPanel({
   title,
   onClose,
   footer,
+  isScrollable = true,
   children,
 }: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
@@ -68,9 +71,13 @@ function SheetPanel({
           </View>
         </View>
       </GestureDetector>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.listFrame}>{children}</View>
+      )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </Animated.View>
   );
@@ -100,5 +107,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   },
   title: { flex: 1, fontSize: 20, lineHeight: 26 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  listFrame: { flexShrink: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 }));
