@@ -20,7 +20,7 @@ test('acceptance 11: in airplane mode, Activities shows cached items under the b
   await pressTab('Activities');
 
   expect(await screen.findByRole('button', { name: /Morning ride/ })).toBeOnTheScreen();
-  expect(screen.getByText('You’re offline. Showing saved data.')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Saved data only.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sync' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Import a file' })).toBeDisabled();
 });

@@ -10,6 +10,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const BANNER_HEIGHT = 30;
+/** The text must fit `BANNER_HEIGHT`, on which the screens' keyboard offset depends. */
+const MAX_FONT_SCALE = 1.3;
 /** How far the banner moves the screens down. */
 export const OFFLINE_BANNER_OFFSET = BANNER_HEIGHT + 2 * SPACING.xs;
 
@@ -27,7 +29,13 @@ export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactEleme
     <View style={[styles.container, { paddingTop: top, marginBottom: -top }]}>
       <View accessible role="alert" aria-live="polite" style={styles.banner}>
         <Icon name="cloud-offline" size={14} color={colors.onStatus} />
-        <AppText variant="caption" color="onStatus" style={styles.text}>
+        <AppText
+          variant="caption"
+          color="onStatus"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {t('components.offlineBanner')}
         </AppText>
       </View>
@@ -38,7 +46,7 @@ export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactEleme
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   container: { zIndex: 1, backgroundColor: colors.page },
   banner: {
-    minHeight: BANNER_HEIGHT,
+    height: BANNER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,7 +4,7 @@ export const components = {
   endOfList: 'That’s everything',
   errorTitle: 'This didn’t load',
   offlineTitle: 'No connection',
-  offlineBanner: 'You’re offline. Showing saved data.',
+  offlineBanner: 'You’re offline. Saved data only.',
   requiredField: 'This can’t be empty.',
   today: 'Today',
   yesterday: 'Yesterday',

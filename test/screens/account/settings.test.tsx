@@ -62,7 +62,7 @@ test('a change made offline is refused and not sent on reconnecting', async () =
   setConnected(true);
 
   await waitFor(() =>
-    expect(screen.queryByText('You’re offline. Showing saved data.')).not.toBeOnTheScreen(),
+    expect(screen.queryByText('You’re offline. Saved data only.')).not.toBeOnTheScreen(),
   );
   expect(await readAsAdmin(getUserPath(user.uid))).toMatchObject({ units: 'metric' });
 });
