@@ -2,8 +2,10 @@ import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecordi
 import { detectClimbs } from './climbs';
 import { createRangeSummarizer } from './rangeSummary';
 
+type Section = [lengthM: number, gradePct: number];
+
 /** Rides the sections at 5 m/s and 280 W, between two flat kilometres. */
-function detectClimbsOf(...sections: [lengthM: number, gradePct: number][]) {
+function buildSectionsStream(...sections: Section[]) {
   const gradesPct = [[1000, 0], ...sections, [1000, 0]].flatMap(([lengthM, gradePct]) =>
     Array(lengthM).fill(gradePct),
   );
@@ -13,6 +15,11 @@ function detectClimbsOf(...sections: [lengthM: number, gradePct: number][]) {
     powerW: 280,
     gradePct: (distanceM) => gradesPct[distanceM] ?? 0,
   });
+  return stream;
+}
+
+function detectClimbsOf(...sections: Section[]) {
+  const stream = buildSectionsStream(...sections);
   return detectClimbs(stream, createRangeSummarizer(stream));
 }
 
@@ -50,6 +57,27 @@ test('a long gentle approach is not part of the climb', () => {
   expect(detectClimbsOf([3000, 2.2], [2000, 8])).toMatchObject([
     { startDistanceM: expect.closeTo(4000, -2) },
   ]);
+});
+
+test.each([
+  ['a wait at the foot', 199],
+  ['a rest at the summit', 401],
+])('%s is not part of the climb’s time', (_, stopIndex) => {
+  const stream = buildSectionsStream([1000, 8]);
+  stream.tSec = stream.tSec.map((timeSec, index) => timeSec + (index > stopIndex ? 600 : 0));
+
+  const [climb] = detectClimbs(stream, createRangeSummarizer(stream));
+
+  expect(climb.elapsedSec).toBeCloseTo(200, -2);
+});
+
+test('a climb that is walked very slowly keeps its ends', () => {
+  const stream = buildSectionsStream([1000, 8]);
+  stream.tSec = stream.tSec.map((timeSec) => 15 * timeSec);
+
+  const [climb] = detectClimbs(stream, createRangeSummarizer(stream));
+
+  expect(climb.lengthM).toBeGreaterThanOrEqual(1000);
 });
 
 test('a barometer correction is no climb', () => {

@@ -1,8 +1,8 @@
 import { secondsInHour } from 'date-fns/constants';
 
 import type { Stream } from '../imports/recording';
-import { findFloorIndex } from '../numeric/sortedSearch';
-import { roundToDecimals } from '../numeric/statistics';
+import { findFloorIndex, interpolateSeries } from '../numeric/sortedSearch';
+import { computePercentile, roundToDecimals } from '../numeric/statistics';
 import type { Climb } from './activityAnalysis';
 import { buildClimbProfile, PROFILE_STEP_M } from './climbProfile';
 import type { RangeSummarizer } from './rangeSummary';
@@ -17,6 +17,10 @@ const MAX_GENTLE_END_M = 1000;
 const DIP_GAIN_SHARE = 0.15;
 const MIN_DIP_M = 15;
 const MAX_DIP_M = 50;
+/** A profile step that lasts this much longer than the median of its neighbors holds a stop. */
+const MIN_STOP_SEC = 20;
+/** A stop within this many steps of an end is a wait at the foot or a rest at the summit. */
+const END_STEP_COUNT = 5;
 
 /** Inclusive indexes into the profile. */
 interface Stretch {
@@ -34,6 +38,13 @@ function getLengthM({ start, end }: Stretch): number {
 
 function getGradePct(profileM: Float64Array, stretch: Stretch): number {
   return (100 * getGainM(profileM, stretch)) / getLengthM(stretch);
+}
+
+function isClimb(profileM: Float64Array, stretch: Stretch): boolean {
+  return (
+    getGainM(profileM, stretch) >= MIN_CLIMB_GAIN_M &&
+    roundToDecimals(getGradePct(profileM, stretch), 2) >= MIN_CLIMB_GRADE_PCT
+  );
 }
 
 /** The stretches within `bounds` from a minimum to a maximum of altitude − grade × distance. */
@@ -69,8 +80,20 @@ function refineCandidate(profileM: Float64Array, candidate: Stretch): Stretch[] 
       trimmed.start = steepStart;
     if (getLengthM({ ...candidate, start: steepEnd }) > MAX_GENTLE_END_M) trimmed.end = steepEnd;
   }
-  const avgGradePct = roundToDecimals(getGradePct(profileM, trimmed), 2);
-  return avgGradePct >= MIN_CLIMB_GRADE_PCT ? [trimmed] : pieces;
+  return isClimb(profileM, trimmed) ? [trimmed] : pieces;
+}
+
+function trimEndStops({ start, end }: Stretch, getTimeSec: (step: number) => number): Stretch {
+  const getStepSec = (step: number) => getTimeSec(step + 1) - getTimeSec(step);
+  const listStopSteps = (firstStep: number) => {
+    const steps = Array.from({ length: END_STEP_COUNT }, (_, offset) => firstStep + offset);
+    const medianStepSec = computePercentile(steps.map(getStepSec), 50);
+    return steps.filter((step) => getStepSec(step) > medianStepSec + MIN_STOP_SEC);
+  };
+  return {
+    start: Math.max(start, ...listStopSteps(start).map((step) => step + 1)),
+    end: Math.min(end, ...listStopSteps(end - END_STEP_COUNT)),
+  };
 }
 
 /** The first sample at the floor of `atM`, so that a rest at the summit is not part of a climb. */
@@ -82,11 +105,14 @@ function findArrivalIndex(distanceM: Float64Array, atM: number): number {
 
 /** The climbs of `stream` in order, with indexes into it. */
 export function detectClimbs(stream: Stream, summarizeRange: RangeSummarizer): Climb[] {
-  const { distanceM } = stream;
+  const { tSec, distanceM } = stream;
   if (!distanceM) return [];
   const profileM = buildClimbProfile(stream);
+  const getTimeSec = (step: number) => interpolateSeries(distanceM, tSec, step * PROFILE_STEP_M);
   return scanStretches(profileM, { start: 0, end: profileM.length - 1 }, CANDIDATE_GRADE_PCT)
     .flatMap((candidate) => refineCandidate(profileM, candidate))
+    .map((stretch) => trimEndStops(stretch, getTimeSec))
+    .filter((stretch) => isClimb(profileM, stretch))
     .flatMap((stretch) => {
       const startDistanceM = stretch.start * PROFILE_STEP_M;
       const startIdx = findFloorIndex(distanceM, startDistanceM);
@@ -94,13 +120,14 @@ export function detectClimbs(stream: Stream, summarizeRange: RangeSummarizer): C
       if (endIdx <= startIdx) return [];
       const { elapsedSec, avgPowerW } = summarizeRange(startIdx, endIdx);
       const gainM = roundToDecimals(getGainM(profileM, stretch), 1);
-      const avgGradePct = roundToDecimals(getGradePct(profileM, stretch), 1);
+      const lengthM = getLengthM(stretch);
+      const avgGradePct = roundToDecimals((100 * gainM) / lengthM, 1);
       return {
         startIdx,
         endIdx,
         startDistanceM,
         gainM,
-        lengthM: getLengthM(stretch),
+        lengthM,
         avgGradePct,
         climbScore: Math.round(gainM * avgGradePct),
         elapsedSec,

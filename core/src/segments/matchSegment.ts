@@ -81,7 +81,10 @@ export function matchSegment(
 ): Effort[] {
   if (segment.lengthM < MIN_SEGMENT_LENGTH_M) return [];
   const line = buildPlaneLine(decodePolyline(segment.segmentPolyline));
-  const checkpointDistancesM = getCheckpointDistancesM(segment.lengthM);
+  if (line.lengthM < MIN_SEGMENT_LENGTH_M) return [];
+  const checkpointDistancesM = getCheckpointDistancesM(segment.lengthM).map(
+    (distanceM) => (distanceM * line.lengthM) / segment.lengthM,
+  );
   const fixes = projectTrack(line.origin, track);
 
   const efforts = findStartIndexes(fixes).flatMap((startIndex) => {

@@ -1,3 +1,4 @@
+import type { Climb } from '../analysis/activityAnalysis';
 import { computeCumulativeDistancesM, type Coordinate } from '../geometry/coordinate';
 import { decodePolyline, encodePolyline, simplifyLine } from '../geometry/polyline';
 import type { TrackPoint } from '../geometry/track';
@@ -12,6 +13,7 @@ const MAX_CHECKPOINT_INTERVAL_COUNT = 200;
 /** The course of a climb race or a Gauntlet. */
 export interface Segment {
   segmentPolyline: string;
+  /** The length of the line, or the recorded length of the climb that the segment is. */
   lengthM: number;
   /** One value per checkpoint; null if the source activity has no altitude. */
   altitudesM: number[] | null;
@@ -70,9 +72,34 @@ function sampleAltitudes(
   );
 }
 
-/** `points` are consecutive fixes of `stream`. */
-export function buildSegment(points: TrackPoint[], stream: ProfileStream): Segment {
+/** Spreads the difference between the net rise of `altitudesM` and `riseM` evenly over them. */
+function fitAltitudesToRise(altitudesM: number[], riseM: number): number[] {
+  const lastIndex = altitudesM.length - 1;
+  const errorM = riseM - (altitudesM[lastIndex] - altitudesM[0]);
+  return altitudesM.map((altM, index) => roundToDecimals(altM + (errorM * index) / lastIndex, 1));
+}
+
+/**
+ * `points` are consecutive fixes of `stream`. If they span one of `climbs`, the segment takes that
+ * climb's length and gain, so that an activity and its race show the same figures.
+ */
+export function buildSegment(
+  points: TrackPoint[],
+  stream: ProfileStream,
+  climbs: Climb[] = [],
+): Segment {
   const segmentPolyline = encodePolyline(simplifyLine(points, LINE_TOLERANCE_M));
+  const climb = climbs.find(
+    ({ startIdx, endIdx }) => startIdx === points.at(0)?.index && endIdx === points.at(-1)?.index,
+  );
+  if (climb) {
+    const altitudesM = sampleAltitudes(points, stream, climb.lengthM);
+    return {
+      segmentPolyline,
+      lengthM: climb.lengthM,
+      altitudesM: altitudesM && fitAltitudesToRise(altitudesM, climb.gainM),
+    };
+  }
   const distancesM = computeCumulativeDistancesM(decodePolyline(segmentPolyline));
   const lengthM = roundToDecimals(distancesM[distancesM.length - 1] ?? 0, 1);
   return {
@@ -90,7 +117,7 @@ export function computeGradePct(segment: Segment, startM: number, endM: number):
   const riseM =
     interpolateSeries(distancesM, altitudesM, endM) -
     interpolateSeries(distancesM, altitudesM, startM);
-  return (100 * riseM) / (endM - startM);
+  return (100 * roundToDecimals(riseM, 1)) / (endM - startM);
 }
 
 /** A line in columns, for lookups by distance on the UI thread. */
@@ -100,10 +127,13 @@ export interface MeasuredLine {
   lngs: number[];
 }
 
-export function measureSegmentLine({ segmentPolyline }: Segment): MeasuredLine {
+/** The distances run from 0 to the segment's `lengthM`. */
+export function measureSegmentLine({ segmentPolyline, lengthM }: Segment): MeasuredLine {
   const coordinates = decodePolyline(segmentPolyline);
+  const lineDistancesM = computeCumulativeDistancesM(coordinates);
+  const scale = lengthM / lineDistancesM[lineDistancesM.length - 1];
   return {
-    distancesM: computeCumulativeDistancesM(coordinates),
+    distancesM: lineDistancesM.map((distanceM) => distanceM * scale),
     lats: coordinates.map(({ lat }) => lat),
     lngs: coordinates.map(({ lng }) => lng),
   };
