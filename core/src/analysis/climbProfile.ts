@@ -1,6 +1,6 @@
 import type { Stream } from '../imports/recording';
 import { listPresentIndexes, selectValues } from '../imports/streamChannels';
-import { computeCenteredMeans } from '../numeric/statistics';
+import { computeCenteredMeans, getCenteredRadius } from '../numeric/statistics';
 import { ALTITUDE_SMOOTHING_RADIUS_SEC, MAX_ALTITUDE_GAP_SEC } from './elevation';
 
 export const PROFILE_STEP_M = 10;
@@ -10,11 +10,12 @@ const STEP_TOLERANCE_M = 3;
 const MAX_GRADE = 0.5;
 
 function computeCenteredMedians(timesSec: Float64Array, values: Float64Array): Float64Array {
-  const radiusSec = ALTITUDE_SMOOTHING_RADIUS_SEC;
+  const maxRadiusSec = ALTITUDE_SMOOTHING_RADIUS_SEC;
   const medians = new Float64Array(values.length);
   // Samples are at least 1 s apart, which bounds the window.
-  const sortedWindow = new Float64Array(2 * radiusSec + 1);
+  const sortedWindow = new Float64Array(2 * maxRadiusSec + 1);
   for (let index = 0, start = 0, end = 0; index < values.length; index++) {
+    const radiusSec = getCenteredRadius(timesSec, index, maxRadiusSec);
     for (; timesSec[start] < timesSec[index] - radiusSec; start++) {
       removeSorted(sortedWindow, end - start, values[start]);
     }
@@ -34,9 +35,9 @@ function insertSorted(sorted: Float64Array, count: number, value: number): void 
 }
 
 function removeSorted(sorted: Float64Array, count: number, value: number): void {
-  for (let index = 1; index < count; index++) {
-    if (sorted[index - 1] >= value) sorted[index - 1] = sorted[index];
-  }
+  let index = 0;
+  while (sorted[index] < value) index++;
+  for (; index + 1 < count; index++) sorted[index] = sorted[index + 1];
 }
 
 /** Altitude relative to the first sample, without the steps that were not ridden. */

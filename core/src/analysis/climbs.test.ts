@@ -80,6 +80,14 @@ test('a climb that is walked very slowly keeps its ends', () => {
   expect(climb.lengthM).toBeGreaterThanOrEqual(1000);
 });
 
+test('a climb that spans the whole recording keeps its full gain', () => {
+  const { stream } = buildSteadyRecording({ durationSec: 600, speedMPerSec: 4, gradePct: 6 });
+
+  expect(detectClimbs(stream, createRangeSummarizer(stream))).toMatchObject([
+    { lengthM: 2400, gainM: 144, avgGradePct: 6 },
+  ]);
+});
+
 test('a barometer correction is no climb', () => {
   expect(detectClimbsOf([5, 700])).toEqual([]);
 });

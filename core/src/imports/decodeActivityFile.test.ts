@@ -38,7 +38,7 @@ describe.each([
       startAt: '2026-05-04T08:00:00.000Z',
       movingSec: 120,
       distanceM: expect.closeTo(960, 0),
-      elevGainM: 18,
+      elevGainM: 19,
       npW: 250,
       avgHr: 150,
       avgCadence: 90,
