@@ -30,7 +30,9 @@ export function encodeGpxActivity(recording: Recording): Uint8Array {
     formatElement('name', recording.name?.replace(/&/g, '&amp;').replace(/</g, '&lt;')),
     formatElement('type', typePrefix + TRACK_TYPES[recording.sport]),
     '<trkseg>',
-    ...(lat ? listPresentIndexes(lat) : []).map((index) => formatTrackPoint(recording, index)),
+    ...Array.from(lat ? listPresentIndexes(lat) : [], (index) =>
+      formatTrackPoint(recording, index),
+    ),
     '</trkseg></trk></gpx>',
   ]);
 }

@@ -41,11 +41,10 @@ export function getAnalyzedStream(recording: Recording, edits: AnalysisEdits): S
 
 function analyzePower(
   { tSec, powerW }: Stream,
-  durationsSec: Float64Array,
+  powerDurationsSec: Float64Array,
   thresholds: Thresholds,
 ): PowerAnalysis {
   if (!powerW) return { npW: null, workKj: null, powerCurveW: null, powerZoneSec: null };
-  const powerDurationsSec = computePowerDurationsSec(tSec, durationsSec);
   const seriesW = resamplePower(powerW, powerDurationsSec);
   return {
     npW: roundOptional(computeNormalizedPower(seriesW), 1),
@@ -77,11 +76,12 @@ function getUnrankedReason(
   recording: Recording,
   stream: Stream,
   sport: Sport,
+  durationsSec: Float64Array,
 ): UnrankedReason | null {
   if (recording.isManual) return 'manual';
   if (recording.isVirtual) return 'virtual';
   if (recording.isEBike) return 'eBike';
-  return hasImplausibleSpeed(stream, sport) ? 'implausibleSpeed' : null;
+  return hasImplausibleSpeed(stream, sport, durationsSec) ? 'implausibleSpeed' : null;
 }
 
 export function analyzeRecording(
@@ -95,7 +95,8 @@ export function analyzeRecording(
   const isCropped = stream.tSec.length < recording.stream.tSec.length;
 
   const durationsSec = computeSampleDurationsSec(stream);
-  const summarizeRange = createRangeSummarizer(stream, durationsSec);
+  const powerDurationsSec = computePowerDurationsSec(stream.tSec, durationsSec);
+  const summarizeRange = createRangeSummarizer(stream, durationsSec, powerDurationsSec);
   const summary = summarizeRange(0, stream.tSec.length - 1);
   const totals = selectTotals(
     isCropped ? NO_DEVICE_TOTALS : recording.deviceTotals,
@@ -103,7 +104,7 @@ export function analyzeRecording(
     stream,
   );
   const movingSec = Math.round(totals.movingSec);
-  const power = analyzePower(stream, durationsSec, thresholds);
+  const power = analyzePower(stream, powerDurationsSec, thresholds);
   const hrZoneSec =
     stream.hr && summary.avgHr ? computeHrZoneSec(stream.hr, durationsSec, thresholds) : null;
   const footSpeeds = isFootSport(sport) ? computeSpeedSeries(stream) : null;
@@ -129,6 +130,6 @@ export function analyzeRecording(
       endIdx: cropStartIdx + climb.endIdx,
     })),
     polyline: buildTrackPolyline(stream),
-    unrankedReason: getUnrankedReason(recording, stream, sport),
+    unrankedReason: getUnrankedReason(recording, stream, sport, durationsSec),
   };
 }

@@ -1,4 +1,4 @@
-import { isAltitudeJump, splitIntoRuns } from '../imports/outliers';
+import { findRuns, isAltitudeJump } from '../imports/outliers';
 import type { Stream } from '../imports/recording';
 import { listPresentIndexes, selectValues } from '../imports/streamChannels';
 import { computeRises } from '../numeric/rises';
@@ -13,11 +13,13 @@ const REVERSAL_THRESHOLD_M = 2;
 export function computeSampleGainsM({ tSec, altM }: Stream): Float64Array {
   const gainsM = new Float64Array(tSec.length);
   if (!altM) return gainsM;
-  const runs = splitIntoRuns(listPresentIndexes(altM), (from, to) => {
+  const presentIndexes = listPresentIndexes(altM);
+  const runs = findRuns(presentIndexes, (from, to) => {
     const intervalSec = tSec[to] - tSec[from];
     return intervalSec > MAX_ALTITUDE_GAP_SEC || isAltitudeJump(altM[to] - altM[from], intervalSec);
   });
-  for (const indexes of runs) {
+  for (const { start, end } of runs) {
+    const indexes = presentIndexes.subarray(start, end);
     const smoothedM = computeCenteredMeans(
       selectValues(tSec, indexes),
       selectValues(altM, indexes),

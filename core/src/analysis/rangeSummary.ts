@@ -53,8 +53,8 @@ function computeNetChange(values: Float64Array | null, range: IndexRange): numbe
 export function createRangeSummarizer(
   stream: Stream,
   durationsSec = computeSampleDurationsSec(stream),
+  powerDurationsSec = computePowerDurationsSec(stream.tSec, durationsSec),
 ): RangeSummarizer {
-  const powerDurationsSec = computePowerDurationsSec(stream.tSec, durationsSec);
   const gainsM = computeSampleGainsM(stream);
   return (startIdx, endIdx) => {
     const range = { startIdx, endIdx };

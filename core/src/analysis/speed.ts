@@ -13,16 +13,19 @@ export interface Movement {
   distanceM: Float64Array;
 }
 
-export function computeMovement(stream: Stream): Movement | null {
+export function computeMovement(
+  stream: Stream,
+  durationsSec = computeSampleDurationsSec(stream),
+): Movement | null {
   const { tSec, distanceM } = stream;
   if (!distanceM) return null;
-  const durationsSec = computeSampleDurationsSec(stream).subarray(0, -1);
-  const stepsM = new Float64Array(durationsSec.length);
-  for (let index = 0; index < stepsM.length; index++) {
+  const movedM = new Float64Array(tSec.length);
+  for (let index = 0; index + 1 < tSec.length; index++) {
     const stepM = distanceM[index + 1] - distanceM[index];
-    stepsM[index] = (stepM * durationsSec[index]) / (tSec[index + 1] - tSec[index]);
+    const timerShare = durationsSec[index] / (tSec[index + 1] - tSec[index]);
+    movedM[index + 1] = movedM[index] + stepM * timerShare;
   }
-  return { timerSec: computePrefixSums(durationsSec), distanceM: computePrefixSums(stepsM) };
+  return { timerSec: computePrefixSums(durationsSec.subarray(0, -1)), distanceM: movedM };
 }
 
 /** The slope of `ys` over `xs` around each sample: across `radius`, and at least its neighbors. */

@@ -1,6 +1,7 @@
 import type { Stream } from '../imports/recording';
 import { computePercentile } from '../numeric/statistics';
 import type { Sport } from '../users/user';
+import { computeSampleDurationsSec } from './sampleDurations';
 import { computeMovement, type Movement } from './speed';
 
 interface SpeedLimit {
@@ -41,8 +42,12 @@ function forEachWindow(
 }
 
 /** True if part of the recording was too fast for the sport, such as a drive home. */
-export function hasImplausibleSpeed(stream: Stream, sport: Sport): boolean {
-  const movement = computeMovement(stream);
+export function hasImplausibleSpeed(
+  stream: Stream,
+  sport: Sport,
+  durationsSec = computeSampleDurationsSec(stream),
+): boolean {
+  const movement = computeMovement(stream, durationsSec);
   if (!movement) return false;
   const { altM } = stream;
   const isDownhill = (start: number, end: number) =>

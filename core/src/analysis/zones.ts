@@ -1,3 +1,4 @@
+import { findMaximum } from '../numeric/statistics';
 import type { Thresholds } from '../users/user';
 
 /** Pace zones 1 to 4 are slower than these percentages of the threshold pace. */
@@ -59,16 +60,19 @@ export function getPaceZoneRangesSecPerKm(thresholdPaceSecPerKm: number): ZoneRa
   return buildAscendingRanges(zoneStarts.reverse()).reverse();
 }
 
+/** `values` are whole numbers or NaN, so each distinct value is classified only once. */
 function sumZoneDurations(
   values: Float64Array,
   durationsSec: Float64Array,
   bounds: number[],
   getZoneIndex: (value: number) => number,
 ): number[] {
-  const zoneSec = new Array<number>(bounds.length + 1).fill(0);
+  const durationSecByValue = new Float64Array(findMaximum(values) + 1);
   for (let index = 0; index < values.length; index++) {
-    if (!Number.isNaN(values[index])) zoneSec[getZoneIndex(values[index])] += durationsSec[index];
+    if (!Number.isNaN(values[index])) durationSecByValue[values[index]] += durationsSec[index];
   }
+  const zoneSec = new Array<number>(bounds.length + 1).fill(0);
+  durationSecByValue.forEach((durationSec, value) => (zoneSec[getZoneIndex(value)] += durationSec));
   return zoneSec;
 }
 
@@ -101,7 +105,7 @@ export function computePaceZoneSec(
 ): number[] | null {
   if (thresholdPaceSecPerKm === null) return null;
   const pacesSecPerKm = speedMPerSec.map((speed) =>
-    speed >= MIN_PACE_SPEED_M_PER_SEC ? 1000 / speed : NaN,
+    speed >= MIN_PACE_SPEED_M_PER_SEC ? Math.round(1000 / speed) : NaN,
   );
   return sumZoneDurations(pacesSecPerKm, durationsSec, PACE_ZONE_BOUNDS_PCT, (pace) =>
     getPaceZoneIndex(pace, thresholdPaceSecPerKm),

@@ -31,11 +31,15 @@ function countPoints(lines: Coordinate[][]): number {
 }
 
 /** Keeps both ends and every nth point, so that a track of `trackPointCount` is quick to simplify. */
-export function thinTrack<Point>(points: Point[], trackPointCount = points.length): Point[] {
+export function thinTrack<Point>(
+  points: ArrayLike<Point>,
+  trackPointCount = points.length,
+): Point[] {
   const stride = Math.ceil(trackPointCount / MAX_INPUT_POINT_COUNT);
   const keptPoints: Point[] = [];
   for (let index = 0; index < points.length - 1; index += stride) keptPoints.push(points[index]);
-  return keptPoints.concat(points.slice(-1));
+  if (points.length > 0) keptPoints.push(points[points.length - 1]);
+  return keptPoints;
 }
 
 /** Simplifies the pieces of one track, by more than `minToleranceM` if they keep too many points. */

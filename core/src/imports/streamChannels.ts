@@ -37,18 +37,17 @@ export function createEmptyStream(): Stream {
 }
 
 /** The indexes at which `values` is not NaN. */
-export function listPresentIndexes(values: Float64Array): number[] {
-  const indexes = new Array<number>(values.length);
+export function listPresentIndexes(values: Float64Array): Int32Array {
+  const indexes = new Int32Array(values.length);
   let count = 0;
   for (let index = 0; index < values.length; index++) {
     if (!Number.isNaN(values[index])) indexes[count++] = index;
   }
-  indexes.length = count;
-  return indexes;
+  return indexes.subarray(0, count);
 }
 
 /** The values at the ascending `indexes`, for reading only: consecutive ones are not copied. */
-export function selectValues(values: Float64Array, indexes: number[]): Float64Array {
+export function selectValues(values: Float64Array, indexes: ArrayLike<number>): Float64Array {
   const endIndex = indexes[0] + indexes.length;
   if (indexes[indexes.length - 1] === endIndex - 1) return values.subarray(indexes[0], endIndex);
   const selected = new Float64Array(indexes.length);
