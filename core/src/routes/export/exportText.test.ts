@@ -7,7 +7,13 @@ test.each([
   ['Großglockner über Tromsø', 'Grossglockner-uber-Tromso'],
   ['../../etc/passwd', 'etc-passwd'],
   ['🚴 Café loop 🚴', 'Cafe-loop'],
+  ['한강 자전거길', '한강-자전거길'],
+  ['Лесной круг: 2', 'Лесной-круг-2'],
+  ['しまなみ海道/ぐるり', 'しまなみ海道-ぐるり'],
+  ['नंदी हिल्स', 'नंदी-हिल्स'],
   ['🚴', 'route'],
+  ['⛰️', 'route'],
+  ['𠮷'.repeat(61), '𠮷'.repeat(60)],
   ['a'.repeat(80), 'a'.repeat(60)],
 ])('the file name of %j is %j', (routeName, expectedStem) => {
   expect(buildFileStem(routeName)).toBe(expectedStem);

@@ -32,6 +32,7 @@ export function truncateUtf8(text: string, maxByteCount: number): string {
   return truncated.trimEnd();
 }
 
+/** In code points of up to 4 bytes each; file systems allow 255 bytes. */
 const MAX_FILE_STEM_LENGTH = 60;
 const DEFAULT_FILE_STEM = 'route';
 
@@ -51,17 +52,21 @@ const ASCII_SPELLINGS: Record<string, string | undefined> = {
   ı: 'i',
 };
 
+/** Other scripts keep their marks, which distinguish letters: й is not и. */
+function spellLatinInAscii(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/([A-Za-z])[\u0300-\u036f]+/g, '$1')
+    .normalize('NFC')
+    .replace(/./g, (character) => ASCII_SPELLINGS[character] ?? character);
+}
+
 /**
- * A file name without its extension, in ASCII so that it survives any file system, share target
- * and head unit. The route's own name is inside the file.
+ * A file name without its extension: the words of `routeName`, in any script, joined by hyphens.
+ * Latin letters are spelled in ASCII, which every head unit accepts.
  */
 export function buildFileStem(routeName: string): string {
-  const stem = sanitizeText(routeName)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[^A-Za-z0-9]/g, (character) => ASCII_SPELLINGS[character] ?? '-')
-    .replace(/-+/g, '-')
-    .slice(0, MAX_FILE_STEM_LENGTH)
-    .replace(/^-|-$/g, '');
-  return stem || DEFAULT_FILE_STEM;
+  const text = spellLatinInAscii(sanitizeText(routeName)).replace(/['’]/g, '');
+  const words = text.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [DEFAULT_FILE_STEM];
+  return [...words.join('-')].slice(0, MAX_FILE_STEM_LENGTH).join('').replace(/-$/, '');
 }
