@@ -6,7 +6,7 @@ import { computeAchievements } from './memberProfile';
 const TODAY = '2027-03-10';
 
 function summarizeRows(rows: SummaryRow[], gauntletMedals: GauntletWinMedal[] = []) {
-  return computeAchievements({ sport: 'ride', rows, gauntletMedals }, TODAY);
+  return computeAchievements({ sport: 'ride', rows, gauntletMedals }, TODAY, 'ride');
 }
 
 test('a private activity changes no total, best, medal or fitness', () => {
@@ -21,6 +21,21 @@ test('a private activity changes no total, best, medal or fitness', () => {
   const privateWin = { kind: 'gauntletWin', activityId: 'private' } as GauntletWinMedal;
 
   expect(summarizeRows([privateRow, publicRow], [privateWin])).toEqual(summarizeRows([publicRow]));
+});
+
+test.each([
+  ['ride', { medalCount: 1, bests: [{ durationSec: 5, watts: 400 }], recentMedalGroups: [{}] }],
+  ['run', { medalCount: 0, bests: [], recentMedalGroups: [] }],
+] as const)('a viewer whose sport is %s sees a rider’s power as %j', (viewerSport, expected) => {
+  const rows = [buildTestRow({ powerCurveW: [500, 400] })];
+
+  const achievements = computeAchievements(
+    { sport: 'ride', rows, gauntletMedals: [] },
+    TODAY,
+    viewerSport,
+  );
+
+  expect(achievements).toMatchObject(expected);
 });
 
 test('lists the own sport first, then only the sports with activities', () => {

@@ -13,7 +13,7 @@ import {
 } from '../history/medal';
 import { selectPublicRows, selectRowsBetween, type SummaryRow } from '../history/summaryRow';
 import { addLocalDays, type LocalDate } from '../time/localDate';
-import { SPORTS, type Sport } from '../users/user';
+import { isFootSport, SPORTS, type Sport } from '../users/user';
 import type { SportTotals } from './leaderboard';
 import {
   getPeriodRange,
@@ -105,7 +105,13 @@ interface MemberHistory {
   gauntletMedals: GauntletWinMedal[];
 }
 
-export function computeAchievements(member: MemberHistory, today: LocalDate): MemberAchievements {
+/** A viewer who runs or walks gets no power bests and no power medals. */
+export function computeAchievements(
+  member: MemberHistory,
+  today: LocalDate,
+  viewerSport: Sport,
+): MemberAchievements {
+  const includesPower = !isFootSport(viewerSport);
   const rows = selectPublicRows(member.rows);
   const otherSports = SPORTS.filter(
     (sport) => sport !== member.sport && rows.some((row) => row.sport === sport),
@@ -115,11 +121,12 @@ export function computeAchievements(member: MemberHistory, today: LocalDate): Me
     ...member.gauntletMedals.filter((medal) =>
       rows.some((row) => row.activityId === medal.activityId),
     ),
-  ];
+  ].filter(({ kind }) => includesPower || kind !== 'powerBest');
+  const bests = includesPower ? computeBests(rows) : [];
   return {
     sports: [member.sport, ...otherSports].map((sport) => summarizeSport(rows, sport, today)),
     fitness: Math.round(computeFitnessDays(rows, today, today)[0].ctl),
-    bests: computeBests(rows).map(({ durationSec, watts }) => ({ durationSec, watts })),
+    bests: bests.map(({ durationSec, watts }) => ({ durationSec, watts })),
     medalCount: medals.length,
     recentMedalGroups: groupMedalsByActivity(medals).slice(0, RECENT_MEDAL_GROUP_COUNT),
   };

@@ -88,7 +88,7 @@ export async function readMemberProfile(viewer: User, uid: string): Promise<Memb
     displayName: member.displayName,
     sport: member.sport,
     commonGroupNames: commonGroups.map(({ name }) => name),
-    ...computeAchievements({ sport: member.sport, rows, gauntletMedals }, today),
+    ...computeAchievements({ sport: member.sport, rows, gauntletMedals }, today, viewer.sport),
     recentActivities: canSeeActivities ? await readRecentActivities(member, rows) : null,
   };
 }

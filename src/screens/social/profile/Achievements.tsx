@@ -1,5 +1,4 @@
 import type { MemberProfile } from '@tornante/core/social/memberProfile';
-import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +8,6 @@ import { SectionTitle } from '../../../components/common/SectionTitle';
 import { StatGrid } from '../../../components/common/StatGrid';
 import { MedalCarousel } from '../../../components/medals/MedalCarousel';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 
@@ -18,11 +16,10 @@ export function Achievements({ profile }: { profile: MemberProfile }): ReactElem
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatEffortDuration, formatPower } = useFormatters();
-  const viewerSport = useUser().sport;
   const { bests, recentMedalGroups } = profile;
   return (
     <>
-      {!isFootSport(viewerSport) && bests.length > 0 && (
+      {bests.length > 0 && (
         <View style={styles.section}>
           <SectionTitle title={t('common.drawer.powerBests')} />
           <Card padding="compact">
