@@ -8,6 +8,7 @@ import {
   type FeedQuery,
 } from '../services/storyService';
 import { createAccountScopedStore } from './accountStore';
+import { observeAsMember } from './groupStore';
 import { createLiveResourceStore, createResourceStore } from './resources/resourceStore';
 
 export { postStory } from '../services/storyService';
@@ -16,7 +17,8 @@ export { postStory } from '../services/storyService';
 export const feedStore = createLiveResourceStore<FeedStory[], FeedQuery>({
   name: 'feed',
   retention: 'evictable',
-  subscribe: watchFeed,
+  subscribe: (uid, query, observer) =>
+    watchFeed(uid, query, observeAsMember(query.groupId, observer)),
 });
 
 /** By activity id: the card as others would see it. */

@@ -11,6 +11,7 @@ import { loadViewportCells } from '@tornante/core/territories/viewportCells';
 import type { Observer, Unsubscribe } from '../services/listeners';
 import { fetchTerritoryBlocks, watchTerritoryOverview } from '../services/territoryService';
 import { createAccountScopedStore } from './accountStore';
+import { observeAsMember } from './groupStore';
 import { createLiveResourceStore } from './resources/resourceStore';
 
 export interface Territory {
@@ -82,5 +83,6 @@ function watchTerritory(uid: string, groupId: string, observer: Observer<Territo
 export const territoryStore = createLiveResourceStore<Territory, string>({
   name: 'territory',
   retention: 'evictable',
-  subscribe: watchTerritory,
+  subscribe: (uid, groupId, observer) =>
+    watchTerritory(uid, groupId, observeAsMember(groupId, observer)),
 });
