@@ -1,5 +1,6 @@
 import type { Bounds } from '@tornante/core/geometry/coordinate';
 import {
+  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -12,7 +13,13 @@ import { StyleSheet, View } from 'react-native';
 import NativeMapView, { Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTheme } from '../../theme/useTheme';
-import { MAP_FIT_MARGIN, NO_MAP_PADDING, type MapLine, type MapViewProps } from '../mapView';
+import {
+  MAP_FIT_MARGIN,
+  NO_MAP_PADDING,
+  type MapLine,
+  type MapPolygon,
+  type MapViewProps,
+} from '../mapView';
 import { buildMapStyle } from './googleMapStyle';
 import { GoogleMarker, MovingGoogleMarker } from './GoogleMarkers';
 import { toBounds, toCoordinate, toLatLng, toRegion } from './latLng';
@@ -38,6 +45,22 @@ function GoogleLine({ line, zIndex }: { line: MapLine; zIndex: number }): ReactE
   );
 }
 
+// A territory has hundreds of these, and its screen renders whenever a sheet opens.
+const GooglePolygon = memo(function GooglePolygon({
+  polygon,
+}: {
+  polygon: MapPolygon;
+}): ReactElement {
+  const { id, coordinates, ...polygonProps } = polygon;
+  return (
+    <Polygon
+      coordinates={coordinates.map(toLatLng)}
+      tappable={polygon.onPress !== undefined}
+      {...polygonProps}
+    />
+  );
+});
+
 export function GoogleMapView({
   ref,
   bounds,
@@ -62,16 +85,16 @@ export function GoogleMapView({
 
   const fitBounds = useCallback(({ south, west, north, east }: Bounds, animated = true) => {
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
-    mapRef.current?.fitToCoordinates(corners, { edgePadding: FIT_PADDING, animated });
+    // Android runs a frame's commands before its prop updates, and the fit needs the padding.
+    requestAnimationFrame(() =>
+      mapRef.current?.fitToCoordinates(corners, { edgePadding: FIT_PADDING, animated }),
+    );
   }, []);
   useImperativeHandle(ref, () => ({ fitBounds }), [fitBounds]);
 
   const { south, west, north, east } = bounds;
   useEffect(() => {
-    if (!isReady) return undefined;
-    // Android runs a frame's commands before its prop updates, and the fit needs the padding.
-    const frame = requestAnimationFrame(() => fitBounds({ south, west, north, east }, false));
-    return () => cancelAnimationFrame(frame);
+    if (isReady) fitBounds({ south, west, north, east }, false);
   }, [isReady, fitBounds, south, west, north, east]);
 
   return (
@@ -99,13 +122,8 @@ export function GoogleMapView({
         }}
         onRegionChangeComplete={(region) => onViewportChange?.(toBounds(region))}
       >
-        {polygons.map(({ id, coordinates, ...polygon }) => (
-          <Polygon
-            key={id}
-            coordinates={coordinates.map(toLatLng)}
-            tappable={polygon.onPress !== undefined}
-            {...polygon}
-          />
+        {polygons.map((polygon) => (
+          <GooglePolygon key={polygon.id} polygon={polygon} />
         ))}
         {lines.map((line, index) => (
           <GoogleLine key={line.id} line={line} zIndex={index + 1} />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,79 +16,71 @@ interface RankingRowProps {
   /** Shows a dash for the rank, for an entrant without a result. */
   isUnranked?: boolean;
   onPress?: (item: RankingItem) => void;
-  /** A control beside the row, such as an owner's menu. */
-  trailing?: ReactNode;
 }
 
-export function RankingRow({ item, isUnranked, onPress, trailing }: RankingRowProps): ReactElement {
+export function RankingRow({ item, isUnranked, onPress }: RankingRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const medalColor = isUnranked ? undefined : getMedalColor(colors, item.rank);
   const Container = onPress ? Touchable : View;
   return (
-    <View style={[styles.row, item.isOwn && styles.ownRow]}>
-      <Container
-        accessible
-        aria-label={
-          isUnranked
-            ? t('social.ranking.unrankedItem', { name: item.name })
-            : describeRankingItem(item)
-        }
-        accessibilityHint={item.detail}
-        {...(onPress && { onPress: () => onPress(item) })}
-        style={styles.content}
-      >
-        <View style={[styles.rank, { backgroundColor: medalColor }]}>
-          <AppText
-            variant="figureSmall"
-            color={medalColor ? 'onPrimary' : 'textSecondary'}
-            maxFontSizeMultiplier={1.2}
-          >
-            {isUnranked ? '–' : item.rank}
+    <Container
+      accessible
+      aria-label={
+        isUnranked
+          ? t('social.ranking.unrankedItem', { name: item.name })
+          : describeRankingItem(item)
+      }
+      accessibilityHint={item.detail}
+      {...(onPress && { onPress: () => onPress(item) })}
+      style={[styles.row, item.isOwn && styles.ownRow]}
+    >
+      <View style={[styles.rank, { backgroundColor: medalColor }]}>
+        <AppText
+          variant="figureSmall"
+          color={medalColor ? 'onPrimary' : 'textSecondary'}
+          maxFontSizeMultiplier={1.2}
+        >
+          {isUnranked ? '–' : item.rank}
+        </AppText>
+      </View>
+      <Avatar name={item.name} colorKey={item.id} color={item.color} size={36} />
+      <View style={styles.middle}>
+        <View style={styles.nameLine}>
+          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
+            {item.name}
           </AppText>
+          {item.isOwn && <Tag label={t('common.you')} style={styles.ownTag} />}
         </View>
-        <Avatar name={item.name} colorKey={item.id} color={item.color} size={36} />
-        <View style={styles.middle}>
-          <View style={styles.nameLine}>
-            <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
-              {item.name}
-            </AppText>
-            {item.isOwn && <Tag label={t('common.you')} style={styles.ownTag} />}
+        {item.fraction !== undefined && (
+          <View style={styles.track}>
+            <View
+              style={[
+                styles.bar,
+                item.isOwn && styles.ownBar,
+                { width: `${item.fraction * 100}%` },
+              ]}
+            />
           </View>
-          {item.fraction !== undefined && (
-            <View style={styles.track}>
-              <View
-                style={[
-                  styles.bar,
-                  item.isOwn && styles.ownBar,
-                  { width: `${item.fraction * 100}%` },
-                ]}
-              />
-            </View>
-          )}
-        </View>
-        <View style={styles.result}>
-          <AppText variant="figureSmall" color={isUnranked ? 'textTertiary' : 'text'}>
-            {item.valueText}
+        )}
+      </View>
+      <View style={styles.result}>
+        <AppText variant="figureSmall" color={isUnranked ? 'textTertiary' : 'text'}>
+          {item.valueText}
+        </AppText>
+        {item.detail !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {item.detail}
           </AppText>
-          {item.detail !== undefined && (
-            <AppText variant="caption" color="textSecondary">
-              {item.detail}
-            </AppText>
-          )}
-        </View>
-      </Container>
-      {trailing}
-    </View>
+        )}
+      </View>
+    </Container>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.input },
-  ownRow: { backgroundColor: getTint(colors.primary, 0.09) },
-  content: {
-    flex: 1,
+  row: {
     minHeight: 58,
     flexDirection: 'row',
     alignItems: 'center',
@@ -96,7 +88,9 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.sm,
     paddingStart: spacing.sm,
     paddingEnd: spacing.md,
+    borderRadius: radii.input,
   },
+  ownRow: { backgroundColor: getTint(colors.primary, 0.09) },
   rank: {
     minWidth: 28,
     minHeight: 28,
