@@ -2,7 +2,7 @@ import type { TerritoriesErrorCode } from '@tornante/core/territories/errorCodes
 
 export const territories = {
   title: 'Territories',
-  mapLabel: 'Map of {{groupName}}’s tiles, colored by holder. The ranking lists every holder.',
+  mapLabel: 'Map of {{groupName}}’s tiles, coloured by holder. The ranking lists every holder.',
   recenter: 'Back to the main tiles',
   zoomHint: 'Zoom in or tap an area to see its tiles',
   nothingHere: 'No tiles held here yet',

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { RankingRow } from '../../components/leaderboard/RankingRow';
 import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../theme/tokens';
 import type { Holder } from './useHolders';
 
 interface RankingSheetProps {
@@ -23,11 +24,18 @@ export function RankingSheet({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <BottomSheet title={t('territories.ranking.title')} {...sheetProps}>
-      <View>
-        {holders.map((holder) => (
+    <BottomSheet isScrollable={false} title={t('territories.ranking.title')} {...sheetProps}>
+      <FlatList
+        data={holders}
+        keyExtractor={({ userId }) => userId}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <AppText variant="detail" color="textSecondary" style={styles.hint}>
+            {t('territories.ranking.hint')}
+          </AppText>
+        }
+        renderItem={({ item: holder }) => (
           <RankingRow
-            key={holder.userId}
             item={{
               ...holder,
               id: holder.userId,
@@ -40,11 +48,13 @@ export function RankingSheet({
             }}
             onPress={() => onSelectHolder(holder)}
           />
-        ))}
-      </View>
-      <AppText variant="detail" color="textSecondary" align="center">
-        {t('territories.ranking.hint')}
-      </AppText>
+        )}
+      />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.md },
+  hint: { paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
+});
