@@ -19,6 +19,12 @@ async function tapMap(page: Page, ...names: (keyof typeof MAP_POSITIONS)[]): Pro
   for (const name of names) await map.click({ position: MAP_POSITIONS[name], force: true });
 }
 
+async function planRoundTrip(page: Page): Promise<void> {
+  await clickControl(page, 'Round trip');
+  await clickControl(page, 'Find a loop');
+  await waitForText(page, 'Surfaces and directions');
+}
+
 function defineDetailScene(name: string, prepare: Scene['prepare']): Scene {
   const open: Scene['open'] = ({ page }) => openScreen(page, 'RouteDetail', SAVED_ROUTE);
   return { name, email: DEMO_EMAILS.rider, open, prepare };
@@ -50,6 +56,16 @@ export const scenes: Scene[] = [
   },
   defineDetailScene('route-detail-surface', ({ page }) => clickControl(page, /^Gravel: /)),
   defineDetailScene('route-export', ({ page }) => clickControl(page, 'Export')),
+  defineDetailScene('route-deletion', async ({ page }) => {
+    await clickControl(page, 'Route options');
+    await clickControl(page, 'Delete');
+  }),
+  {
+    name: 'route-gone',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openScreen(page, 'RouteDetail', { routeId: 'deleted' }),
+    prepare: ({ page }) => waitForText(page, 'This route has been deleted'),
+  },
   {
     name: 'route-detail-runner',
     email: DEMO_EMAILS.runner,
@@ -57,6 +73,29 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => clickControl(page, /^Elevation profile/, 'img'),
   },
   definePlannerScene('route-planner-empty', ({ page }) => tapMap(page)),
+  definePlannerScene('route-planner-start', ({ page }) => tapMap(page, 'start')),
+  definePlannerScene('route-planner-round-trip', ({ page }) => clickControl(page, 'Round trip')),
+  definePlannerScene('route-planner-loop', ({ page }) => planRoundTrip(page)),
+  definePlannerScene('route-planner-name', async ({ page }) => {
+    await planRoundTrip(page);
+    await clickControl(page, 'Save route');
+  }),
+  definePlannerScene('route-planner-repeat', async ({ page }) => {
+    await clickControl(page, 'Repeat a ride');
+    await waitForText(page, /TSS/);
+  }),
+  definePlannerScene('route-planner-repeated', async ({ page }) => {
+    await clickControl(page, 'Repeat a ride');
+    await clickControl(page, /TSS/);
+    await waitForText(page, 'Surfaces and directions');
+  }),
+  {
+    ...definePlannerScene('route-planner-repeat-empty', async ({ page }) => {
+      await clickControl(page, 'Repeat a ride');
+      await waitForText(page, 'Nothing to repeat yet');
+    }),
+    email: DEMO_EMAILS.newcomer,
+  },
   definePlannerScene('route-planner-new', async ({ page }) => {
     await tapMap(page, 'start', 'middle', 'end');
     await waitForText(page, 'Surfaces and directions');

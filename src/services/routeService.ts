@@ -1,9 +1,11 @@
 import { AppError } from '@tornante/core/api/AppError';
-import type { Bounds } from '@tornante/core/geometry/coordinate';
+import type { Bounds, Coordinate } from '@tornante/core/geometry/coordinate';
 import { getUserCollectionPath, getUserDocumentPath } from '@tornante/core/paths';
+import type { RoundTripRequest } from '@tornante/core/routes/roundTrip';
 import type { Route, RoutePlan, RouteRequest } from '@tornante/core/routes/route';
 import {
   GET_ROUTING_REGION,
+  PLAN_ROUND_TRIP,
   PLAN_ROUTE,
   SAVE_ROUTE,
   type SaveRouteRequest,
@@ -32,6 +34,11 @@ export async function fetchRoute(uid: string, routeId: string): Promise<Route> {
 
 export function fetchRoutePlan(request: RouteRequest): Promise<RoutePlan> {
   return callFunction(PLAN_ROUTE, request);
+}
+
+/** The loop's waypoints, or null if the ways around the start allow none. */
+export async function fetchRoundTrip(request: RoundTripRequest): Promise<Coordinate[] | null> {
+  return (await callFunction(PLAN_ROUND_TRIP, request)).waypoints;
 }
 
 export function fetchRoutingRegion(): Promise<Bounds> {

@@ -8,6 +8,8 @@ import { getUid } from './accountStore';
 import { reportIfUnexpected } from './crashReporting';
 import { requireOnline } from './networkStore';
 
+export { fetchRoundTrip } from '../services/routeService';
+
 const LAST_REGION_CACHE_KEY = 'lastMapRegion';
 
 export async function planRoute(request: RouteRequest): Promise<RoutePlan> {

@@ -15,6 +15,7 @@ const EDITS: [DraftEdit, Coordinate[]][] = [
   [{ type: 'reverse' }, [B, A]],
   [{ type: 'closeLoop' }, [A, B, A]],
   [{ type: 'clear' }, []],
+  [{ type: 'setWaypoints', waypoints: [C, A] }, [C, A]],
 ];
 
 test.each(EDITS)('%j changes the waypoints', (edit, expectedWaypoints) => {
@@ -25,6 +26,12 @@ test.each(EDITS)('undo takes back %j', (edit) => {
   const draft = buildDraft([A, B]);
 
   expect(reduceDraft(reduceDraft(draft, edit), { type: 'undo' })).toEqual(draft);
+});
+
+test('moving the start of a loop keeps it closed', () => {
+  const draft = reduceDraft(buildDraft([A, B, A]), { type: 'move', index: 0, coordinate: C });
+
+  expect(draft.request.waypoints).toEqual([C, B, C]);
 });
 
 test('choosing the current surface leaves nothing to undo', () => {

@@ -16,6 +16,7 @@ export type DraftEdit =
   | { type: 'reverse' }
   | { type: 'closeLoop' }
   | { type: 'clear' }
+  | { type: 'setWaypoints'; waypoints: Coordinate[] }
   | { type: 'setSurface'; surface: Surface }
   | { type: 'setSport'; sport: Sport };
 
@@ -34,6 +35,15 @@ export function isLoop(request: RouteRequest): boolean {
   return isRoutable(request) && first.lat === last.lat && first.lng === last.lng;
 }
 
+/** The two ends of a loop show as one marker, and so move together. */
+function moveWaypoint(request: RouteRequest, index: number, coordinate: Coordinate): Coordinate[] {
+  const endIndexes = [0, request.waypoints.length - 1];
+  const movedIndexes = isLoop(request) && endIndexes.includes(index) ? endIndexes : [index];
+  return request.waypoints.map((point, pointIndex) =>
+    movedIndexes.includes(pointIndex) ? coordinate : point,
+  );
+}
+
 function getChanges(request: RouteRequest, edit: DraftEdit): Partial<RouteRequest> {
   const { waypoints } = request;
   switch (edit.type) {
@@ -46,11 +56,7 @@ function getChanges(request: RouteRequest, edit: DraftEdit): Partial<RouteReques
         ],
       };
     case 'move':
-      return {
-        waypoints: waypoints.map((point, index) =>
-          index === edit.index ? edit.coordinate : point,
-        ),
-      };
+      return { waypoints: moveWaypoint(request, edit.index, edit.coordinate) };
     case 'remove':
       return { waypoints: waypoints.filter((_, index) => index !== edit.index) };
     case 'reverse':
@@ -59,6 +65,8 @@ function getChanges(request: RouteRequest, edit: DraftEdit): Partial<RouteReques
       return { waypoints: [...waypoints, waypoints[0]] };
     case 'clear':
       return { waypoints: [] };
+    case 'setWaypoints':
+      return { waypoints: edit.waypoints };
     case 'setSurface':
       return { surface: edit.surface };
     case 'setSport':

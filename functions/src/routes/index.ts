@@ -1,9 +1,15 @@
-import { GET_ROUTING_REGION, PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
+import {
+  GET_ROUTING_REGION,
+  PLAN_ROUND_TRIP,
+  PLAN_ROUTE,
+  SAVE_ROUTE,
+} from '@tornante/core/routes/routeCallables';
 import type { CallableOptions } from 'firebase-functions/https';
 
 import { createAuthenticatedCallable, createUserCallable } from '../common/callables';
 import { getDeployedEngine, readDeployedBounds } from './deployedEngine';
 import { createInstanceRateLimiter } from './instanceRateLimit';
+import { findRoundTrip } from './planning/roundTrip';
 import { computeRoutePlan } from './planning/routePlan';
 import { storeRoute } from './routeStorage';
 
@@ -19,6 +25,14 @@ export const planRoute = createAuthenticatedCallable(
     consumePlanRateLimit(uid, Date.now());
     return computeRoutePlan(await getDeployedEngine(), request);
   },
+);
+
+export const planRoundTrip = createUserCallable(
+  PLAN_ROUND_TRIP,
+  { ...ENGINE_OPTIONS, rateLimit: { maxCallCount: 60, windowSec: 3600 } },
+  async (_user, request) => ({
+    waypoints: await findRoundTrip(await getDeployedEngine(), request),
+  }),
 );
 
 export const saveRoute = createUserCallable(

@@ -1,3 +1,4 @@
+import type { Coordinate } from '@tornante/core/geometry/coordinate';
 import { MAX_SNAP_DISTANCE_M, type RouteRequest, type Surface } from '@tornante/core/routes/route';
 import { isFootSport } from '@tornante/core/users/user';
 
@@ -17,7 +18,9 @@ const PEDESTRIAN_OPTIONS: Record<Surface, object> = {
   trail: { use_tracks: 1, walkway_factor: 0.3, use_hills: 1, max_hiking_difficulty: 3 },
 };
 
-function buildCosting({ sport, surface }: RouteRequest): object {
+type CostingOptions = Pick<RouteRequest, 'sport' | 'surface'>;
+
+function buildCosting({ sport, surface }: CostingOptions): object {
   return isFootSport(sport)
     ? { costing: 'pedestrian', costing_options: { pedestrian: PEDESTRIAN_OPTIONS[surface] } }
     : { costing: 'bicycle', costing_options: { bicycle: BICYCLE_OPTIONS[surface] } };
@@ -38,6 +41,11 @@ export function buildRouteQuery(request: RouteRequest): object {
     })),
     elevation_interval: ELEVATION_INTERVAL_M,
   };
+}
+
+/** For `locate`, within the engine's default search radius of 35 km. */
+export function buildNearestWayQuery(options: CostingOptions, points: Coordinate[]): object {
+  return { ...buildCosting(options), locations: points.map(({ lat, lng }) => ({ lat, lon: lng })) };
 }
 
 /** For `traceAttributes` on one leg: the route response itself names no surfaces. */

@@ -16,7 +16,9 @@ import { PlanProfile } from '../plan/PlanProfile';
 import { PlanStats } from '../plan/PlanStats';
 import type { PlanView } from '../plan/usePlanView';
 import { PlanError, PlanHint } from './PlanMessage';
+import { SuggestionButtons } from './SuggestionButtons';
 import type { PlanState } from './useRoutePlan';
+import type { SuggestionSource } from './useSuggestion';
 
 const SWIPE_DISTANCE = 24;
 
@@ -26,12 +28,13 @@ interface PlannerSheetProps {
   view: PlanView;
   isExpanded: boolean;
   onExpandedChange: (isExpanded: boolean) => void;
+  onOpenSuggestion: (source: SuggestionSource) => void;
   onRetry: () => void;
 }
 
 /** The contents of the sheet over the planner's map. */
 export function PlannerSheet(props: PlannerSheetProps): ReactElement {
-  const { request, state, view, isExpanded, onExpandedChange, onRetry } = props;
+  const { request, state, view, isExpanded, onExpandedChange, onOpenSuggestion, onRetry } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -40,7 +43,12 @@ export function PlannerSheet(props: PlannerSheetProps): ReactElement {
   if (!plan) {
     return (
       <View style={styles.message}>
-        {state.status === 'idle' && <PlanHint hasStart={request.waypoints.length > 0} />}
+        {state.status === 'idle' && (
+          <>
+            <PlanHint hasStart={request.waypoints.length > 0} />
+            <SuggestionButtons request={request} onOpen={onOpenSuggestion} />
+          </>
+        )}
         {state.status === 'error' && (
           <PlanError error={state.error} view={view} onRetry={onRetry} />
         )}

@@ -3,7 +3,7 @@ import { AppError } from '@tornante/core/api/AppError';
 import type { Route } from '@tornante/core/routes/route';
 import { isRoutable, reduceDraft, type RouteDraft } from '@tornante/core/routes/routeDraft';
 import type { Sport } from '@tornante/core/users/user';
-import { useEffect, useReducer, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,14 +17,18 @@ import { useUser } from '../../../stores/sessionStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { RouteFallback } from '../plan/RouteFallback';
 import { usePlanView } from '../plan/usePlanView';
+import { ActivityTrackSheet } from './ActivityTrackSheet';
 import { MapControls } from './MapControls';
 import { PlannerMap } from './PlannerMap';
 import { PlannerSheet } from './PlannerSheet';
 import { PlannerTools } from './PlannerTools';
+import { RoundTripSheet } from './RoundTripSheet';
 import { SaveRouteButton } from './SaveRouteButton';
 import { SurfacePicker } from './SurfacePicker';
+import { usePlanAnnouncement } from './usePlanAnnouncement';
 import { usePlannerSheet } from './usePlannerSheet';
 import { useRoutePlan, type PlanState } from './useRoutePlan';
+import { useSuggestion } from './useSuggestion';
 
 const SURFACE_PICKER_HEIGHT = 60;
 const MAP_CREDIT_HEIGHT = 16;
@@ -58,9 +62,19 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   const state = useRoutePlan(request, savedRoute);
   const view = usePlanView(state.plan);
   const sheet = usePlannerSheet(state.plan !== null, view.showWholeRoute);
+  const suggestion = useSuggestion(request, dispatch);
   const [savedRouteId, setSavedRouteId] = useState<string | null>(null);
   const isEditing = savedRoute !== null;
   const hasChanges = isEditing ? draft.undoStack.length > 0 : isRoutable(request);
+
+  usePlanAnnouncement(state.plan);
+
+  // A suggested route can lie anywhere, and its plan changes the sheet's height.
+  const isSuggestionPlanned = suggestion.isUnedited && state.status === 'ready';
+  const showWholeRoute = useEffectEvent(view.showWholeRoute);
+  useEffect(() => {
+    if (isSuggestionPlanned) showWholeRoute();
+  }, [isSuggestionPlanned, sheet.height]);
 
   // An effect, so that the discard guard is off by the time the screen closes.
   useEffect(() => {
@@ -111,10 +125,23 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
             view={view}
             isExpanded={sheet.isExpanded}
             onExpandedChange={sheet.setExpanded}
+            onOpenSuggestion={suggestion.setOpenSource}
             onRetry={state.retry}
           />
         </View>
       </View>
+      <RoundTripSheet
+        isVisible={suggestion.openSource === 'roundTrip'}
+        request={request}
+        onSuggest={suggestion.applyWaypoints}
+        onClose={() => suggestion.setOpenSource(null)}
+      />
+      <ActivityTrackSheet
+        isVisible={suggestion.openSource === 'activity'}
+        sport={request.sport}
+        onSuggest={suggestion.applyWaypoints}
+        onClose={() => suggestion.setOpenSource(null)}
+      />
       <DiscardGuard
         hasChanges={hasChanges && savedRouteId === null}
         title={t(isEditing ? 'routes.planner.discardChangesTitle' : 'routes.planner.discardTitle')}
