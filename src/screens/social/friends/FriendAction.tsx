@@ -16,8 +16,6 @@ interface FriendActionProps {
   /** What entitles the user to send a request: a code, or by default a common group. */
   target?: FriendTarget;
   size?: 'small' | 'medium';
-  /** Called after the user has accepted or ended the friendship. */
-  onChange?: () => void;
 }
 
 /** The next step in the friendship with `uid`: request, withdraw, answer or remove. */
@@ -26,7 +24,6 @@ export function FriendAction({
   name,
   target = { friendUid: uid },
   size = 'medium',
-  onChange,
 }: FriendActionProps): ReactElement {
   const { t } = useTranslation();
   const relation = useFriendRelation(uid);
@@ -34,7 +31,7 @@ export function FriendAction({
   const request = useAction(() => requestFriendship(target), {
     successMessage: t('social.friends.requestSent', { name }),
   });
-  const accept = useAction(() => acceptFriendship(uid).then(onChange), {
+  const accept = useAction(() => acceptFriendship(uid), {
     successMessage: t('social.friends.accepted', { name }),
   });
   const dismiss = useAction(() => removeFriendship(uid));
@@ -53,7 +50,6 @@ export function FriendAction({
           />
           <RemoveFriendDialog
             friend={isConfirming ? { friendId: uid, friendName: name } : null}
-            onRemoved={onChange}
             onClose={() => setIsConfirming(false)}
           />
         </>

@@ -9,20 +9,17 @@ import { removeFriendship } from '../../../stores/friendStore';
 interface RemoveFriendDialogProps {
   /** Null hides the dialog. */
   friend: Pick<Friendship, 'friendId' | 'friendName'> | null;
-  onRemoved?: () => void;
   onClose: () => void;
 }
 
 export function RemoveFriendDialog({
   friend,
-  onRemoved,
   onClose,
 }: RemoveFriendDialogProps): ReactElement | null {
   const { t } = useTranslation();
   const remove = useAction(async (friendId: string) => {
     await removeFriendship(friendId);
     onClose();
-    onRemoved?.();
   });
   return (
     friend && (

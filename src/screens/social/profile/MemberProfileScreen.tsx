@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@tornante/core/api/AppError';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,6 +20,7 @@ import { memberProfileStore } from '../../../stores/friendStore';
 import { useUser } from '../../../stores/sessionStore';
 import { RADII, SPACING } from '../../../theme/tokens';
 import { FriendAction } from '../friends/FriendAction';
+import { useFriendRelation } from '../friends/useFriendRelation';
 import { Achievements } from './Achievements';
 import { PROFILE_AVATAR_SIZE, ProfileHeader } from './ProfileHeader';
 import { RecentActivities } from './RecentActivities';
@@ -30,6 +31,18 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
   const { uid } = route.params;
   const isOwn = useUser().authSubject === uid;
   const profile = useResource(memberProfileStore, uid);
+  const relation = useFriendRelation(uid);
+
+  // The profile is not live, but the friendship that decides what it holds is.
+  const isOutdated =
+    !isOwn &&
+    relation !== null &&
+    profile.status === 'ready' &&
+    (relation === 'friends') !== (profile.data.recentActivities !== null);
+  useEffect(() => {
+    if (isOutdated) void memberProfileStore.refresh(uid);
+  }, [isOutdated, uid]);
+
   return (
     <Screen
       header={<ScreenHeader title={t('social.profile.title')} />}
@@ -56,12 +69,7 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
             {isOwn ? (
               <Notice tone="neutral" icon="eye" message={t('social.profile.ownHint')} />
             ) : (
-              <FriendAction
-                size="small"
-                uid={uid}
-                name={profile.data.displayName}
-                onChange={() => void memberProfileStore.refresh(uid)}
-              />
+              <FriendAction size="small" uid={uid} name={profile.data.displayName} />
             )}
           </View>
           <TotalsCard summaries={profile.data.sports} />
