@@ -117,6 +117,40 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => waitForText(page, 'Lakeside Gravel Collective'),
   },
   {
+    name: 'social-group-search-empty',
+    email: rider,
+    open: ({ page }) => openScreen(page, 'GroupSearch'),
+    async prepare({ page }: SceneContext): Promise<void> {
+      await page.getByLabel('Group name').fill('Zoncolan');
+      await waitForText(page, 'No groups found');
+    },
+  },
+  {
+    name: 'social-group-search-join',
+    email: rider,
+    open: ({ page }) => openScreen(page, 'GroupSearch'),
+    prepare: ({ page }) => clickControl(page, /^Lakeside Gravel Collective/),
+  },
+  {
+    name: 'social-group-menu',
+    email: rider,
+    open: openGroupScreen('Group'),
+    prepare: ({ page }) => clickControl(page, 'Group options'),
+  },
+  {
+    name: 'social-group-removal',
+    email: rider,
+    open: openGroupScreen('GroupMembers'),
+    prepare: ({ page }) => clickControl(page, /^Remove /),
+  },
+  {
+    name: 'social-group-stories',
+    email: rider,
+    hasAllStates: true,
+    open: openGroupScreen('GroupStories'),
+    prepare: ({ page }) => waitForText(page, 'Ascent'),
+  },
+  {
     name: 'social-group-create',
     email: rider,
     open: ({ page }) => openScreen(page, 'CreateGroup'),
@@ -151,6 +185,7 @@ export const scenes: Scene[] = [
   {
     name: 'social-friends-add',
     email: newcomer,
+    hasAllStates: true,
     open: openFriendInvitation,
     prepare: ({ page }) => waitForText(page, /Friends share a leaderboard/),
   },
@@ -161,6 +196,18 @@ export const scenes: Scene[] = [
     fullHeight: 2100,
     open: ({ page, demo }) => openScreen(page, 'MemberProfile', { uid: demo.subscriber.uid }),
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
+  },
+  {
+    name: 'social-profile-own-runner',
+    email: runner,
+    open: ({ page, demo }) => openScreen(page, 'MemberProfile', { uid: demo.runner.uid }),
+    prepare: ({ page }) => waitForText(page, 'Recent activities'),
+  },
+  {
+    name: 'social-profile-hidden',
+    email: newcomer,
+    open: ({ page, demo }) => openScreen(page, 'MemberProfile', { uid: demo.rider.uid }),
+    prepare: ({ page }) => waitForText(page, 'This profile isn’t shared with you'),
   },
   {
     name: 'social-profile-member',

@@ -12,6 +12,7 @@ import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/IconButton';
 import { Tag } from '../common/Tag';
+import type { LabeledAction } from '../common/TextLink';
 import { Touchable } from '../common/Touchable';
 import { StoryPoster } from './StoryPoster';
 
@@ -26,6 +27,23 @@ export const FeedItem = memo(function FeedItem({ story, onDelete }: FeedItemProp
   const { formatRelativeTime } = useFormatters();
   const now = useNow();
   const isOwn = useUser().authSubject === story.userId;
+
+  /** Only a friend may replay an activity, and a group's story can come from any member. */
+  function getPosterAction(): LabeledAction | undefined {
+    const { userId: friendUid, activityId, audience, card } = story;
+    if (isOwn) {
+      return {
+        label: t('stories.feed.openActivity'),
+        onPress: () => navigation.navigate('ActivityDetail', { activityId }),
+      };
+    }
+    if (audience !== 'friends' || card.polylines.length === 0) return undefined;
+    return {
+      label: t('stories.feed.replayActivity'),
+      onPress: () => navigation.navigate('FriendReplay', { friendUid, activityId }),
+    };
+  }
+
   return (
     <View style={styles.item}>
       <View style={styles.header}>
@@ -56,7 +74,7 @@ export const FeedItem = memo(function FeedItem({ story, onDelete }: FeedItemProp
           />
         )}
       </View>
-      <StoryPoster card={story.card} />
+      <StoryPoster card={story.card} action={getPosterAction()} />
     </View>
   );
 });

@@ -90,7 +90,7 @@ export function StoryFeed({ groupId, header }: StoryFeedProps): ReactElement {
         onEndReached={loadMore}
         initialNumToRender={2}
         windowSize={7}
-        contentContainerStyle={LIST_CONTENT_STYLE}
+        contentContainerStyle={styles.content}
       />
       <DeleteStoryDialog story={storyToDelete} onClose={() => setStoryToDelete(null)} />
     </>
@@ -98,7 +98,8 @@ export function StoryFeed({ groupId, header }: StoryFeedProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: SPACING.lg },
+  content: { ...LIST_CONTENT_STYLE, paddingTop: SPACING.xs },
+  header: { marginBottom: SPACING.sm },
   separator: { height: SPACING.xxl },
   skeleton: { gap: SPACING.sm },
   skeletonAuthor: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

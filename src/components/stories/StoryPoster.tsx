@@ -13,6 +13,8 @@ import { SPORT_ICONS } from '../activities/sportIcons';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Logo } from '../common/Logo';
+import type { LabeledAction } from '../common/TextLink';
+import { Touchable } from '../common/Touchable';
 import { describeMedal } from '../medals/describeMedal';
 import { PosterArt } from './PosterArt';
 import { PosterBackdrop } from './PosterBackdrop';
@@ -40,8 +42,14 @@ function MedalPill({ text, hasIcon = true }: { text: string; hasIcon?: boolean }
   );
 }
 
+interface StoryPosterProps {
+  card: StoryCard;
+  /** Makes the poster a button. `label` tells a screen reader what it does. */
+  action?: LabeledAction;
+}
+
 /** An activity as a poster. It is dark in both themes, so that it looks the same to everyone. */
-export function StoryPoster({ card }: { card: StoryCard }): ReactElement {
+export function StoryPoster({ card, action }: StoryPosterProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { sport, unrankedReason } = card;
@@ -61,11 +69,13 @@ export function StoryPoster({ card }: { card: StoryCard }): ReactElement {
   });
   const hiddenMedalCount = medalTexts.length - MAX_MEDAL_COUNT;
   const statTexts = stats.map(({ label, text }) => `${label} ${text}`);
+  const Container = action ? Touchable : View;
 
   return (
-    <View
+    <Container
       accessible
-      role="img"
+      role={action ? 'button' : 'img'}
+      {...(action && { onPress: action.onPress, accessibilityHint: action.label })}
       aria-label={[title, overline, hero.text, ...statTexts, ...medalTexts].join(', ')}
       style={styles.poster}
     >
@@ -121,7 +131,7 @@ export function StoryPoster({ card }: { card: StoryCard }): ReactElement {
           </View>
         )}
       </View>
-    </View>
+    </Container>
   );
 }
 

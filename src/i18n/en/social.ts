@@ -25,7 +25,6 @@ export const social = {
   },
   board: {
     scopeTitle: 'Compare with',
-    changeScope: 'Compare with: {{name}}',
     periodLabel: 'Period',
     metric: {
       distance: 'Distance',
@@ -134,11 +133,12 @@ export const social = {
     joinWithCode: 'Join with a code',
     joinWithCodeHint: 'Enter a code or paste an invite link',
     invitationTitle: 'Group invite',
-    join: 'Join',
+    join: 'Join group',
+    member: 'Joined',
     joinNamed: 'Join {{name}}',
     joined: 'Welcome to {{name}}',
-    full: 'Full',
-    open: 'Open',
+    full: 'This group is full',
+    open: 'Open group',
     openNamed: 'Open {{name}}',
     create: 'Create a group',
     createHint: 'For your club, team or colleagues',
@@ -169,6 +169,7 @@ export const social = {
       ownerMessage:
         'The longest-standing member becomes its owner. If you’re the only member, the group is deleted.',
       confirm: 'Leave',
+      done: 'You’ve left {{name}}',
     },
     delete: {
       label: 'Delete group',
@@ -176,6 +177,7 @@ export const social = {
       message:
         'Its leaderboards, Gauntlets, territories and stories are deleted for every member. This can’t be undone.',
       confirm: 'Delete',
+      done: '{{name}} has been deleted',
     },
   },
   invite: {

@@ -13,6 +13,9 @@ export const stories = {
   },
   feed: {
     label: 'Story feed',
+    scopeTitle: 'Stories from',
+    openActivity: 'Opens the activity',
+    replayActivity: 'Replays the activity',
     friends: 'Friends',
     group: 'Group',
     openProfile: 'Open {{name}}’s profile',

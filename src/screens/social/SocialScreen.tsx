@@ -15,6 +15,8 @@ import { friendshipsStore } from '../../stores/friendStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { GroupsTab } from './groups/GroupsTab';
 import { LeaderboardsTab } from './leaderboard/LeaderboardsTab';
+import { ScopePicker } from './ScopePicker';
+import { useScope } from './useScope';
 
 const SECTIONS = ['leaderboards', 'groups', 'stories'] as const;
 
@@ -22,6 +24,7 @@ export function SocialScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('leaderboards');
+  const scope = useScope();
   return (
     <Screen
       isScrollable={false}
@@ -40,9 +43,14 @@ export function SocialScreen(): ReactElement {
         onChange={setSection}
         style={styles.sections}
       />
-      {section === 'leaderboards' && <LeaderboardsTab />}
+      {section === 'leaderboards' && <LeaderboardsTab scope={scope} />}
       {section === 'groups' && <GroupsTab />}
-      {section === 'stories' && <StoryFeed />}
+      {section === 'stories' && (
+        <StoryFeed
+          groupId={scope.selectedGroup?.groupId}
+          header={<ScopePicker title={t('stories.feed.scopeTitle')} scope={scope} />}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,48 +1,57 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { GroupPreview } from '@tornante/core/social/socialCallables';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { Icon } from '../../../components/common/Icon';
+import { Tag } from '../../../components/common/Tag';
 import { SPACING } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { describeGroup, type GroupFacts } from './describeGroup';
 import { GroupAvatar } from './GroupAvatar';
 
 interface GroupCardProps {
-  groupId: string;
-  name: string;
-  description: string;
-  trailing: ReactNode;
-  onPress?: () => void;
+  group: Pick<GroupPreview, 'id' | 'name'> & GroupFacts;
+  /** The user's part in the group, such as "Owner". */
+  tagLabel?: string;
+  onPress: () => void;
 }
 
-export function GroupCard({
-  groupId,
-  name,
-  description,
-  trailing,
-  onPress,
-}: GroupCardProps): ReactElement {
+export function GroupCard({ group, tagLabel, onPress }: GroupCardProps): ReactElement {
+  const { colors } = useTheme();
+  const { id, name, sport, memberCount } = group;
   return (
     <Card
-      padding="compact"
+      padding="none"
       onPress={onPress}
-      accessibilityLabel={onPress && `${name}, ${description}`}
+      accessibilityLabel={[name, describeGroup(group), tagLabel].filter(Boolean).join(', ')}
       style={styles.card}
     >
-      <GroupAvatar groupId={groupId} name={name} size={48} />
+      <GroupAvatar groupId={id} name={name} size={48} />
       <View style={styles.texts}>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {name}
-        </AppText>
-        <AppText variant="detail" color="textSecondary">
-          {description}
-        </AppText>
+        <View style={styles.line}>
+          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          {group.private && <Icon name="lock-closed" size={13} color={colors.textTertiary} />}
+        </View>
+        <View style={[styles.line, styles.facts]}>
+          <AppText variant="detail" color="textSecondary">
+            {describeGroup({ sport, memberCount })}
+          </AppText>
+          {tagLabel !== undefined && <Tag label={tagLabel} style={styles.tag} />}
+        </View>
       </View>
-      {trailing}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   texts: { flex: 1, gap: SPACING.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1 },
+  facts: { flexWrap: 'wrap' },
+  tag: { paddingVertical: SPACING.xxs },
 });

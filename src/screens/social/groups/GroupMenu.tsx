@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { IconButton } from '../../../components/common/IconButton';
+import { showToast } from '../../../hooks/toasts';
 import { useAction } from '../../../hooks/useAction';
 import { deleteGroup, leaveGroup } from '../../../stores/groupStore';
 
@@ -22,6 +23,7 @@ export function GroupMenu({ group }: { group: JoinedGroup }): ReactElement {
   const [exitKind, setExitKind] = useState<ExitKind | null>(null);
   const exit = useAction(async (kind: ExitKind) => {
     await EXIT_ACTIONS[kind](group.groupId);
+    showToast('success', t(`social.group.${kind}.done`, { name: group.name }));
     if (navigation.isFocused()) navigation.goBack();
   });
 

@@ -14,9 +14,9 @@ import { TextField } from '../../../components/common/TextField';
 import { useResource } from '../../../hooks/useResource';
 import { groupSearchStore } from '../../../stores/groupStore';
 import { SPACING } from '../../../theme/tokens';
-import { describeGroup } from './describeGroup';
 import { GroupCard } from './GroupCard';
-import { JoinButton } from './JoinButton';
+import { JoinSheet } from './JoinSheet';
+import { useIsMember } from './useIsMember';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
@@ -25,6 +25,7 @@ export function GroupSearchScreen(): ReactElement {
   const navigation = useNavigation();
   const [inputText, setInputText] = useState('');
   const [searchText, setSearchText] = useState('');
+  const [previewedGroup, setPreviewedGroup] = useState<Group | null>(null);
   const results = useResource(groupSearchStore, searchText);
   const groups = results.status === 'ready' ? results.data : [];
 
@@ -49,7 +50,9 @@ export function GroupSearchScreen(): ReactElement {
       <FlatList
         data={groups}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <SearchResult group={item} />}
+        renderItem={({ item }) => (
+          <SearchResult group={item} onPreview={() => setPreviewedGroup(item)} />
+        )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
@@ -78,26 +81,22 @@ export function GroupSearchScreen(): ReactElement {
           </>
         }
       />
+      {previewedGroup && (
+        <JoinSheet group={previewedGroup} onClose={() => setPreviewedGroup(null)} />
+      )}
     </Screen>
   );
 }
 
-function SearchResult({ group }: { group: Group }): ReactElement {
+function SearchResult({ group, onPreview }: { group: Group; onPreview: () => void }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: groupId, name, sport, memberCount } = group;
+  const isMember = useIsMember(group.id);
   return (
     <GroupCard
-      groupId={groupId}
-      name={name}
-      description={describeGroup({ sport, memberCount })}
-      trailing={
-        <JoinButton
-          size="small"
-          group={group}
-          target={{ groupId }}
-          onOpen={() => navigation.navigate('Group', { groupId })}
-        />
-      }
+      group={group}
+      tagLabel={isMember ? t('social.groups.member') : undefined}
+      onPress={isMember ? () => navigation.navigate('Group', { groupId: group.id }) : onPreview}
     />
   );
 }

@@ -6,7 +6,6 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
-import { Icon } from '../../../components/common/Icon';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { ListRow } from '../../../components/common/ListRow';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
@@ -15,9 +14,7 @@ import { useResource } from '../../../hooks/useResource';
 import { useSportWording } from '../../../hooks/useSportWording';
 import { groupStore, joinedGroupsStore } from '../../../stores/groupStore';
 import { SPACING } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
 import { AccessCodeDialog } from '../AccessCodeDialog';
-import { describeGroup } from './describeGroup';
 import { GroupCard } from './GroupCard';
 
 export function GroupsTab(): ReactElement {
@@ -52,16 +49,15 @@ export function GroupsTab(): ReactElement {
 }
 
 function JoinedGroupCard({ joinedGroup }: { joinedGroup: JoinedGroup }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { colors } = useTheme();
-  const { groupId, name } = joinedGroup;
+  const { groupId, role } = joinedGroup;
   const group = useResource(groupStore, groupId);
+  const memberCount = group.status === 'ready' ? group.data?.memberCount : undefined;
   return (
     <GroupCard
-      groupId={groupId}
-      name={name}
-      description={describeGroup(group.status === 'ready' && group.data ? group.data : joinedGroup)}
-      trailing={<Icon name="chevron-forward" size={18} color={colors.textTertiary} />}
+      group={{ ...joinedGroup, id: groupId, memberCount }}
+      tagLabel={role === 'owner' ? t('social.members.owner') : undefined}
       onPress={() => navigation.navigate('Group', { groupId })}
     />
   );

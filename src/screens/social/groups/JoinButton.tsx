@@ -5,32 +5,27 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
 import { useAction } from '../../../hooks/useAction';
-import { useResource } from '../../../hooks/useResource';
-import { joinedGroupsStore, joinGroup } from '../../../stores/groupStore';
+import { joinGroup } from '../../../stores/groupStore';
+import { useIsMember } from './useIsMember';
 
 interface JoinButtonProps {
   group: GroupPreview;
   target: JoinTarget;
-  size?: 'small' | 'medium';
   /** Called after joining, or at once for a member. */
   onOpen: () => void;
 }
 
-export function JoinButton({ group, target, size, onOpen }: JoinButtonProps): ReactElement {
+export function JoinButton({ group, target, onOpen }: JoinButtonProps): ReactElement {
   const { t } = useTranslation();
   const { name } = group;
-  const joinedGroups = useResource(joinedGroupsStore);
+  const isMember = useIsMember(group.id);
   const join = useAction(() => joinGroup(target).then(onOpen), {
     successMessage: t('social.groups.joined', { name }),
   });
-  const isMember =
-    joinedGroups.status === 'ready' &&
-    joinedGroups.data.some(({ groupId }) => groupId === group.id);
 
   if (isMember && !join.isPending) {
     return (
       <Button
-        size={size}
         variant="secondary"
         label={t('social.groups.open')}
         accessibilityLabel={t('social.groups.openNamed', { name })}
@@ -40,18 +35,11 @@ export function JoinButton({ group, target, size, onOpen }: JoinButtonProps): Re
   }
   if (group.memberCount >= MAX_GROUP_MEMBER_COUNT) {
     return (
-      <Button
-        size={size}
-        variant="secondary"
-        label={t('social.groups.full')}
-        isDisabled
-        onPress={onOpen}
-      />
+      <Button variant="secondary" label={t('social.groups.full')} isDisabled onPress={onOpen} />
     );
   }
   return (
     <Button
-      size={size}
       label={t('social.groups.join')}
       accessibilityLabel={t('social.groups.joinNamed', { name })}
       isLoading={join.isPending}

@@ -2,7 +2,7 @@ import type { Group } from '@tornante/core/social/group';
 
 import { i18n } from '../../../i18n';
 
-type GroupFacts = Pick<Group, 'sport'> & Partial<Pick<Group, 'private' | 'memberCount'>>;
+export type GroupFacts = Pick<Group, 'sport'> & Partial<Pick<Group, 'private' | 'memberCount'>>;
 
 /** "Cycling · Private · 12 members", without the facts that are not given. */
 export function describeGroup({ sport, private: isPrivate, memberCount }: GroupFacts): string {
