@@ -12,7 +12,6 @@ import {
   assertByteCount,
   assertSampleCount,
   MAX_FIT_BYTES,
-  MAX_UPLOAD_BYTES,
   MAX_XML_BYTES,
 } from './importLimits';
 import { normalizeSamples } from './normalizeSamples';
@@ -35,9 +34,7 @@ function parseContent(content: Uint8Array): ParsedActivity[] {
 }
 
 function decompressFile(bytes: Uint8Array): Uint8Array {
-  if (detectFileFormat(bytes) !== 'gzip') return bytes;
-  assertByteCount(bytes.length, MAX_UPLOAD_BYTES);
-  return gunzipActivityFile(bytes);
+  return detectFileFormat(bytes) === 'gzip' ? gunzipActivityFile(bytes) : bytes;
 }
 
 function buildRecording(activity: ParsedActivity): Recording {
