@@ -1,5 +1,6 @@
 import { normalizeSamples, type RawSample } from '@tornante/core/imports/normalizeSamples';
 import type { Recording } from '@tornante/core/imports/recording';
+import { secondsInDay } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 
@@ -8,6 +9,7 @@ import {
   ACTIVITY_KINDS,
   buildSummaryRecording,
   decodeDownload,
+  durationSchema,
   totalSchema,
   type ActivityKind,
   type ActivitySummary,
@@ -34,9 +36,9 @@ const summarySchema = z.object({
   sport_type: z.string(),
   start_date: externalInstantSchema,
   /** In seconds. */
-  utc_offset: z.number().nullish(),
+  utc_offset: z.number().gt(-secondsInDay).lt(secondsInDay).nullable().catch(null),
   distance: totalSchema,
-  moving_time: totalSchema,
+  moving_time: durationSchema,
   total_elevation_gain: totalSchema,
   manual: z.boolean().nullish(),
   trainer: z.boolean().nullish(),
@@ -71,7 +73,7 @@ export function parseSummary(entry: unknown): ActivitySummary | null {
     ...kind,
     name: fields.name ?? null,
     startAt: fields.start_date,
-    utcOffsetMin: typeof fields.utc_offset === 'number' ? Math.round(fields.utc_offset / 60) : null,
+    utcOffsetMin: fields.utc_offset === null ? null : Math.round(fields.utc_offset / 60),
     isVirtual: kind.isVirtual || fields.trainer === true,
     isManual: fields.manual === true,
     isPowerEstimated: fields.device_watts === false,

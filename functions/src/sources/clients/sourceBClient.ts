@@ -1,5 +1,6 @@
 import type { Recording } from '@tornante/core/imports/recording';
 import { addSeconds } from 'date-fns/addSeconds';
+import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { SourceConfig } from '../sourceConfig';
@@ -36,7 +37,7 @@ const workoutPageSchema = z.object({
 
 export function readRetryTime(headers: Headers, now: Date): Date {
   const resetSec = Number(headers.get('X-RateLimit-Reset'));
-  return addSeconds(now, resetSec > 0 ? resetSec : SHORT_WINDOW_SEC);
+  return addSeconds(now, resetSec > 0 ? Math.min(resetSec, secondsInDay) : SHORT_WINDOW_SEC);
 }
 
 /** A paged workout list with FIT downloads. The cursor is the page number. */

@@ -8,6 +8,7 @@ import {
   ACTIVITY_KINDS,
   buildSummaryRecording,
   decodeDownload,
+  durationSchema,
   totalSchema,
   type ActivitySummary,
 } from './summaryRecording';
@@ -28,7 +29,7 @@ const workoutSchema = z.object({
   workout_type_id: z.int(),
   workout_summary: z.object({
     distance_accum: totalSchema,
-    duration_active_accum: totalSchema,
+    duration_active_accum: durationSchema,
     ascent_accum: totalSchema,
     time_zone: timeZoneSchema.nullable().catch(null),
     manual: z.boolean().nullish(),

@@ -196,6 +196,13 @@ describe('source B', () => {
     expect(retryAt).toEqual(new Date('2026-05-02T08:21:30Z'));
   });
 
+  test('a rate limit resets within a day, whatever its header says', () => {
+    const headers = new Headers({ 'X-RateLimit-Reset': '1777708800' });
+    expect(sourceBClient.readRetryTime(headers, new Date('2026-05-02T08:00:00Z'))).toEqual(
+      new Date('2026-05-03T08:00:00Z'),
+    );
+  });
+
   test('a planned workout is not listed', async () => {
     const { client } = await connectClient(SOURCE_B, [
       { ...buildDailyRides(1)[0], variant: 'planned' },

@@ -17,6 +17,8 @@ describe('source A', () => {
     [{ trainer: true }, { isVirtual: true }],
     [{ device_watts: false }, { isPowerEstimated: true }],
     [{ utc_offset: -25_200 }, { utcOffsetMin: -420 }],
+    [{ utc_offset: 1e18 }, { utcOffsetMin: null }],
+    [{ moving_time: 1e11 }, { deviceTotals: { movingSec: null } }],
   ])('reads %j as %j', (fields, expectedFields) => {
     expect(parseSummary({ ...entry, ...fields })).toMatchObject(expectedFields);
   });

@@ -1,6 +1,7 @@
 import { AppError } from '@tornante/core/api/AppError';
 import type { Recording, RecordingMetadata } from '@tornante/core/imports/recording';
 import { createEmptyStream } from '@tornante/core/imports/streamChannels';
+import { secondsInMonth } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { SourceError } from './SourceError';
@@ -22,6 +23,11 @@ export const ACTIVITY_KINDS = {
 
 /** A total as a number or a decimal string. Anything else, zero included, counts as missing. */
 export const totalSchema = z.coerce.number().positive().nullable().catch(null);
+
+/** A longer duration is a typing error, and would make the search for duplicates span centuries. */
+export const durationSchema = totalSchema
+  .pipe(z.number().max(secondsInMonth).nullable())
+  .catch(null);
 
 /** An activity without samples. Nothing can verify its totals, so it counts as entered by hand. */
 export function buildSummaryRecording(summary: ActivitySummary): Recording {
