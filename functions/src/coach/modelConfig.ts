@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { COACH_SECRETS } from '../common/secrets';
+import { COACH_SECRETS, parseSecret } from '../common/secrets';
 import { baseUrlSchema } from '../common/urlSchemas';
 
 /** Leaves `askCoach` time to refund the question before its own timeout. */
@@ -24,6 +24,6 @@ export function isModelConfigured(): boolean {
 export function readModelConfig(): ModelConfig {
   return {
     ...environmentSchema.parse(process.env),
-    ...secretsSchema.parse(JSON.parse(COACH_SECRETS.value() || '{}')),
+    ...secretsSchema.parse(parseSecret(COACH_SECRETS)),
   };
 }

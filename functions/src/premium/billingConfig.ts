@@ -1,7 +1,7 @@
 import { AppError } from '@tornante/core/api/AppError';
 import { z } from 'zod';
 
-import { BILLING_SECRETS } from '../common/secrets';
+import { BILLING_SECRETS, parseSecret } from '../common/secrets';
 import { baseUrlSchema } from '../common/urlSchemas';
 
 export const STORE_REQUEST_TIMEOUT_MS = 15_000;
@@ -63,7 +63,7 @@ export type GooglePlayConfig = z.infer<typeof googlePlayEnvironmentSchema> &
 function readSecret<Store extends keyof z.infer<typeof secretsSchema>>(
   store: Store,
 ): NonNullable<z.infer<typeof secretsSchema>[Store]> {
-  const secret = secretsSchema.parse(JSON.parse(BILLING_SECRETS.value() || '{}'))[store];
+  const secret = secretsSchema.parse(parseSecret(BILLING_SECRETS))[store];
   if (!secret) throw new AppError('billingUnavailable', `BILLING_SECRETS has no "${store}" key`);
   return secret;
 }

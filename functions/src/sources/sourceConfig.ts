@@ -2,13 +2,15 @@ import { SOURCE_PROVIDERS, type SourceProvider } from '@tornante/core/history/ac
 import type { ConfiguredSource } from '@tornante/core/sources/sourceCallables';
 import { z } from 'zod';
 
-import { SOURCE_SECRETS } from '../common/secrets';
+import { parseSecret, SOURCE_SECRETS } from '../common/secrets';
 import { baseUrlSchema, httpUrlSchema } from '../common/urlSchemas';
 
 const VARIABLE_PREFIXES: Record<SourceProvider, string> = {
   activitySourceA: 'ACTIVITY_SOURCE_A',
   activitySourceB: 'ACTIVITY_SOURCE_B',
 };
+
+const secretsSchema = z.record(z.string(), z.object({ clientSecret: z.string().optional() }));
 
 const sourceConfigSchema = z.object({
   displayName: z.string().trim().min(1),
@@ -32,7 +34,7 @@ export function readSourceConfig(provider: SourceProvider): SourceConfig | null 
     apiUrl: readVariable('API_URL'),
     callbackUrl: process.env.SOURCE_CALLBACK_URL,
     clientId: readVariable('CLIENT_ID'),
-    clientSecret: JSON.parse(SOURCE_SECRETS.value())[provider]?.clientSecret,
+    clientSecret: secretsSchema.parse(parseSecret(SOURCE_SECRETS))[provider]?.clientSecret,
     downloadOrigins: readVariable('DOWNLOAD_ORIGINS')?.match(/[^\s,]+/g) ?? [],
   });
   if (!result.success) {
