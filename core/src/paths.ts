@@ -40,7 +40,6 @@ export const MEMBER_COLLECTIONS = [
 
 /** Subcollections of `groups/{groupId}` that no client can read. */
 export const SERVER_GROUP_COLLECTIONS = [
-  'serverState',
   'removedMembers',
   'territoryPasses',
   'gauntletEfforts',
@@ -55,10 +54,11 @@ export const SERVER_COLLECTIONS = {
   friendCodes: 'friendCodes',
   rateCounters: 'rateCounters',
   socialOutbox: 'socialOutbox',
+  taskOutbox: 'taskOutbox',
   deletionRequests: 'deletionRequests',
 } as const;
 
-export const USERS_PATH = 'users';
+const USERS_PATH = 'users';
 export const GROUPS_PATH = 'groups';
 
 export type UserCollection = (typeof OWNER_COLLECTIONS | typeof SERVER_USER_COLLECTIONS)[number];

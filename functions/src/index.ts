@@ -1,5 +1,6 @@
 import './common/firebaseApp';
 
+export * from './common';
 export * from './account';
 export * from './activities';
 export * from './history';

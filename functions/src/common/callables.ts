@@ -43,8 +43,9 @@ export function createAuthenticatedCallable<Schema extends z.ZodType, Response>(
 ): CallableFunction<unknown, Promise<Response>> {
   return onCall({ timeoutSeconds: contract.timeoutSec, ...options }, async ({ auth, data }) => {
     try {
-      if (!auth)
+      if (!auth) {
         throw new AppError('unauthenticated', `${contract.name} requires a signed-in caller`);
+      }
       const request = parseRequest(contract.requestSchema, data);
       if (rateLimit) await consumeRateLimit(auth.uid, contract.name, rateLimit);
       return await handleRequest(auth.uid, request);

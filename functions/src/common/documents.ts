@@ -1,4 +1,5 @@
 import type { Query, QueryDocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
 import { firestore } from './firebaseApp';
 
@@ -36,7 +37,10 @@ export function splitListQuery(values: string[], buildQuery: (chunk: string[]) =
   return queries;
 }
 
-/** The results of a query that can match more documents than fit in memory. */
+/**
+ * The results of a query that can match more documents than fit in memory. A `select` must include
+ * the fields of its range filters, which the cursor needs.
+ */
 export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
   let pageQuery = query.limit(PAGE_SIZE);
   for (;;) {
@@ -44,6 +48,23 @@ export async function* readPages(query: Query): AsyncGenerator<QueryDocumentSnap
     yield docs;
     if (docs.length < PAGE_SIZE) return;
     pageQuery = pageQuery.startAfter(docs[docs.length - 1]);
+  }
+}
+
+/** Runs `processDocument` on every result, a page at a time, then fails if any of the calls did. */
+export async function processDocuments(
+  query: Query,
+  concurrency: number,
+  processDocument: (document: QueryDocumentSnapshot) => Promise<void>,
+): Promise<void> {
+  const errors: unknown[] = [];
+  for await (const page of readPages(query)) {
+    await pMap(page, (document) => processDocument(document).catch((error) => errors.push(error)), {
+      concurrency,
+    });
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} documents failed, first with ${errors[0]}`);
   }
 }
 

@@ -1,13 +1,18 @@
 import { AppError, hasErrorCode } from '@tornante/core/api/AppError';
 import { getUserPath } from '@tornante/core/paths';
 import { applyUserDefaults, type User, type UserDocument } from '@tornante/core/users/user';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { CONTENDED_TRANSACTION_OPTIONS, readDocument } from './documents';
 import { firestore } from './firebaseApp';
 
 /** Identifies one profile: `id` changes when the user deletes their data and starts again. */
 export type UserIdentity = Pick<User, 'id' | 'authSubject'>;
+
+/** `reference` must lie under `users/{uid}`. */
+export function getOwnerUid(reference: DocumentReference): string {
+  return reference.path.split('/')[1];
+}
 
 export async function readUser(uid: string, transaction?: Transaction): Promise<User | null> {
   const document = await readDocument<UserDocument>(getUserPath(uid), transaction);
@@ -16,7 +21,7 @@ export async function readUser(uid: string, transaction?: Transaction): Promise<
 
 /**
  * Runs `update` in a transaction that fails with `profileMissing` if the user has deleted their
- * data since the work started. Every server write for a user goes through it.
+ * data since the work started. Running work therefore cannot restore deleted data.
  */
 export function runUserTransaction<Result>(
   { id, authSubject }: UserIdentity,

@@ -35,6 +35,7 @@ export const reanalyzeActivities = onTaskDispatched<UserIdentity>(
   ({ data }) => ignoreDeletedUser(continueReanalysis(data)),
 );
 
-export const resumeHistoryWork = onSchedule('every 15 minutes', () =>
-  resumeExpiredLeases(new Date()),
+export const resumeHistoryWork = onSchedule(
+  { schedule: 'every 15 minutes', timeoutSeconds: 840 },
+  () => resumeExpiredLeases(new Date()),
 );

@@ -11,6 +11,8 @@ export const rebuildGroupTerritory = onTaskDispatched<RebuildTask>(
     concurrency: 4,
     timeoutSeconds: 300,
     retryConfig: { maxAttempts: 5, minBackoffSeconds: 10 },
+    // The daily job queues nearly every group at once.
+    rateLimits: { maxConcurrentDispatches: 100 },
   },
   ({ data }) => rebuildTerritory(data.groupId, new Date()),
 );

@@ -101,8 +101,9 @@ function writeMemberPasses(
     const passesById = new Map(stored?.activities.map((passes) => [passes.activityId, passes]));
     changes.forEach(({ activityId, activity, passes }, index) => {
       // The activity has changed again, and the event of that change decides.
-      if (!isDeepStrictEqual(getPassInputs(activity), getPassInputs(currentActivities[index])))
+      if (!isDeepStrictEqual(getPassInputs(activity), getPassInputs(currentActivities[index]))) {
         return;
+      }
       if (passes && activity?.sport === sport) passesById.set(activityId, passes);
       else passesById.delete(activityId);
     });

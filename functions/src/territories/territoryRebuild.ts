@@ -1,10 +1,10 @@
 import { getGroupCollectionPath, type GroupCollection } from '@tornante/core/paths';
 import type { TerritoryBlock } from '@tornante/core/territories/territory';
 import type { Transaction } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 
+import { processDocuments } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
-import { enqueueTask } from '../common/tasks';
+import { ENQUEUE_CONCURRENCY, enqueueTask } from '../common/tasks';
 import { readGroup } from '../social/access';
 import { readGroupPasses } from './memberPasses';
 
@@ -12,7 +12,6 @@ const BLOCK_COLLECTIONS: GroupCollection[] = ['territoryTiles', 'territorySummar
 
 /** A commit may hold 10 MiB, and its encoding is larger than JSON. */
 const MAX_COMMIT_JSON_LENGTH = 3_000_000;
-const ENQUEUE_CONCURRENCY = 20;
 
 export interface RebuildTask {
   groupId: string;
@@ -74,14 +73,12 @@ export function enqueueRebuild(groupId: string): Promise<void> {
 }
 
 /** Queues each group in which a pass has expired or begun since its last rebuild. */
-export async function enqueueDueRebuilds(now: Date): Promise<void> {
-  const overviews = await firestore
+export function enqueueDueRebuilds(now: Date): Promise<void> {
+  const query = firestore
     .collectionGroup('territorySummaries' satisfies GroupCollection)
     .where('nextChangeAt', '<=', now.toISOString())
-    .select('groupId')
-    .get();
-  await pMap(overviews.docs, (overview) => enqueueRebuild(overview.get('groupId')), {
-    concurrency: ENQUEUE_CONCURRENCY,
-    stopOnError: false,
-  });
+    .select('groupId', 'nextChangeAt');
+  return processDocuments(query, ENQUEUE_CONCURRENCY, (overview) =>
+    enqueueRebuild(overview.get('groupId')),
+  );
 }

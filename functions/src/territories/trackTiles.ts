@@ -20,8 +20,9 @@ export function findCrossedTiles(
     for (let index = 1; index < piece.length; index++) {
       const [from, to] = [piece[index - 1], piece[index]];
       const lengthM = computeDistanceM(from, to);
-      if (lengthM > MAX_SEGMENT_LENGTH_M || to.tSec - from.tSec > MAX_SEGMENT_DURATION_SEC)
+      if (lengthM > MAX_SEGMENT_LENGTH_M || to.tSec - from.tSec > MAX_SEGMENT_DURATION_SEC) {
         continue;
+      }
       // The short way round, for a segment that crosses the antimeridian.
       const lngDelta = ((to.lng - from.lng + 540) % 360) - 180;
       const stepCount = Math.max(1, Math.ceil(lengthM / SAMPLE_SPACING_M));
