@@ -19,7 +19,7 @@ import { revokeAccess, type RevocationTask } from './revocation';
 import { listConfiguredSources } from './sourceConfig';
 import type { LinkKey } from './sourceDocuments';
 import { runSync } from './sync/runSync';
-import { SYNC_TASK_TIMEOUT_SEC } from './sync/syncLease';
+import { SYNC_TASK_TIMEOUT_SEC } from './sync/syncSession';
 import { enqueueDueSyncs, requestSync } from './sync/syncQueue';
 
 const secrets = [SOURCE_SECRETS];

@@ -3,16 +3,19 @@ import { SOURCE_PROVIDERS, type SourceProvider } from '@tornante/core/history/ac
 import type { AuthorizationResponse } from '@tornante/core/sources/sourceCallables';
 import { EMPTY_SYNC_COUNTS, type SourceLink } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
+import type { Transaction } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { queryActivities } from '../activities/activityDocuments';
 import { readDocument, readDocuments } from '../common/documents';
+import { firestore } from '../common/firebaseApp';
+import { enqueueRecordedTask, type TaskRecord } from '../common/taskOutbox';
 import { runUserTransaction } from '../common/users';
 import { finishHistoryImport } from '../history/historyVersion';
 import { createSourceClient } from './clients/createSourceClient';
 import { SourceError } from './clients/SourceError';
 import { consumeOAuthState, createOAuthState, deleteOAuthStates } from './oauthStates';
-import { enqueueRevocation } from './revocation';
+import { recordRevocation } from './revocation';
 import {
   getLinkReferences,
   INITIAL_SYNC_STATE,
@@ -34,8 +37,9 @@ export async function createAuthorizationUrl(
 function throwAsAppError(error: unknown): never {
   if (!(error instanceof SourceError)) throw error;
   if (error.kind === 'scopeMissing') throw new AppError('sourceScopeMissing', error.message);
-  if (error.kind === 'grantRejected')
+  if (error.kind === 'grantRejected') {
     throw new AppError('sourceAuthorizationExpired', error.message);
+  }
   logger.warn('The code exchange failed', error);
   throw new AppError('sourceUnavailable', error.message);
 }
@@ -55,7 +59,7 @@ export async function completeLink(user: User, response: AuthorizationResponse):
   const client = createSourceClient(provider);
   const { tokens, externalAthleteId } = await client.exchangeCode(response).catch(throwAsAppError);
 
-  const replacedTokens = await runUserTransaction(user, async (transaction) => {
+  const revocation = await runUserTransaction(user, async (transaction) => {
     const previous = await readLinkDocuments(key, transaction);
     const continued = previous?.link.externalAthleteId === externalAthleteId ? previous : null;
     const state = continued?.state ?? {
@@ -74,41 +78,37 @@ export async function completeLink(user: User, response: AuthorizationResponse):
       pauseReason: null,
       counts: continued?.state.run ? continued.link.counts : EMPTY_SYNC_COUNTS,
     };
-    setLinkDocuments(key, transaction, {
-      link,
-      tokens: { ...tokens, externalAthleteId },
-      state: { ...state, leaseId: null },
-    });
-    return continued ? undefined : previous?.tokens;
+    setLinkDocuments(key, transaction, { link, tokens: { ...tokens, externalAthleteId }, state });
+    if (!previous || continued) return null;
+    return recordRevocation(transaction, { ...key, tokens: previous.tokens });
   });
-  if (replacedTokens) await enqueueRevocation(key, replacedTokens);
+  if (revocation) await enqueueRecordedTask(revocation);
   await enqueueSync(key);
+}
+
+/** Returns the revocation to enqueue after the commit, or null if the source was not linked. */
+async function deleteLink(key: LinkKey, transaction: Transaction): Promise<TaskRecord | null> {
+  const references = getLinkReferences(key);
+  const tokens = await readDocument<StoredTokens>(references.tokens.path, transaction);
+  for (const reference of Object.values(references)) transaction.delete(reference);
+  return tokens && recordRevocation(transaction, { ...key, tokens });
 }
 
 /** Stops any sync and revokes the app's access. The imported activities stay. */
 export async function removeLink(user: User, provider: SourceProvider): Promise<void> {
   const key = { uid: user.authSubject, provider };
-  const documents = await runUserTransaction(user, async (transaction) => {
-    const storedDocuments = await readLinkDocuments(key, transaction);
-    for (const reference of Object.values(getLinkReferences(key))) transaction.delete(reference);
-    return storedDocuments;
-  });
-  if (!documents) return;
-  try {
-    await enqueueRevocation(key, documents.tokens);
-  } catch (error) {
-    // Without the stored tokens, another attempt could not revoke them.
-    await runUserTransaction(user, (transaction) => setLinkDocuments(key, transaction, documents));
-    throw error;
-  }
+  const revocation = await runUserTransaction(user, (transaction) => deleteLink(key, transaction));
+  if (!revocation) return;
+  await enqueueRecordedTask(revocation);
   await finishHistoryImport(user);
 }
 
 export async function eraseSourceAccess(uid: string): Promise<void> {
   for (const provider of SOURCE_PROVIDERS) {
-    const key = { uid, provider };
-    const tokens = await readDocument<StoredTokens>(getLinkReferences(key).tokens.path);
-    if (tokens) await enqueueRevocation(key, tokens);
+    const revocation = await firestore.runTransaction((transaction) =>
+      deleteLink({ uid, provider }, transaction),
+    );
+    if (revocation) await enqueueRecordedTask(revocation);
   }
   await deleteOAuthStates(uid);
 }

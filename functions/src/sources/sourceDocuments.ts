@@ -33,11 +33,12 @@ export interface DeferredActivity {
 }
 
 export interface SyncState {
-  /** Identifies the one task that may sync and refresh tokens, until `SourceLink.nextSyncAt`. */
-  leaseId: string | null;
-  /** The unfinished run, if any. */
+  /** The unfinished run, from its first download or its second page on. */
   run: SyncRun | null;
-  /** The start of the last complete run; null until the whole history has been read once. */
+  /**
+   * When the last complete run started; null until the whole history has been read once. It is a
+   * UTC date, so that hourly syncs without new activities rewrite this document only once a day.
+   */
   syncedThrough: string | null;
   /** Consecutive attempts that ended in a failure other than a rate limit. */
   failureCount: number;
@@ -47,7 +48,6 @@ export interface SyncState {
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
-  leaseId: null,
   run: null,
   syncedThrough: null,
   failureCount: 0,

@@ -13,6 +13,7 @@ import {
   linkSourceAccount,
 } from '../../../dev/standIns/sources/controlClient';
 import { buildDailyRides } from '../../../dev/standIns/sources/generatedHistories';
+import { enqueueRemainingTasks } from '../../../functions/src/common/taskOutbox';
 import { removeLink } from '../../../functions/src/sources/linking';
 import {
   createTestSourceAccount,
@@ -143,15 +144,22 @@ test('linking again after an unlink downloads nothing twice', async () => {
   expect((await account.readCounters()).downloadCount).toBe(2);
 });
 
-test('an unlink that could not queue its revocation can be repeated', async () => {
+test('the outbox job revokes the tokens of an unlink that could not queue its task', async () => {
   const user = await createTestUser();
   const account = await linkAndSyncTestSource(user, 'activitySourceA', []);
-  const enqueue = jest.spyOn(TaskQueue.prototype, 'enqueue');
-  enqueue.mockRejectedValueOnce(new Error('Queue unavailable'));
-  await expect(removeLink(user.profile, 'activitySourceA')).rejects.toThrow('Queue unavailable');
-  enqueue.mockRestore();
+  jest.spyOn(TaskQueue.prototype, 'enqueue').mockRejectedValueOnce(new Error('Queue unavailable'));
+  await removeLink(user.profile, 'activitySourceA');
 
-  await user.call(UNLINK_SOURCE, { provider: 'activitySourceA' });
+  await enqueueRemainingTasks();
+
+  await waitUntil(async () => expect((await account.readCounters()).revocationCount).toBe(1));
+});
+
+test('linking another athlete revokes the tokens of the first', async () => {
+  const user = await createTestUser();
+  const account = await linkAndSyncTestSource(user, 'activitySourceA', []);
+
+  await linkAndSyncTestSource(user, 'activitySourceA', []);
 
   await waitUntil(async () => expect((await account.readCounters()).revocationCount).toBe(1));
 });

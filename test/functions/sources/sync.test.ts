@@ -2,12 +2,14 @@ import { SOURCE_PROVIDERS } from '@tornante/core/history/activity';
 import { DELETE_ACTIVITY } from '@tornante/core/history/activityCallables';
 import { UNLINK_SOURCE } from '@tornante/core/sources/sourceCallables';
 import { addDays } from 'date-fns';
+import { Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { runScheduledFunction } from '../../../dev/backend/scheduledFunctions';
 import { getRecording } from '../../../dev/standIns/sources/activityContent';
 import { buildDailyRides } from '../../../dev/standIns/sources/generatedHistories';
 import type { ActivityVariant } from '../../../dev/standIns/sources/standInAccount';
+import { firestore } from '../../../functions/src/common/firebaseApp';
 import { getLinkReferences } from '../../../functions/src/sources/sourceDocuments';
 import { runSync } from '../../../functions/src/sources/sync/runSync';
 import { DUE_IMMEDIATELY } from '../../../functions/src/sources/sync/syncQueue';
@@ -143,7 +145,7 @@ describe('interruptions', () => {
     const user = await createTestUser();
     await linkUntilRateLimited(user);
     const references = getLinkReferences(getKey(user));
-    await references.state.update({ leaseId: 'crashed-task', processedIds: [] });
+    await references.state.update({ processedIds: [] });
     await references.link.update({ pauseReason: null, nextSyncAt: DUE_IMMEDIATELY });
 
     await runScheduledFunction(testAddresses, 'queueDueSourceSyncs');
@@ -229,6 +231,54 @@ test('a later sync of a long history lists one page and downloads nothing', asyn
   const { apiRequestCount } = await account.readCounters();
   await runTestSync(user, SOURCE_A);
   expect((await account.readCounters()).apiRequestCount).toBe(apiRequestCount + 1);
+});
+
+describe('an hourly sync that finds nothing new', () => {
+  let user: LocalUser;
+
+  beforeEach(async () => {
+    user = await createTestUser();
+    await linkAndSyncTestSource(user, SOURCE_A, []);
+    await getLinkReferences(getKey(user)).state.update({ syncedThrough: '2099-01-01' });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  async function countSyncOperations() {
+    const readSpies = [
+      jest.spyOn(firestore, 'getAll'),
+      jest.spyOn(Transaction.prototype, 'get'),
+      jest.spyOn(Transaction.prototype, 'getAll'),
+    ];
+    const writeSpies = (['set', 'update'] as const).map((name) =>
+      jest.spyOn(WriteBatch.prototype, name),
+    );
+    await runSync(getKey(user), new Date('2099-01-01T12:00:00Z'));
+    return {
+      readCount: readSpies.flatMap(({ mock }) => mock.calls.flat()).length,
+      writeCount: writeSpies.reduce((sum, { mock }) => sum + mock.calls.length, 0),
+    };
+  }
+
+  test('costs 4 reads and 1 write', async () => {
+    expect(await countSyncOperations()).toEqual({ readCount: 4, writeCount: 1 });
+  });
+
+  test('costs 2 more writes with a token refresh', async () => {
+    await getLinkReferences(getKey(user)).tokens.update({ expiresAt: '2020-01-01T00:00:00.000Z' });
+
+    expect(await countSyncOperations()).toEqual({ readCount: 4, writeCount: 3 });
+  });
+
+  test('refreshes the token once when two tasks run at the same time', async () => {
+    const account = await linkAndSyncTestSource(user, SOURCE_B, []);
+    await account.expireAccessTokens();
+    const [key, now] = [{ uid: user.uid, provider: SOURCE_B } as const, getTomorrow()];
+
+    await Promise.all([runSync(key, now), runSync(key, now)]);
+
+    expect((await account.readCounters()).refreshCount).toBe(1);
+  });
 });
 
 describe('a ride whose download keeps failing', () => {

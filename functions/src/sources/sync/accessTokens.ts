@@ -4,7 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { AccessTokenRunner, SourceClient } from '../clients/sourceClient';
 import { isSourceError } from '../clients/SourceError';
 import { enqueueRevocation } from '../revocation';
-import { saveChanges, type SyncLease } from './syncLease';
+import { acquireLease, saveChanges, type SyncSession } from './syncSession';
 
 const EXPIRY_MARGIN_MIN = 5;
 
@@ -12,16 +12,20 @@ const EXPIRY_MARGIN_MIN = 5;
  * A refresh invalidates the old refresh token, so refreshes must not overlap. The lease excludes
  * other tasks, and within this task concurrent requests share one refresh.
  */
-export function createAccessTokenRunner(lease: SyncLease, client: SourceClient): AccessTokenRunner {
+export function createAccessTokenRunner(
+  session: SyncSession,
+  client: SourceClient,
+): AccessTokenRunner {
   const refreshByStaleToken = new Map<string, Promise<void>>();
 
   async function refreshAndSaveTokens(): Promise<void> {
-    const tokens = await client.refreshTokens(lease.tokens.refreshToken);
+    await acquireLease(session);
+    const tokens = await client.refreshTokens(session.tokens.refreshToken);
     try {
-      await saveChanges(lease, { tokens });
+      await saveChanges(session, { tokens });
     } catch (error) {
       // An unlink or an erase during the refresh has revoked only the old tokens.
-      await enqueueRevocation(lease.key, { ...lease.tokens, ...tokens });
+      await enqueueRevocation({ ...session.key, tokens: { ...session.tokens, ...tokens } });
       throw error;
     }
   }
@@ -33,16 +37,16 @@ export function createAccessTokenRunner(lease: SyncLease, client: SourceClient):
   }
 
   return async (request) => {
-    if (isPast(subMinutes(lease.tokens.expiresAt, EXPIRY_MARGIN_MIN))) {
-      await replaceAccessToken(lease.tokens.accessToken);
+    if (isPast(subMinutes(session.tokens.expiresAt, EXPIRY_MARGIN_MIN))) {
+      await replaceAccessToken(session.tokens.accessToken);
     }
-    const { accessToken } = lease.tokens;
+    const { accessToken } = session.tokens;
     try {
       return await request(accessToken);
     } catch (error) {
       if (!isSourceError(error, 'unauthorized')) throw error;
       await replaceAccessToken(accessToken);
-      return request(lease.tokens.accessToken);
+      return request(session.tokens.accessToken);
     }
   };
 }

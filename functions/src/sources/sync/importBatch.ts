@@ -6,7 +6,7 @@ import pMap from 'p-map';
 import { storeRecordings } from '../../activities/storeRecordings';
 import type { ListedActivity } from '../clients/sourceClient';
 import { isSourceError } from '../clients/SourceError';
-import { saveChanges, type SyncLease } from './syncLease';
+import { saveChanges, type SyncSession } from './syncSession';
 
 export const DOWNLOAD_CONCURRENCY = 5;
 /** An activity whose download fails is taken for an outage this many times, and then deferred. */
@@ -29,7 +29,7 @@ const COUNT_BY_OUTCOME = {
 } as const satisfies Record<string, keyof SyncCounts>;
 
 function isDeferrable(
-  { state }: SyncLease,
+  { state }: SyncSession,
   { externalId }: ListedActivity,
   error: unknown,
 ): boolean {
@@ -41,7 +41,7 @@ function isDeferrable(
 }
 
 async function downloadActivities(
-  lease: SyncLease,
+  session: SyncSession,
   activities: ListedActivity[],
 ): Promise<Downloads> {
   const downloads: Downloads = { completed: [], unreadable: [], deferred: [], interruption: null };
@@ -51,10 +51,10 @@ async function downloadActivities(
     try {
       downloads.completed.push({ activity, recordings: await activity.fetchRecordings() });
     } catch (error) {
-      logger.warn(`Downloading externalId ${activity.externalId} failed: ${error}`, lease.key);
+      logger.warn(`Downloading externalId ${activity.externalId} failed: ${error}`, session.key);
       if (isSourceError(error, 'unreadable', 'notFound')) {
         downloads.unreadable.push(activity);
-      } else if (isDeferrable(lease, activity, error)) {
+      } else if (isDeferrable(session, activity, error)) {
         downloads.deferred.push(activity);
       } else {
         downloads.interruption ??= error;
@@ -67,7 +67,7 @@ async function downloadActivities(
 }
 
 async function storeDownloads(
-  { user, key }: SyncLease,
+  { user, key }: SyncSession,
   completed: Downloads['completed'],
 ): Promise<(keyof SyncCounts)[]> {
   const items = completed.flatMap(({ activity: { externalId, isPrivate }, recordings }) =>
@@ -90,22 +90,27 @@ async function storeDownloads(
  * Downloads and stores `activities`, then records them as processed. If a rate limit or an outage
  * interrupts the downloads, it keeps those that arrived and then fails with that error.
  */
-export async function importBatch(lease: SyncLease, activities: ListedActivity[]): Promise<void> {
-  const { link, state, run } = lease;
+export async function importBatch(
+  session: SyncSession,
+  activities: ListedActivity[],
+): Promise<void> {
+  // This write also acquires the lease.
+  await saveChanges(session, { state: { run: session.state.run ?? session.run } });
+  const { link, state, run } = session;
   const getId = ({ externalId }: ListedActivity) => externalId;
   const { completed, unreadable, deferred, interruption } = await downloadActivities(
-    lease,
+    session,
     activities,
   );
 
   const counts = { ...link.counts };
-  for (const countName of await storeDownloads(lease, completed)) counts[countName] += 1;
+  for (const countName of await storeDownloads(session, completed)) counts[countName] += 1;
   counts.skippedCount += completed.filter(({ recordings }) => recordings.length === 0).length;
   counts.failedCount += unreadable.length + deferred.length;
 
   const finishedActivities = [...completed.map(({ activity }) => activity), ...unreadable];
   const deferredIds = deferred.map(getId);
-  await saveChanges(lease, {
+  await saveChanges(session, {
     link: { counts },
     state: {
       failureCount: interruption ? state.failureCount : 0,

@@ -5,7 +5,7 @@ import type { ActivityPage, ListedActivity, SourceClient } from '../clients/sour
 import type { SyncState } from '../sourceDocuments';
 import { createAccessTokenRunner } from './accessTokens';
 import { importBatch } from './importBatch';
-import { saveChanges, type SyncLease } from './syncLease';
+import { saveChanges, type SyncSession } from './syncSession';
 
 /** The first batch is small, so that the newest activities appear at once. */
 export const FIRST_BATCH_SIZE = 20;
@@ -26,7 +26,7 @@ function isLastPage({ activities, nextCursor }: ActivityPage, state: SyncState):
 
 function selectPendingActivities(
   { activities }: ActivityPage,
-  { state, run }: SyncLease,
+  { state, run }: SyncSession,
 ): ListedActivity[] {
   const excludedIds = new Set(state.processedIds);
   for (const { externalId, runStartedAt } of state.deferredActivities) {
@@ -37,23 +37,23 @@ function selectPendingActivities(
 
 /** Imports from the run's cursor on, newest first. Returns whether it finished before `deadline`. */
 export async function importPages(
-  lease: SyncLease,
+  session: SyncSession,
   client: SourceClient,
   deadline: Date,
 ): Promise<boolean> {
-  const runWithAccessToken = createAccessTokenRunner(lease, client);
-  let { cursor } = lease.run;
+  const runWithAccessToken = createAccessTokenRunner(session, client);
+  let { cursor } = session.run;
   let batchSize = FIRST_BATCH_SIZE;
   for (;;) {
     const page = await client.listActivities(runWithAccessToken, cursor);
-    const pendingActivities = selectPendingActivities(page, lease);
+    const pendingActivities = selectPendingActivities(page, session);
     while (pendingActivities.length > 0) {
-      await importBatch(lease, pendingActivities.splice(0, batchSize));
+      await importBatch(session, pendingActivities.splice(0, batchSize));
       if (isPast(deadline)) return false;
       batchSize = BATCH_SIZE;
     }
-    if (isLastPage(page, lease.state)) return true;
-    await saveChanges(lease, { state: { run: { ...lease.run, cursor } } });
+    if (isLastPage(page, session.state)) return true;
+    await saveChanges(session, { state: { run: { ...session.run, cursor } } });
     cursor = page.nextCursor;
   }
 }

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@tornante/core/time/localDate';
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 
@@ -21,7 +22,7 @@ export function buildCompletionChanges(state: SyncState, run: SyncRun, now: Date
     },
     state: {
       run: null,
-      syncedThrough: run.startedAt,
+      syncedThrough: getLocalDate(new Date(run.startedAt), 0),
       failureCount: 0,
       // The others have since been imported, or deleted at the source.
       deferredActivities: state.deferredActivities.filter(
@@ -33,8 +34,9 @@ export function buildCompletionChanges(state: SyncState, run: SyncRun, now: Date
 
 /** Only a refused refresh token revokes the link. The run stays stored in every case. */
 export function buildFailureChanges(state: SyncState, error: unknown, now: Date): LinkChanges {
-  if (isSourceError(error, 'grantRejected'))
+  if (isSourceError(error, 'grantRejected')) {
     return { link: { status: 'revoked', nextSyncAt: null } };
+  }
   if (isSourceError(error, 'rateLimited') && error.retryAt) {
     return { link: { pauseReason: 'rateLimited', nextSyncAt: error.retryAt.toISOString() } };
   }

@@ -1,19 +1,17 @@
 import { AppError } from '@tornante/core/api/AppError';
 import type { SourceProvider } from '@tornante/core/history/activity';
+import type { UserCollection } from '@tornante/core/paths';
 import { EMPTY_SYNC_COUNTS, type SourceLink } from '@tornante/core/sources/sourceLink';
 import type { User } from '@tornante/core/users/user';
-import pMap from 'p-map';
 
-import { readDocuments } from '../../common/documents';
+import { processDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
-import { enqueueTask } from '../../common/tasks';
+import { ENQUEUE_CONCURRENCY, enqueueTask } from '../../common/tasks';
 import { runUserTransaction } from '../../common/users';
 import { readLinkDocuments, updateLinkDocuments, type LinkKey } from '../sourceDocuments';
 
 /** A `nextSyncAt` that is due whatever the clock skew between two function instances. */
 export const DUE_IMMEDIATELY = new Date(0).toISOString();
-
-const ENQUEUE_CONCURRENCY = 50;
 
 export function isSyncDue({ nextSyncAt }: SourceLink, now: Date): boolean {
   return nextSyncAt !== null && nextSyncAt <= now.toISOString();
@@ -31,7 +29,9 @@ export async function requestSync(user: User, provider: SourceProvider): Promise
     const documents = await readLinkDocuments(key, transaction);
     if (!documents) throw new AppError('notFound', `provider ${provider} is not linked`);
     const { link, state } = documents;
-    if (link.status === 'revoked' || link.pauseReason === 'rateLimited' || state.leaseId) return;
+    const isQueuedOrRunning = link.status === 'syncing' && link.pauseReason === null;
+    if (isQueuedOrRunning || link.status === 'revoked' || link.pauseReason === 'rateLimited')
+      return;
     const counts = state.run ? link.counts : EMPTY_SYNC_COUNTS;
     updateLinkDocuments(key, transaction, {
       link: { status: 'syncing', nextSyncAt: DUE_IMMEDIATELY, pauseReason: null, counts },
@@ -41,15 +41,12 @@ export async function requestSync(user: User, provider: SourceProvider): Promise
 }
 
 /** Queues the hourly syncs, the paused ones whose time has come, and those whose task crashed. */
-export async function enqueueDueSyncs(now: Date): Promise<void> {
-  const links = await readDocuments<Pick<SourceLink, 'userId' | 'provider'>>(
-    firestore
-      .collectionGroup('sourceLinks')
-      .where('nextSyncAt', '<=', now.toISOString())
-      .select('userId', 'provider'),
-  );
-  await pMap(links, ({ userId, provider }) => enqueueSync({ uid: userId, provider }), {
-    concurrency: ENQUEUE_CONCURRENCY,
-    stopOnError: false,
+export function enqueueDueSyncs(now: Date): Promise<void> {
+  const query = firestore
+    .collectionGroup('sourceLinks' satisfies UserCollection)
+    .where('nextSyncAt', '<=', now.toISOString());
+  return processDocuments(query, ENQUEUE_CONCURRENCY, (document) => {
+    const { userId, provider } = document.data() as SourceLink;
+    return enqueueSync({ uid: userId, provider });
   });
 }
