@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineCallable } from '../api/callableContract';
 
+/** Succeeds if the profile is already gone. */
 export const DELETE_MY_DATA = defineCallable()('deleteMyData', z.object({}));
 
 export const GET_DELETION_STATE = defineCallable<{ isErasing: boolean }>()(

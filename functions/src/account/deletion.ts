@@ -3,16 +3,22 @@ import { getDocumentPath, getUserPath, SERVER_COLLECTIONS } from '@tornante/core
 import type { User } from '@tornante/core/users/user';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Transaction } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 
-import { deleteDocuments, readDocument } from '../common/documents';
+import {
+  CONTENDED_TRANSACTION_OPTIONS,
+  deleteDocuments,
+  processDocuments,
+  readDocument,
+} from '../common/documents';
 import { publishEvent } from '../common/domainEvents';
 import { firebaseApp, firestore } from '../common/firebaseApp';
+import { enqueueRecordedTask, recordTask } from '../common/taskOutbox';
 import { enqueueTask } from '../common/tasks';
-import { readUser, runUserTransaction } from '../common/users';
+import { readUser } from '../common/users';
 
 /** Leaves the daily job two more attempts before the 30 days that the user was promised. */
 const REQUEST_RETENTION_DAYS = 27;
+const ERASE_FUNCTION_NAME = 'eraseUserData';
 
 export interface EraseTask {
   uid: string;
@@ -42,37 +48,35 @@ export async function isErasing(uid: string): Promise<boolean> {
   return (await readDeletionRequest(uid))?.state === 'erasing';
 }
 
-function enqueueErase(uid: string): Promise<void> {
-  return enqueueTask('eraseUserData', { uid } satisfies EraseTask);
-}
-
-/** Deletes the profile, which stops all running work for the user, and queues the erase. */
-export async function requestDeletion(user: User): Promise<void> {
-  const uid = user.authSubject;
-  await runUserTransaction(user, async (transaction, currentUser) => {
-    const { coachQuestionsThisMonth, coachQuestionMonth } = await readCoachCounter(
-      currentUser,
-      transaction,
-    );
+/**
+ * Deletes the profile, which stops all running work for the user, and queues the erase. Without a
+ * profile it does nothing, so a repeated request succeeds.
+ */
+export async function requestDeletion(uid: string): Promise<void> {
+  const erase = await firestore.runTransaction(async (transaction) => {
+    const user = await readUser(uid, transaction);
+    if (!user) return null;
+    const counter = await readCoachCounter(user, transaction);
     const request: DeletionRequest = {
       state: 'erasing',
       requestedAt: new Date().toISOString(),
-      coachQuestionsThisMonth,
-      coachQuestionMonth,
+      coachQuestionsThisMonth: counter.coachQuestionsThisMonth,
+      coachQuestionMonth: counter.coachQuestionMonth,
     };
     transaction.set(firestore.doc(getDeletionRequestPath(uid)), request);
     transaction.delete(firestore.doc(getUserPath(uid)));
-  });
-  await enqueueErase(uid);
+    return recordTask(transaction, ERASE_FUNCTION_NAME, { uid } satisfies EraseTask);
+  }, CONTENDED_TRANSACTION_OPTIONS);
+  if (erase) await enqueueRecordedTask(erase);
 }
 
 /** Erases every document of and about the user. Safe to repeat after a failure at any point. */
 export async function eraseUser(uid: string): Promise<void> {
   if (!(await isErasing(uid))) return;
   await publishEvent('userErasing', { uid });
-  // A repeated delivery that finished first may have let the user start again.
-  if (!(await isErasing(uid))) return;
   for (const collection of await firestore.doc(getUserPath(uid)).listCollections()) {
+    // A repeated delivery that finished first may have let the user start again.
+    if (!(await isErasing(uid))) return;
     await firestore.recursiveDelete(collection);
   }
   await deleteDocuments(
@@ -97,19 +101,16 @@ async function processDeletionRequest(
   { state, requestedAt }: DeletionRequest,
   now: Date,
 ): Promise<void> {
-  if (state === 'erasing') return enqueueErase(uid);
+  if (state === 'erasing') return enqueueTask(ERASE_FUNCTION_NAME, { uid } satisfies EraseTask);
   if (differenceInDays(now, requestedAt) < REQUEST_RETENTION_DAYS) return;
   if (!(await readUser(uid))) await deleteAuthRecord(uid);
   await firestore.doc(getDeletionRequestPath(uid)).delete();
 }
 
 /** Queues unfinished erases again, and removes the requests and sign-ins whose retention is over. */
-export async function processDeletionRequests(now: Date): Promise<void> {
-  const requests = await firestore.collection(SERVER_COLLECTIONS.deletionRequests).get();
-  await pMap(
-    requests.docs,
-    (request) => processDeletionRequest(request.id, request.data() as DeletionRequest, now),
-    // One at a time, because Firebase Auth limits deletions to 10 a second.
-    { concurrency: 1, stopOnError: false },
+export function processDeletionRequests(now: Date): Promise<void> {
+  // One at a time, because Firebase Auth limits deletions to 10 a second.
+  return processDocuments(firestore.collection(SERVER_COLLECTIONS.deletionRequests), 1, (request) =>
+    processDeletionRequest(request.id, request.data() as DeletionRequest, now),
   );
 }

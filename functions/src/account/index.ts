@@ -10,10 +10,9 @@ import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
-import { createAuthenticatedCallable, createUserCallable } from '../common/callables';
-import { publishEvent } from '../common/domainEvents';
+import { createAuthenticatedCallable } from '../common/callables';
 import { EVENT_PUBLISHER_OPTIONS } from '../common/runtimeOptions';
-import { readUser } from '../common/users';
+import { ignoreDeletedUser } from '../common/users';
 import { buildAppleReturnUrl } from './appleRelay';
 import {
   eraseUser,
@@ -22,8 +21,9 @@ import {
   requestDeletion,
   type EraseTask,
 } from './deletion';
+import { handleNameChange, publishDelayedNames } from './nameChanges';
 
-export const deleteMyData = createUserCallable(DELETE_MY_DATA, {}, requestDeletion);
+export const deleteMyData = createAuthenticatedCallable(DELETE_MY_DATA, {}, requestDeletion);
 
 export const getDeletionState = createAuthenticatedCallable(
   GET_DELETION_STATE,
@@ -50,9 +50,13 @@ export const onUserUpdated = onDocumentUpdated(
   { ...EVENT_PUBLISHER_OPTIONS, document: getUserPath('{uid}'), retry: true },
   async ({ data, params }) => {
     if (data?.before.get('displayName') === data?.after.get('displayName')) return;
-    const user = await readUser(params.uid);
-    if (user) await publishEvent('displayNameChanged', { user });
+    await ignoreDeletedUser(handleNameChange(params.uid));
   },
+);
+
+export const finishNameChanges = onSchedule(
+  { ...EVENT_PUBLISHER_OPTIONS, schedule: 'every day 04:00' },
+  publishDelayedNames,
 );
 
 export const relayAppleSignIn = onRequest((request, response) => {

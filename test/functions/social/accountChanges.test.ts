@@ -1,8 +1,15 @@
-import { getGroupDocumentPath, getUserPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
+import {
+  getGroupDocumentPath,
+  getUserDocumentPath,
+  getUserPath,
+  SERVER_COLLECTIONS,
+} from '@tornante/core/paths';
 import { doc, updateDoc } from 'firebase/firestore';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
+import { handleNameChange, publishDelayedNames } from '../../../functions/src/account/nameChanges';
 import { firestore } from '../../../functions/src/common/firebaseApp';
+import '../../../functions/src/social';
 import { readFriendship, readGroup } from '../../../functions/src/social/access';
 import { getOrCreateFriendCode } from '../../../functions/src/social/accessCodes';
 import { eraseSocialData } from '../../../functions/src/social/accountChanges';
@@ -43,6 +50,34 @@ test('a new display name reaches every copy', async () => {
       { displayName: 'Annika' },
     ]),
   );
+});
+
+describe('the sixth change of name in a day', () => {
+  const readDelayRecord = () =>
+    readAsAdmin(getUserDocumentPath(anna.uid, 'serverState', 'nameChange'));
+
+  beforeEach(async () => {
+    await createFriendship(anna, ben);
+    for (let changeCount = 0; changeCount < 5; changeCount++) await handleNameChange(anna.uid);
+    await updateDoc(doc(anna.firestore, getUserPath(anna.uid)), { displayName: 'Annika' });
+    await waitUntil(async () => expect(await readDelayRecord()).toBeDefined());
+  });
+
+  test('leaves the copies as they are', async () => {
+    expect(await readFriendship(ben.uid, anna.uid)).toMatchObject({ friendName: 'Anna' });
+  });
+
+  test('reaches the copies with the daily job', async () => {
+    await publishDelayedNames();
+
+    expect(await readFriendship(ben.uid, anna.uid)).toMatchObject({ friendName: 'Annika' });
+  });
+
+  test('is no longer due after the daily job', async () => {
+    await publishDelayedNames();
+
+    expect(await readDelayRecord()).toBeUndefined();
+  });
 });
 
 describe('erasing a user', () => {
