@@ -1,7 +1,6 @@
 export type RacesErrorCode =
   | 'activityHasNoTrack'
   | 'activityUnranked'
-  | 'activityPrivate'
   | 'segmentTooShort'
   | 'segmentTooLong'
   | 'segmentInPrivacyZone'

@@ -51,6 +51,7 @@ const newGauntletSchema = z
   });
 export type NewGauntlet = z.infer<typeof newGauntletSchema>;
 
+/** If the group already has a Gauntlet with this name, window and segment, the response names it. */
 export const CREATE_GAUNTLET = defineCallable<{ gauntletId: string }>()(
   'createGauntlet',
   newGauntletSchema,

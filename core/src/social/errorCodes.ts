@@ -3,6 +3,8 @@ export type SocialErrorCode =
   | 'ownFriendCode'
   | 'friendLimitReached'
   | 'otherFriendLimitReached'
+  | 'requestLimitReached'
+  | 'otherRequestLimitReached'
   | 'friendRequestMissing'
   | 'notFriends'
   | 'inviteCodeUnknown'

@@ -30,6 +30,9 @@ export const PREVIEW_FRIEND_CODE = defineCallable<FriendCodePreview>()(
 const friendTargetSchema = z.union([friendCodeRequestSchema, friendRequestSchema]);
 export type FriendTarget = z.output<typeof friendTargetSchema>;
 
+/** Per user, sent and received together. */
+export const MAX_PENDING_REQUEST_COUNT = 200;
+
 /** By code, or by the uid of a fellow group member. Two opposite requests make a friendship. */
 export const REQUEST_FRIENDSHIP = defineCallable<{ relation: FriendRelation }>()(
   'requestFriendship',
@@ -44,7 +47,10 @@ export const REMOVE_FRIENDSHIP = defineCallable()('removeFriendship', friendRequ
 const newGroupSchema = groupSettingsSchema.extend(inviteCodeRequestSchema.shape);
 export type NewGroup = z.output<typeof newGroupSchema>;
 
-/** The app proposes `inviteCode`; one that is in use fails with `inviteCodeTaken`. */
+/**
+ * The app proposes `inviteCode`; one that is in use fails with `inviteCodeTaken`. If the caller
+ * already owns a group with these settings, the response names that group.
+ */
 export const CREATE_GROUP = defineCallable<{ groupId: string }>()('createGroup', newGroupSchema);
 
 export type GroupPreview = Pick<Group, 'id' | 'name' | 'sport' | 'private' | 'memberCount'>;
@@ -73,4 +79,5 @@ export const RENEW_INVITE_CODE = defineCallable()(
   groupRequestSchema.extend(inviteCodeRequestSchema.shape),
 );
 
+/** Succeeds if the group is already gone. */
 export const DELETE_GROUP = defineCallable()('deleteGroup', groupRequestSchema);

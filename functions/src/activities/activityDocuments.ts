@@ -1,3 +1,4 @@
+import { AppError } from '@tornante/core/api/AppError';
 import type { Activity } from '@tornante/core/history/activity';
 import type { RecordingQuality } from '@tornante/core/history/duplicates';
 import type { StreamDocument } from '@tornante/core/history/streamDocument';
@@ -28,6 +29,16 @@ export function readActivity(
   transaction?: Transaction,
 ): Promise<StoredActivity | null> {
   return readDocument(getUserDocumentPath(uid, 'activities', activityId), transaction);
+}
+
+export function assertShareable(
+  activity: Activity | null,
+  activityId: string,
+): asserts activity is Activity {
+  if (!activity) throw new AppError('notFound', `Activity ${activityId} does not exist`);
+  if (activity.isPrivate) {
+    throw new AppError('activityIsPrivate', `Activity ${activityId} is private`);
+  }
 }
 
 /** The whole recording: the activity's crop is not applied. */

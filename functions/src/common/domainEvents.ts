@@ -13,8 +13,8 @@ export interface DomainEvents {
   historyRecomputed: { user: User; rows: SummaryRow[]; historyVersion: number };
   /** These activities were inserted, edited, replaced or deleted. */
   activitiesChanged: { user: User; activityIds: string[] };
-  /** The user joined or left the group, or was removed from it. */
-  membershipChanged: { groupId: string; uid: string };
+  /** The user joined or left the group, or was removed from it. `wasOwner` if they left as owner. */
+  membershipChanged: { groupId: string; uid: string; wasOwner?: boolean };
   groupDeleted: { groupId: string };
   /** The friendship of `uid` with `friendUid` began or ended. Published for each direction. */
   friendshipChanged: { uid: string; friendUid: string };

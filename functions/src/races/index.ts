@@ -25,6 +25,7 @@ import {
   renameEntrant,
 } from './gauntlets/entryEvents';
 import { deleteGauntlet, disqualifyAttempt, startGauntlet } from './gauntlets/ownerActions';
+import { attributeLegacyGauntlets, eraseCreatedSegments } from './gauntlets/segmentErasure';
 import { settleDueGauntlets } from './gauntlets/settlement';
 
 const STREAM_CALLABLE_OPTIONS = {
@@ -40,6 +41,10 @@ subscribeToEvent('membershipChanged', ({ groupId, uid }) =>
 );
 subscribeToEvent('displayNameChanged', ({ user }) => renameEntrant(user, new Date()));
 subscribeToEvent('userErasing', ({ uid }) => deleteDisqualifications(uid));
+subscribeToEvent('userErasing', ({ uid }) => eraseCreatedSegments(uid, new Date()));
+subscribeToEvent('membershipChanged', async ({ groupId, uid, wasOwner }) => {
+  if (wasOwner) await attributeLegacyGauntlets(groupId, uid, new Date());
+});
 
 subscribeToEvent('activitiesChanged', ({ user, activityIds }) =>
   retimeActivities(user.authSubject, activityIds),

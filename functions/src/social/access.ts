@@ -112,14 +112,17 @@ export async function requireFriendship(
   return friendship;
 }
 
-export function queryAcceptedFriendships(uid: string): Query {
+export function queryFriendships(uid: string, status: Friendship['status']): Query {
   return firestore
     .collection(getUserCollectionPath(uid, 'friendships'))
-    .where('status', '==', 'accepted');
+    .where('status', '==', status);
 }
 
 /** Accepted friends only. */
 export async function listFriendUids(uid: string, transaction?: Transaction): Promise<string[]> {
-  const friendships = await readDocuments<Friendship>(queryAcceptedFriendships(uid), transaction);
+  const friendships = await readDocuments<Friendship>(
+    queryFriendships(uid, 'accepted'),
+    transaction,
+  );
   return friendships.map(({ friendId }) => friendId);
 }

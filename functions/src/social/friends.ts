@@ -5,26 +5,48 @@ import {
   type FriendRelation,
   type Friendship,
 } from '@tornante/core/social/friendship';
-import type { FriendTarget } from '@tornante/core/social/socialCallables';
+import {
+  MAX_PENDING_REQUEST_COUNT,
+  type FriendTarget,
+} from '@tornante/core/social/socialCallables';
 import type { User } from '@tornante/core/users/user';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { readUser, runUserTransaction } from '../common/users';
-import { queryAcceptedFriendships, readCommonGroups, readFriendship } from './access';
+import { queryFriendships, readCommonGroups, readFriendship } from './access';
 import { resolveFriendCode } from './accessCodes';
 import { readLeaderboardEntry } from './leaderboardEntries';
 import { recordChange } from './outbox';
 import { buildFriendshipDocuments, getFriendEntryPath, getFriendshipPath } from './socialDocuments';
 import { deletePaths, setDocuments } from './transactionWrites';
 
-async function requireFriendCapacity(
+const FRIENDSHIP_LIMITS = {
+  accepted: {
+    limit: MAX_FRIEND_COUNT,
+    ownCode: 'friendLimitReached',
+    otherCode: 'otherFriendLimitReached',
+  },
+  pending: {
+    limit: MAX_PENDING_REQUEST_COUNT,
+    ownCode: 'requestLimitReached',
+    otherCode: 'otherRequestLimitReached',
+  },
+} as const;
+
+/** Fails unless both users can have one more friendship of this status. */
+async function requireCapacity(
   uid: string,
-  errorCode: 'friendLimitReached' | 'otherFriendLimitReached',
+  friendUid: string,
+  status: Friendship['status'],
   transaction: Transaction,
 ): Promise<void> {
-  const { count } = (await transaction.get(queryAcceptedFriendships(uid).count())).data();
-  if (count >= MAX_FRIEND_COUNT) {
-    throw new AppError(errorCode, `uid ${uid} has ${count} friends`, { limit: MAX_FRIEND_COUNT });
+  const { limit, ownCode, otherCode } = FRIENDSHIP_LIMITS[status];
+  for (const countedUid of [uid, friendUid]) {
+    const { count } = (await transaction.get(queryFriendships(countedUid, status).count())).data();
+    if (count >= limit) {
+      const message = `uid ${countedUid} has ${count} ${status} friendships`;
+      throw new AppError(countedUid === uid ? ownCode : otherCode, message, { limit });
+    }
   }
 }
 
@@ -37,11 +59,11 @@ async function writeFriendship(
 ): Promise<void> {
   const friend = await readUser(friendUid, transaction);
   if (!friend) throw new AppError('notFound', `friendUid ${friendUid} has no profile`);
-  await requireFriendCapacity(user.authSubject, 'friendLimitReached', transaction);
-  await requireFriendCapacity(friendUid, 'otherFriendLimitReached', transaction);
+  await requireCapacity(user.authSubject, friendUid, 'accepted', transaction);
   const ownEntry = await readLeaderboardEntry(user, transaction);
   const friendEntry = await readLeaderboardEntry(friend, transaction);
   if (status === 'pending') {
+    await requireCapacity(user.authSubject, friendUid, 'pending', transaction);
     setDocuments(transaction, buildFriendshipDocuments(ownEntry, friendEntry, status));
   } else {
     setDocuments(transaction, buildFriendshipDocuments(friendEntry, ownEntry, status));

@@ -5,6 +5,7 @@ import {
   MAX_GROUPS_PER_USER,
   type Group,
   type GroupInvite,
+  type GroupSettings,
 } from '@tornante/core/social/group';
 import type { NewGroup } from '@tornante/core/social/socialCallables';
 import type { User } from '@tornante/core/users/user';
@@ -13,7 +14,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { readDocument } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { runUserTransaction } from '../common/users';
-import { readMemberships, requireOwnership } from './access';
+import { readGroup, readJoinedGroups, readMemberships, requireOwnership } from './access';
 import { consumeCodeLookup, requireUnusedInviteCode } from './accessCodes';
 import { readLeaderboardEntry } from './leaderboardEntries';
 import { recordChange } from './outbox';
@@ -53,19 +54,36 @@ export async function addMember(group: Group, user: User, transaction: Transacti
   recordChange(transaction, { kind: 'membership', uids: [uid], groupId: group.id });
 }
 
-/** Returns the new group's ID. */
+async function findOwnedGroupId(
+  uid: string,
+  settings: GroupSettings,
+  transaction: Transaction,
+): Promise<string | undefined> {
+  return (await readJoinedGroups(uid, transaction)).find(
+    (group) =>
+      group.role === 'owner' &&
+      group.name === settings.name &&
+      group.sport === settings.sport &&
+      group.private === settings.private,
+  )?.groupId;
+}
+
+/** Returns the group's ID. A repeated request finds the group that the first one created. */
 export async function createOwnedGroup(
   owner: User,
   { inviteCode, ...settings }: NewGroup,
 ): Promise<string> {
-  await consumeCodeLookup(owner.authSubject);
-  const group = buildGroup(firestore.collection(GROUPS_PATH).doc().id, owner.authSubject, settings);
-  await runUserTransaction(owner, async (transaction, currentUser) => {
+  const uid = owner.authSubject;
+  await consumeCodeLookup(uid);
+  return runUserTransaction(owner, async (transaction, currentUser) => {
+    const existingId = await findOwnedGroupId(uid, settings, transaction);
+    if (existingId) return existingId;
     await requireUnusedInviteCode(inviteCode, transaction);
+    const group = buildGroup(firestore.collection(GROUPS_PATH).doc().id, uid, settings);
     await addMember(group, currentUser, transaction);
     setDocuments(transaction, buildInviteDocuments(group.id, inviteCode));
+    return group.id;
   });
-  return group.id;
 }
 
 export async function replaceInviteCode(
@@ -76,8 +94,10 @@ export async function replaceInviteCode(
   await consumeCodeLookup(owner.authSubject);
   await runUserTransaction(owner, async (transaction) => {
     await requireOwnership(groupId, owner.authSubject, transaction);
+    const currentCode = await readInviteCode(groupId, transaction);
+    if (currentCode === inviteCode) return;
     await requireUnusedInviteCode(inviteCode, transaction);
-    deletePaths(transaction, [getInviteCodePath(await readInviteCode(groupId, transaction))]);
+    deletePaths(transaction, [getInviteCodePath(currentCode)]);
     setDocuments(transaction, buildInviteDocuments(groupId, inviteCode));
   });
 }
@@ -99,6 +119,7 @@ export async function deleteGroupDocuments(
 
 export function deleteOwnedGroup(owner: User, groupId: string): Promise<void> {
   return runUserTransaction(owner, async (transaction) => {
+    if (!(await readGroup(groupId, transaction))) return;
     await requireOwnership(groupId, owner.authSubject, transaction);
     await deleteGroupDocuments(groupId, transaction);
   });

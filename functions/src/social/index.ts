@@ -15,6 +15,7 @@ import {
   REQUEST_FRIENDSHIP,
 } from '@tornante/core/social/socialCallables';
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createUserCallable } from '../common/callables';
 import { subscribeToEvent } from '../common/domainEvents';
@@ -31,7 +32,7 @@ import { createOwnedGroup, deleteOwnedGroup, replaceInviteCode } from './groups'
 import { updateLeaderboards } from './leaderboardEntries';
 import { readMemberProfile } from './memberProfile';
 import { beginMembership, endMembership, removeMember } from './memberships';
-import { deliverChange } from './outbox';
+import { deliverChange, deliverRemainingChanges } from './outbox';
 
 subscribeToEvent('historyRecomputed', updateLeaderboards);
 subscribeToEvent('displayNameChanged', ({ user }) => copyDisplayName(user));
@@ -44,6 +45,11 @@ export const onSocialChangeRecorded = onDocumentCreated(
     retry: true,
   },
   ({ document }) => deliverChange(document),
+);
+
+export const flushSocialOutbox = onSchedule(
+  { ...EVENT_PUBLISHER_OPTIONS, schedule: 'every 60 minutes' },
+  deliverRemainingChanges,
 );
 
 export const getFriendCode = createUserCallable(GET_FRIEND_CODE, {}, async (user) => ({

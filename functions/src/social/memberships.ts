@@ -72,11 +72,11 @@ export async function deleteMembership(
 ): Promise<void> {
   const group = await readGroup(groupId, transaction);
   if (!group || !(await readMembership(groupId, uid, transaction))) return;
-  const ownerId =
-    group.ownerId === uid ? await findSuccessorUid(group, transaction) : group.ownerId;
+  const wasOwner = group.ownerId === uid;
+  const ownerId = wasOwner ? await findSuccessorUid(group, transaction) : group.ownerId;
   if (ownerId === null) return deleteGroupDocuments(groupId, transaction);
 
-  if (ownerId !== group.ownerId) {
+  if (wasOwner) {
     const { membership, joinedGroup } = getMembershipPaths(groupId, ownerId);
     transaction.update(firestore.doc(membership), { role: 'owner' });
     transaction.update(firestore.doc(joinedGroup), { role: 'owner' });
@@ -84,7 +84,7 @@ export async function deleteMembership(
   const memberCount = group.memberCount - 1;
   transaction.update(firestore.doc(getGroupPath(groupId)), { ownerId, memberCount });
   deletePaths(transaction, Object.values(getMembershipPaths(groupId, uid)));
-  recordChange(transaction, { kind: 'membership', uids: [uid], groupId });
+  recordChange(transaction, { kind: 'membership', uids: [uid], groupId, wasOwner });
 }
 
 export function endMembership(user: User, groupId: string): Promise<void> {

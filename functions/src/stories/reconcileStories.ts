@@ -6,17 +6,12 @@ import { getDocumentPath } from '@tornante/core/paths';
 import { getFeedPath, getStoryId, type FeedStory, type Story } from '@tornante/core/stories/story';
 import type { QuerySnapshot, Transaction } from 'firebase-admin/firestore';
 
-import { readActivity } from '../activities/activityDocuments';
+import { assertShareable, readActivity } from '../activities/activityDocuments';
 import { readDocuments } from '../common/documents';
 import { firestore } from '../common/firebaseApp';
 import { runUserTransaction, type UserIdentity } from '../common/users';
 import { listFriendUids, listGroupIds } from '../social/access';
-import {
-  assertShareable,
-  readAuthorContext,
-  readStoryCard,
-  type AuthorContext,
-} from './storyCards';
+import { readAuthorContext, readStoryCard, type AuthorContext } from './storyCards';
 import { getStoriesCollection, queryCopies } from './storyQueries';
 
 function createStory(uid: string, activityId: string, groupId: string | null, now: Date): Story {
@@ -46,8 +41,9 @@ function writeCopies(
     if (!copiesByPath.has(path)) transaction.delete(firestore.doc(path));
   }
   for (const [path, copy] of copiesByPath) {
-    if (!isDeepStrictEqual(storedByPath.get(path), copy))
+    if (!isDeepStrictEqual(storedByPath.get(path), copy)) {
       transaction.set(firestore.doc(path), copy);
+    }
   }
 }
 

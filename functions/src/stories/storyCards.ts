@@ -1,11 +1,10 @@
-import { AppError } from '@tornante/core/api/AppError';
 import type { Activity } from '@tornante/core/history/activity';
 import { createEmptyStream } from '@tornante/core/imports/streamChannels';
 import { buildStoryCard, type StoryCardSources } from '@tornante/core/stories/buildStoryCard';
 import type { StoryCard } from '@tornante/core/stories/story';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { readActivity, readStream } from '../activities/activityDocuments';
+import { assertShareable, readActivity, readStream } from '../activities/activityDocuments';
 import type { UserIdentity } from '../common/users';
 import { readSummaryRows } from '../history/summaryRows';
 import { getPrivacyOffset } from '../privacy/privacyOffset';
@@ -19,16 +18,6 @@ export async function readAuthorContext(user: UserIdentity): Promise<AuthorConte
     readSummaryRows(user.authSubject),
   ]);
   return { privacyOffset, rows };
-}
-
-export function assertShareable(
-  activity: Activity | null,
-  activityId: string,
-): asserts activity is Activity {
-  if (!activity) throw new AppError('notFound', `Activity ${activityId} does not exist`);
-  if (activity.isPrivate) {
-    throw new AppError('activityIsPrivate', `Activity ${activityId} is private`);
-  }
 }
 
 export async function readStoryCard(

@@ -199,7 +199,6 @@ export const races = {
 export const racesErrors = {
   activityHasNoTrack: 'That activity has no GPS track.',
   activityUnranked: 'Virtual, e-bike and implausibly fast activities can’t be raced.',
-  activityPrivate: 'That activity is private. Pick one that others can see.',
   segmentTooShort: 'That stretch is too short to time fairly.',
   segmentTooLong: 'That stretch is too long for a Gauntlet.',
   segmentInPrivacyZone:

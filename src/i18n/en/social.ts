@@ -223,6 +223,8 @@ export const socialErrors = {
   ownFriendCode: 'That’s your own code. Send it to a friend instead.',
   friendLimitReached: 'You’ve reached the limit of {{limit}} friends.',
   otherFriendLimitReached: 'They’ve reached the limit of {{limit}} friends.',
+  requestLimitReached: 'You have {{limit}} open friend requests. Answer or withdraw one first.',
+  otherRequestLimitReached: 'They have too many open friend requests. Try again later.',
   friendRequestMissing: 'That request has been withdrawn.',
   notFriends: 'Only friends can see that.',
   inviteCodeUnknown: 'No group has that code. The owner may have renewed it.',

@@ -98,13 +98,13 @@ test('refuses a segment from a private activity', async () => {
   await editActivity(owner.profile, privateId, { isPrivate: true });
 
   await expect(createGauntlet(owner, { activityId: privateId })).rejects.toMatchObject({
-    code: 'activityPrivate',
+    code: 'activityIsPrivate',
   });
 });
 
 test('refuses an eleventh active Gauntlet', async () => {
   const { id: groupId } = await createTestGroup(owner);
-  const gauntlet = { ...(await readTestGauntlet(key)), groupId };
+  const gauntlet = { ...(await readTestGauntlet(key)), groupId, name: 'Earlier' };
   const ids = Array.from({ length: 10 }, (_, index) => `active${index}`);
   await writeAsAdmin(
     Object.fromEntries(ids.map((id) => [`groups/${groupId}/gauntlets/${id}`, { ...gauntlet, id }])),

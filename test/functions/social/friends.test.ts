@@ -1,6 +1,6 @@
 import { buildFriendInviteLink } from '@tornante/core/appLinks';
 import { getUserCollectionPath } from '@tornante/core/paths';
-import { getFriendRelation, MAX_FRIEND_COUNT } from '@tornante/core/social/friendship';
+import { getFriendRelation, type Friendship } from '@tornante/core/social/friendship';
 import type { LeaderboardEntry } from '@tornante/core/social/leaderboard';
 import {
   ACCEPT_FRIENDSHIP,
@@ -41,11 +41,9 @@ async function readBoardNames({ uid }: LocalUser) {
   return (await listAsAdmin<LeaderboardEntry>(path)).map((entry) => entry.displayName).sort();
 }
 
-function fillFriendList({ uid }: LocalUser) {
-  const paths = Array.from({ length: MAX_FRIEND_COUNT }, (_, index) =>
-    getFriendshipPath(uid, `friend-${index}`),
-  );
-  return writeAsAdmin(Object.fromEntries(paths.map((path) => [path, { status: 'accepted' }])));
+function fillFriendList({ uid }: LocalUser, status: Friendship['status'], count: number) {
+  const paths = Array.from({ length: count }, (_, index) => getFriendshipPath(uid, `uid-${index}`));
+  return writeAsAdmin(Object.fromEntries(paths.map((path) => [path, { status }])));
 }
 
 describe('friend codes', () => {
@@ -173,12 +171,42 @@ test('ending a friendship takes each user off the board of the other', async () 
 
 test('a user with 500 friends gains no more through an earlier request', async () => {
   await createFriendship(anna, ben, 'pending');
-  await fillFriendList(anna);
+  await fillFriendList(anna, 'accepted', 500);
 
   const acceptance = ben.call(ACCEPT_FRIENDSHIP, { friendUid: anna.uid });
 
   await expect(acceptance).rejects.toMatchObject({
     code: 'otherFriendLimitReached',
     parameters: { limit: 500 },
+  });
+});
+
+describe('a user with 200 pending requests', () => {
+  beforeEach(() => createTestGroup(anna, [ben]));
+
+  test('cannot send another', async () => {
+    await fillFriendList(anna, 'pending', 200);
+
+    await expect(anna.call(REQUEST_FRIENDSHIP, { friendUid: ben.uid })).rejects.toMatchObject({
+      code: 'requestLimitReached',
+      parameters: { limit: 200 },
+    });
+  });
+
+  test('cannot be sent another', async () => {
+    await fillFriendList(anna, 'pending', 200);
+
+    await expect(ben.call(REQUEST_FRIENDSHIP, { friendUid: anna.uid })).rejects.toMatchObject({
+      code: 'otherRequestLimitReached',
+    });
+  });
+
+  test('can accept one of them', async () => {
+    await fillFriendList(anna, 'pending', 199);
+    await createFriendship(ben, anna, 'pending');
+
+    await anna.call(ACCEPT_FRIENDSHIP, { friendUid: ben.uid });
+
+    expect(await readRelations()).toEqual(['friends', 'friends']);
   });
 });

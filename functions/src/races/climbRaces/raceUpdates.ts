@@ -103,6 +103,7 @@ export async function retimeActivities(uid: string, activityIds: string[]): Prom
   const queries = splitListQuery(changedKeys, (keys) =>
     firestore.collectionGroup('climbRaces').where('activityKeys', 'array-contains-any', keys),
   );
-  for (const query of queries)
+  for (const query of queries) {
     await updateRaces(query, (stored) => retimeRace(stored, changedKeys));
+  }
 }

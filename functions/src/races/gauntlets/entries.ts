@@ -3,6 +3,7 @@ import type { PrivacyOffset } from '@tornante/core/privacy/privacyZones';
 import { isAcceptingUploads, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
 import { evaluateActivity, overlapsWindow } from '@tornante/core/races/gauntletRules';
 import { passesSegmentStart } from '@tornante/core/segments/matchSegment';
+import { getEndMs } from '@tornante/core/segments/segment';
 import type { User } from '@tornante/core/users/user';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -16,6 +17,7 @@ import { readMembership } from '../../social/access';
 import {
   getAttemptReference,
   getGauntletKey,
+  hasSegment,
   readGauntlet,
   readMemberAttempts,
   type AttemptKey,
@@ -29,6 +31,7 @@ const WINDOW_MARGIN_MS = 2 * millisecondsInDay;
 
 /** The activities in and just around the window that pass the segment's start, newest first. */
 export async function findNearbyActivities(uid: string, gauntlet: Gauntlet): Promise<Activity[]> {
+  if (!hasSegment(gauntlet)) return [];
   const query = queryActivities(uid)
     .where(
       'startAt',
@@ -51,13 +54,25 @@ async function matchActivity(
   key: AttemptKey,
   offset: PrivacyOffset,
   transaction: Transaction,
-): Promise<StoredEffort[]> {
+): Promise<StoredEffort | null> {
   const [activity, stream] = await Promise.all([
     readActivity(key.userId, key.activityId, transaction),
     readStream(key.userId, key.activityId, transaction),
   ]);
   const effort = activity && stream && evaluateActivity(gauntlet, activity, stream, offset).effort;
-  return effort ? [{ ...key, ...effort }] : [];
+  return effort && { ...key, ...effort };
+}
+
+/** Without a segment to match, an effort stays for as long as its activity shares that stretch. */
+async function confirmEffort(
+  gauntlet: Gauntlet,
+  effort: StoredEffort | undefined,
+  transaction: Transaction,
+): Promise<StoredEffort | null> {
+  const activity = effort && (await readActivity(effort.userId, effort.activityId, transaction));
+  if (!activity || activity.isPrivate || activity.unrankedReason !== null) return null;
+  const isInsideCrop = activity.startAt <= effort.startAt && getEndMs(effort) <= getEndMs(activity);
+  return isInsideCrop && activity.sport === gauntlet.sport ? effort : null;
 }
 
 /**
@@ -80,28 +95,29 @@ export async function updateEntry(
     ]);
     if (!gauntlet || !membership) return;
 
-    const hasEffort = (activityId: string): boolean =>
-      stored.efforts.some((effort) => effort.activityId === activityId);
+    const findEffort = (activityId: string): StoredEffort | undefined =>
+      stored.efforts.find((effort) => effort.activityId === activityId);
     const attemptKeys = activityIds
-      .filter((activityId) => isAcceptingUploads(gauntlet, now) || hasEffort(activityId))
+      .filter((activityId) => isAcceptingUploads(gauntlet, now) || findEffort(activityId))
       .map((activityId) => ({ ...key, userId, activityId }));
     const matches = await Promise.all(
-      attemptKeys.map((attemptKey) => matchActivity(gauntlet, attemptKey, offset, transaction)),
+      attemptKeys.map((attemptKey) =>
+        hasSegment(gauntlet)
+          ? matchActivity(gauntlet, attemptKey, offset, transaction)
+          : confirmEffort(gauntlet, findEffort(attemptKey.activityId), transaction),
+      ),
     );
-    const keptEfforts = stored.efforts.filter(
-      ({ activityId }) => !activityIds.includes(activityId),
-    );
-    const entry = buildEntry(
-      { ...stored, efforts: [...keptEfforts, ...matches.flat()] },
-      displayName,
-    );
+    const efforts = [
+      ...stored.efforts.filter(({ activityId }) => !activityIds.includes(activityId)),
+      ...matches.filter((effort) => effort !== null),
+    ];
 
-    await saveEntry(transaction, gauntlet, userId, entry);
+    await saveEntry(transaction, gauntlet, userId, buildEntry({ ...stored, efforts }, displayName));
     attemptKeys.forEach((attemptKey, index) => {
       const reference = getAttemptReference('gauntletEfforts', attemptKey);
-      const [effort] = matches[index];
+      const effort = matches[index];
       if (effort) transaction.set(reference, effort);
-      else if (hasEffort(attemptKey.activityId)) transaction.delete(reference);
+      else if (findEffort(attemptKey.activityId)) transaction.delete(reference);
     });
   });
   await settleGauntlet(key, now);
@@ -130,8 +146,9 @@ export async function removeEntry(uid: string, key: GauntletKey, now: Date): Pro
     ]);
     if (membership) return;
     if (gauntlet) await saveEntry(transaction, gauntlet, uid, null);
-    for (const effort of efforts)
+    for (const effort of efforts) {
       transaction.delete(getAttemptReference('gauntletEfforts', effort));
+    }
   });
   await settleGauntlet(key, now);
 }

@@ -94,8 +94,9 @@ export async function applyMembership(groupId: string, uid: string, now: Date): 
   const query = firestore
     .collection(getGroupCollectionPath(groupId, 'gauntletEfforts'))
     .where('userId', '==', uid);
-  for (const { key } of groupByGauntlet(await readEffortKeys(query)))
+  for (const { key } of groupByGauntlet(await readEffortKeys(query))) {
     await removeEntry(uid, key, now);
+  }
 }
 
 export async function renameEntrant(user: User, now: Date): Promise<void> {
@@ -115,8 +116,9 @@ export async function backfillGauntlet(key: GauntletKey): Promise<void> {
   for (const { userId } of await readMemberships(key.groupId)) {
     const user = await readUser(userId);
     // These uploads preceded the creation, so a delayed trigger must not make them late.
-    if (user)
+    if (user) {
       await ignoreDeletedUser(enterEarlierUploads(user, gauntlet, new Date(gauntlet.createdAt)));
+    }
   }
   await firestore.runTransaction(async (transaction) => {
     if (!(await readGauntlet(key, transaction))) return;

@@ -16,6 +16,14 @@ import type {
 import { readDocument, readDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 
+export interface StoredGauntlet extends Gauntlet {
+  /**
+   * Whose track the segment was cut from; null once that user has been erased. Release 1.0 did not
+   * store it, so `attributeLegacyGauntlets` adds it when the group's owner leaves.
+   */
+  creatorUid?: string | null;
+}
+
 /** One member's activity in one Gauntlet. */
 export interface AttemptKey extends GauntletKey {
   userId: string;
@@ -68,8 +76,8 @@ export function queryUserAttempts(collection: AttemptCollection, uid: string): Q
 export function readGauntlet(
   key: GauntletKey,
   transaction?: Transaction,
-): Promise<Gauntlet | null> {
-  return readDocument<Gauntlet>(getGauntletReference(key).path, transaction);
+): Promise<StoredGauntlet | null> {
+  return readDocument(getGauntletReference(key).path, transaction);
 }
 
 export async function requireGauntlet(key: GauntletKey): Promise<Gauntlet> {
@@ -78,9 +86,33 @@ export async function requireGauntlet(key: GauntletKey): Promise<Gauntlet> {
   return gauntlet;
 }
 
-export function readGauntletsAcceptingUploads(groupId: string, now: Date): Promise<Gauntlet[]> {
+/** False once its creator has been erased. Nothing can then be timed on the Gauntlet. */
+export function hasSegment({ segmentPolyline }: Gauntlet): boolean {
+  return segmentPolyline !== '';
+}
+
+export async function readGauntletsAcceptingUploads(
+  groupId: string,
+  now: Date,
+): Promise<Gauntlet[]> {
   const minEndsAt = new Date(now.getTime() - UPLOAD_GRACE_MS).toISOString();
-  return readDocuments<Gauntlet>(getGauntletsReference(groupId).where('endsAt', '>=', minEndsAt));
+  const query = getGauntletsReference(groupId).where('endsAt', '>=', minEndsAt);
+  return (await readDocuments<Gauntlet>(query)).filter(hasSegment);
+}
+
+/** Deletes the Gauntlet with its entries, efforts and disqualifications. */
+export async function deleteGauntletDocuments(
+  key: GauntletKey,
+  transaction: Transaction,
+): Promise<void> {
+  const queries = [
+    getEntriesReference(key),
+    queryAttempts('gauntletEfforts', key),
+    queryAttempts('disqualifications', key),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => transaction.get(query.select())));
+  for (const { ref } of snapshots.flatMap(({ docs }) => docs)) transaction.delete(ref);
+  transaction.delete(getGauntletReference(key));
 }
 
 export interface MemberAttempts {

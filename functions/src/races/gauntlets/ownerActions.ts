@@ -1,78 +1,31 @@
 import { AppError } from '@tornante/core/api/AppError';
-import { extractTrack } from '@tornante/core/geometry/track';
-import { trimTrack } from '@tornante/core/privacy/privacyZones';
 import {
   getGauntletStatus,
   MAX_ACTIVE_GAUNTLET_COUNT,
-  MAX_GAUNTLET_LENGTH_M,
-  MIN_GAUNTLET_LENGTH_M,
   type Gauntlet,
   type GauntletKey,
 } from '@tornante/core/races/gauntlet';
 import type { NewGauntlet } from '@tornante/core/races/raceCallables';
-import { matchSegment } from '@tornante/core/segments/matchSegment';
-import { buildSegment, type Segment } from '@tornante/core/segments/segment';
 import type { User } from '@tornante/core/users/user';
 
+import { readDocuments } from '../../common/documents';
 import { runUserTransaction } from '../../common/users';
-import { getPrivacyOffset } from '../../privacy/privacyOffset';
 import { readMembership, requireOwnership } from '../../social/access';
-import { requireRankedTrack } from '../activityTracks';
+import { cutSegment } from './cutSegment';
 import {
+  deleteGauntletDocuments,
   getAttemptReference,
-  getEntriesReference,
-  getGauntletReference,
   getGauntletsReference,
-  queryAttempts,
   readGauntlet,
   readMemberAttempts,
   type AttemptKey,
   type Disqualification,
+  type StoredGauntlet,
 } from './gauntletDocuments';
 import { getSchedule, settleGauntlet } from './settlement';
 import { buildEntry, saveEntry } from './standings';
 
-async function cutSegment(
-  owner: User,
-  { activityId, startIdx, endIdx }: NewGauntlet,
-): Promise<Segment> {
-  const { activity, stream } = await requireRankedTrack(owner.authSubject, activityId);
-  if (activity.isPrivate)
-    throw new AppError('activityPrivate', `Activity ${activityId} is private`);
-
-  const points = extractTrack(stream, activity.edits.crop).filter(
-    ({ index }) => index >= startIdx && index <= endIdx,
-  );
-  const segment = buildSegment(points, stream);
-  const { lengthM } = segment;
-  if (lengthM < MIN_GAUNTLET_LENGTH_M || lengthM > MAX_GAUNTLET_LENGTH_M) {
-    throw new AppError(
-      lengthM < MIN_GAUNTLET_LENGTH_M ? 'segmentTooShort' : 'segmentTooLong',
-      `lengthM must be ${MIN_GAUNTLET_LENGTH_M} to ${MAX_GAUNTLET_LENGTH_M}, got ${lengthM}`,
-    );
-  }
-
-  const [firstPoint, lastPoint] = [points[0], points[points.length - 1]];
-  const visiblePiece = trimTrack(stream, activity.edits.crop, await getPrivacyOffset(owner)).find(
-    (piece) =>
-      piece[0].index <= firstPoint.index && piece[piece.length - 1].index >= lastPoint.index,
-  );
-  if (!visiblePiece) {
-    throw new AppError(
-      'segmentInPrivacyZone',
-      `Samples ${startIdx} to ${endIdx} enter a privacy zone`,
-    );
-  }
-  if (matchSegment(segment, visiblePiece, activity.recording.startAt).length === 0) {
-    throw new AppError(
-      'segmentNotTimeable',
-      `Samples ${startIdx} to ${endIdx} do not match their own track`,
-    );
-  }
-  return segment;
-}
-
-/** Returns the new Gauntlet's ID. */
+/** Returns the Gauntlet's ID. A repeated request finds the Gauntlet that the first one created. */
 export async function startGauntlet(owner: User, request: NewGauntlet, now: Date): Promise<string> {
   const { groupId, name, startsAt, endsAt } = request;
   await requireOwnership(groupId, owner.authSubject);
@@ -80,23 +33,24 @@ export async function startGauntlet(owner: User, request: NewGauntlet, now: Date
     throw new AppError('gauntletEndsInPast', `endsAt ${endsAt} is not after ${now.toISOString()}`);
   }
   const segment = await cutSegment(owner, request);
+  const isRequested = (gauntlet: Gauntlet): boolean =>
+    gauntlet.name === name &&
+    gauntlet.startsAt === startsAt &&
+    gauntlet.endsAt === endsAt &&
+    gauntlet.segmentPolyline === segment.segmentPolyline;
 
   const gauntlets = getGauntletsReference(groupId);
-  const reference = gauntlets.doc();
-  await runUserTransaction(owner, async (transaction) => {
+  return runUserTransaction(owner, async (transaction) => {
     const { sport } = await requireOwnership(groupId, owner.authSubject, transaction);
-    const active = await transaction.get(
-      gauntlets.where('endsAt', '>', now.toISOString()).select(),
-    );
-    if (active.size >= MAX_ACTIVE_GAUNTLET_COUNT) {
-      throw new AppError(
-        'gauntletLimitReached',
-        `Group ${groupId} has ${active.size} active Gauntlets`,
-        {
-          maxCount: MAX_ACTIVE_GAUNTLET_COUNT,
-        },
-      );
+    const activeQuery = gauntlets.where('endsAt', '>', now.toISOString());
+    const activeGauntlets = await readDocuments<Gauntlet>(activeQuery, transaction);
+    const existing = activeGauntlets.find(isRequested);
+    if (existing) return existing.id;
+    if (activeGauntlets.length >= MAX_ACTIVE_GAUNTLET_COUNT) {
+      const message = `Group ${groupId} has ${activeGauntlets.length} active Gauntlets`;
+      throw new AppError('gauntletLimitReached', message, { maxCount: MAX_ACTIVE_GAUNTLET_COUNT });
     }
+    const reference = gauntlets.doc();
     transaction.create(reference, {
       id: reference.id,
       groupId,
@@ -106,14 +60,15 @@ export async function startGauntlet(owner: User, request: NewGauntlet, now: Date
       endsAt,
       ...segment,
       ...getSchedule(request, now),
+      creatorUid: owner.authSubject,
       createdAt: now.toISOString(),
       isBackfilling: true,
       entrantCount: 0,
       leaders: [],
       formerLeaderUids: [],
-    } satisfies Gauntlet);
+    } satisfies StoredGauntlet);
+    return reference.id;
   });
-  return reference.id;
 }
 
 /** Deletes an upcoming or open Gauntlet with everything in it. A closed one has awarded its medal. */
@@ -128,14 +83,7 @@ export function deleteGauntlet(owner: User, key: GauntletKey, now: Date): Promis
         `Gauntlet ${key.gauntletId} ended at ${gauntlet.endsAt}`,
       );
     }
-    const queries = [
-      getEntriesReference(key),
-      queryAttempts('gauntletEfforts', key),
-      queryAttempts('disqualifications', key),
-    ];
-    const snapshots = await Promise.all(queries.map((query) => transaction.get(query.select())));
-    for (const { ref } of snapshots.flatMap(({ docs }) => docs)) transaction.delete(ref);
-    transaction.delete(getGauntletReference(key));
+    await deleteGauntletDocuments(key, transaction);
   });
 }
 

@@ -1,21 +1,21 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { GroupCollection } from '@tornante/core/paths';
 import {
   getGauntletStatus,
   type Gauntlet,
   type GauntletKey,
   type GauntletWindow,
 } from '@tornante/core/races/gauntlet';
-import pMap from 'p-map';
 
-import { readDocuments } from '../../common/documents';
+import { processDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { ignoreDeletedUser, readUser } from '../../common/users';
 import { setGauntletWinMedal } from '../../history/gauntletMedal';
 import { getGauntletKey, getGauntletReference, readGauntlet } from './gauntletDocuments';
 import { markMedalsDue } from './standings';
 
-const SETTLE_CONCURRENCY = 8;
+const SETTLE_CONCURRENCY = 20;
 
 /** The stored status at `now`, and when it next changes. */
 export function getSchedule(
@@ -58,25 +58,26 @@ export async function settleGauntlet(key: GauntletKey, now: Date): Promise<void>
   const isClosed = schedule.status === 'closed';
   if (isClosed) await updateMedals(gauntlet);
 
-  await firestore.runTransaction(async (transaction) => {
+  const hasLeadChanged = await firestore.runTransaction(async (transaction) => {
     const current = await readGauntlet(key, transaction);
-    if (!current) return;
-    // If the lead changed while the medals were written, the Gauntlet stays due.
+    // An erase that has moved `endsAt` meanwhile settles the Gauntlet itself.
+    if (current?.endsAt !== gauntlet.endsAt) return false;
     const isOutdated = isClosed && !isDeepStrictEqual(current.leaders, gauntlet.leaders);
     transaction.update(getGauntletReference(key), {
       ...schedule,
       ...(isOutdated ? markMedalsDue(current, gauntlet.leaders) : { formerLeaderUids: [] }),
     } satisfies Partial<Gauntlet>);
+    return isOutdated;
   });
+  // The medals that were just written belong to earlier leaders.
+  if (hasLeadChanged) await settleGauntlet(key, now);
 }
 
-export async function settleDueGauntlets(now: Date): Promise<void> {
+export function settleDueGauntlets(now: Date): Promise<void> {
   const query = firestore
-    .collectionGroup('gauntlets')
+    .collectionGroup('gauntlets' satisfies GroupCollection)
     .where('nextUpdateAt', '<=', now.toISOString());
-  await pMap(
-    await readDocuments<Gauntlet>(query),
-    (gauntlet) => settleGauntlet(getGauntletKey(gauntlet), now),
-    { concurrency: SETTLE_CONCURRENCY, stopOnError: false },
+  return processDocuments(query, SETTLE_CONCURRENCY, (gauntlet) =>
+    settleGauntlet(getGauntletKey(gauntlet.data() as Gauntlet), now),
   );
 }
