@@ -11,7 +11,6 @@ import type { DocumentReference, DocumentSnapshot } from 'firebase-admin/firesto
 
 import { buildNewUser, type LocalUser } from '../../../dev/backend/localUser';
 import { buildDailyRides } from '../../../dev/standIns/sources/generatedHistories';
-import * as deployedFunctions from '../../../functions/src';
 import { isErasing, requestDeletion } from '../../../functions/src/account/deletion';
 import { firestore } from '../../../functions/src/common/firebaseApp';
 import { getHistoryVersionPath } from '../../../functions/src/history/historyVersion';
@@ -31,12 +30,8 @@ import {
 } from '../../support/sourceFixtures';
 import { createTestUser, mergeAsAdmin, readAsAdmin } from '../../support/testBackend';
 import { waitUntil } from '../../support/waitUntil';
+import { listFunctionNames, runFunction } from '../deployedFunctions';
 import { storeRide } from '../races/storeRide';
-
-/** Runs a trigger or a task in this process. `event` holds only the fields that it reads. */
-async function deliverEvent(name: keyof typeof deployedFunctions, event: object) {
-  await (deployedFunctions[name] as unknown as { run(event: object): unknown }).run(event);
-}
 
 /** The data of a document and of all its descendants, by path. */
 async function readDocumentTree(reference: DocumentReference): Promise<Record<string, unknown>> {
@@ -56,30 +51,39 @@ describe('with a friend, a group, a Gauntlet and a story', () => {
 
   async function deliverSocialChange(change: SocialChange) {
     const record = await firestore.collection(SERVER_COLLECTIONS.socialOutbox).add(change);
-    await deliverEvent('onSocialChangeRecorded', { document: record.path });
+    await runFunction('onSocialChangeRecorded', { document: record.path });
   }
 
   const DELIVERIES = Object.entries({
-    reanalyzeActivities: () => deliverEvent('reanalyzeActivities', { data: user.profile }),
+    reanalyzeActivities: () => runFunction('reanalyzeActivities', { data: user.profile }),
     onHistoryVersionWritten: () =>
-      deliverEvent('onHistoryVersionWritten', {
+      runFunction('onHistoryVersionWritten', {
         params: { uid: user.uid },
         data: { after: firstVersion },
       }),
     onUserUpdated: () =>
-      deliverEvent('onUserUpdated', { params: { uid: user.uid }, data: nameChange }),
+      runFunction('onUserUpdated', { params: { uid: user.uid }, data: nameChange }),
     'onSocialChangeRecorded for a friendship': () =>
       deliverSocialChange({ kind: 'friendship', uids: [user.uid, friend.uid] }),
     'onSocialChangeRecorded for a membership': () =>
       deliverSocialChange({ kind: 'membership', uids: [user.uid], groupId: gauntletKey.groupId }),
-    onStoryDeleted: () => deliverEvent('onStoryDeleted', { data: deletedStory }),
+    'onSocialChangeRecorded for an owner’s departure': () =>
+      deliverSocialChange({
+        kind: 'membership',
+        uids: ['former-owner'],
+        groupId: gauntletKey.groupId,
+        wasOwner: true,
+      }),
+    'onSocialChangeRecorded for the deletion of another group': () =>
+      deliverSocialChange({ kind: 'groupDeletion', uids: [user.uid], groupId: 'deleted-group' }),
+    onStoryDeleted: () => runFunction('onStoryDeleted', { data: deletedStory }),
     onGauntletCreated: async () => {
       // The earlier delivery stopped before its last write.
       await getGauntletReference(gauntletKey).update({ isBackfilling: true });
-      await deliverEvent('onGauntletCreated', { params: gauntletKey });
+      await runFunction('onGauntletCreated', { params: gauntletKey });
     },
     rebuildGroupTerritory: () =>
-      deliverEvent('rebuildGroupTerritory', { data: { groupId: gauntletKey.groupId } }),
+      runFunction('rebuildGroupTerritory', { data: { groupId: gauntletKey.groupId } }),
   });
 
   function readAllDocuments() {
@@ -119,6 +123,15 @@ describe('with a friend, a group, a Gauntlet and a story', () => {
     await readSettledState(user.uid);
   }, 200_000);
 
+  test('this file covers every deployed trigger and task', () => {
+    const coveredNames = new Set([
+      ...DELIVERIES.map(([description]) => description.split(' ')[0]),
+      ...['runSourceSync', 'revokeSourceAccess', 'eraseUserData'],
+    ]);
+
+    expect([...coveredNames].sort()).toEqual(listFunctionNames('eventTrigger', 'taskQueueTrigger'));
+  });
+
   test.each(DELIVERIES)('a second delivery of %s changes no document', async (_name, deliver) => {
     const expectedDocuments = await readAllDocuments();
 
@@ -133,7 +146,7 @@ test('simultaneous deliveries of runSourceSync download each activity once', asy
   const account = await linkTestSource(user, 'activitySourceA', buildDailyRides(2));
   const task = { data: { uid: user.uid, provider: 'activitySourceA' } };
 
-  await Promise.all([deliverEvent('runSourceSync', task), deliverEvent('runSourceSync', task)]);
+  await Promise.all([runFunction('runSourceSync', task), runFunction('runSourceSync', task)]);
 
   await waitForSourceLink(user, 'activitySourceA', { status: 'linked' });
   expect((await account.readCounters()).downloadCount).toBe(2);
@@ -149,7 +162,7 @@ test.each(SOURCE_PROVIDERS)(
     await removeLink(user.profile, provider);
     await waitUntil(async () => expect((await account.readCounters()).revocationCount).toBe(1));
 
-    const delivery = deliverEvent('revokeSourceAccess', { data: { ...key, tokens } });
+    const delivery = runFunction('revokeSourceAccess', { data: { ...key, tokens } });
 
     await expect(delivery).resolves.toBeUndefined();
   },
@@ -157,12 +170,12 @@ test.each(SOURCE_PROVIDERS)(
 
 test('a second delivery of eraseUserData keeps the profile of a user who started again', async () => {
   const user = await createTestUser();
-  await requestDeletion(user.profile);
+  await requestDeletion(user.uid);
   await waitUntil(async () => expect(await isErasing(user.uid)).toBe(false));
   const newProfile = buildNewUser(user.uid);
   await mergeAsAdmin(getUserPath(user.uid), newProfile);
 
-  await deliverEvent('eraseUserData', { data: { uid: user.uid } });
+  await runFunction('eraseUserData', { data: { uid: user.uid } });
 
   expect(await readAsAdmin(getUserPath(user.uid))).toEqual(newProfile);
 });
