@@ -4,7 +4,6 @@ import type { HistoryErrorCode } from '../history/errorCodes';
 import type { SourcesErrorCode } from '../sources/errorCodes';
 import type { SocialErrorCode } from '../social/errorCodes';
 import type { StoriesErrorCode } from '../stories/errorCodes';
-import type { TerritoriesErrorCode } from '../territories/errorCodes';
 import type { RacesErrorCode } from '../races/errorCodes';
 import type { RoutesErrorCode } from '../routes/errorCodes';
 import type { CoachErrorCode } from '../coach/errorCodes';
@@ -31,7 +30,6 @@ export type ErrorCode =
   | SourcesErrorCode
   | SocialErrorCode
   | StoriesErrorCode
-  | TerritoriesErrorCode
   | RacesErrorCode
   | RoutesErrorCode
   | CoachErrorCode

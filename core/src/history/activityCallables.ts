@@ -46,7 +46,7 @@ const cropSchema = z
   });
 
 /** An absent field stays as it is. A null `name` or `crop` removes it. */
-export const activityChangesSchema = z
+const activityChangesSchema = z
   .strictObject({
     name: activityNameSchema.nullable(),
     sport: sportSchema,

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { defineCallable } from '../api/callableContract';
 
-export const billingStoreSchema = z.enum(['appStore', 'googlePlay']);
+const billingStoreSchema = z.enum(['appStore', 'googlePlay']);
 export type BillingStore = z.infer<typeof billingStoreSchema>;
 
 const MAX_RECEIPT_LENGTH = 16_000;
 
-export const receiptSchema = z.object({
+const receiptSchema = z.object({
   store: billingStoreSchema,
   /** The App Store's signed transaction (JWS), or Google Play's purchase token. */
   token: z

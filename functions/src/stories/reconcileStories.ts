@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { AppError } from '@tornante/core/api/AppError';
-import type { Activity } from '@tornante/core/history/activity';
 import { getDocumentPath } from '@tornante/core/paths';
 import { getFeedPath, getStoryId, type FeedStory, type Story } from '@tornante/core/stories/story';
 import type { QuerySnapshot, Transaction } from 'firebase-admin/firestore';
@@ -62,7 +61,7 @@ function reconcileActivity(
   const storiesCollection = getStoriesCollection(uid);
   return runUserTransaction(user, async (transaction, { displayName: authorName }) => {
     const [activity, storedStories, storedCopies, joinedGroupIds, friendUids] = await Promise.all([
-      readActivity(uid, activityId, transaction) as Promise<Activity | null>,
+      readActivity(uid, activityId, transaction),
       readDocuments<Story>(storiesCollection.where('activityId', '==', activityId), transaction),
       transaction.get(queryCopies(uid).where('activityId', '==', activityId)),
       listGroupIds(uid, transaction),

@@ -5,7 +5,7 @@ import { history, historyErrors } from './history';
 import { sources, sourcesErrors } from './sources';
 import { social, socialErrors } from './social';
 import { stories, storiesErrors } from './stories';
-import { territories, territoriesErrors } from './territories';
+import { territories } from './territories';
 import { races, racesErrors } from './races';
 import { routes, routesErrors } from './routes';
 import { coach, coachErrors } from './coach';
@@ -38,7 +38,6 @@ export const en = {
     ...sourcesErrors,
     ...socialErrors,
     ...storiesErrors,
-    ...territoriesErrors,
     ...racesErrors,
     ...routesErrors,
     ...coachErrors,

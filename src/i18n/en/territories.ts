@@ -1,5 +1,3 @@
-import type { TerritoriesErrorCode } from '@tornante/core/territories/errorCodes';
-
 export const territories = {
   title: 'Territories',
   mapLabel: 'Map of {{groupName}}’s tiles, coloured by holder. The ranking lists every holder.',
@@ -62,5 +60,3 @@ export const territories = {
       'The start and finish of a track claim nothing. Nor do private, indoor or e-bike activities.',
   },
 } as const;
-
-export const territoriesErrors = {} as const satisfies Record<TerritoriesErrorCode, string>;

@@ -229,7 +229,8 @@ describe('an own group', () => {
   });
 
   test('renewInviteCode succeeds with the code that it has set', async () => {
-    const [{ id: groupId }, inviteCode] = [await createTestGroup(user), createTestCode()];
+    const { id: groupId } = await createTestGroup(user);
+    const inviteCode = createTestCode();
 
     await callTwice(RENEW_INVITE_CODE, { groupId, inviteCode });
 

@@ -273,7 +273,8 @@ describe('an hourly sync that finds nothing new', () => {
   test('refreshes the token once when two tasks run at the same time', async () => {
     const account = await linkAndSyncTestSource(user, SOURCE_B, []);
     await account.expireAccessTokens();
-    const [key, now] = [{ uid: user.uid, provider: SOURCE_B } as const, getTomorrow()];
+    const key = { uid: user.uid, provider: SOURCE_B } as const;
+    const now = getTomorrow();
 
     await Promise.all([runSync(key, now), runSync(key, now)]);
 

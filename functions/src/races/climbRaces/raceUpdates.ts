@@ -1,5 +1,5 @@
 // Keeps stored races free of what their viewer may no longer see. New ghosts come from `openRace`.
-import { getUserCollectionPath } from '@tornante/core/paths';
+import { getUserCollectionPath, type UserCollection } from '@tornante/core/paths';
 import { getActivityKey, type ClimbRace, type Ghost } from '@tornante/core/races/climbRace';
 import { findOwnEfforts } from '@tornante/core/segments/activityEfforts';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
@@ -12,6 +12,8 @@ import { areFriends } from '../../social/access';
 import { replaceGhosts, selectCurrentGhosts, timeGhost } from './ghosts';
 
 const UPDATE_CONCURRENCY = 8;
+
+const allRaces = firestore.collectionGroup('climbRaces' satisfies UserCollection);
 
 interface StoredRace {
   reference: DocumentReference;
@@ -59,7 +61,7 @@ export function removeFormerFriend(viewerUid: string, friendUid: string): Promis
 }
 
 export function removeRacer(uid: string): Promise<void> {
-  const query = firestore.collectionGroup('climbRaces').where('racerUids', 'array-contains', uid);
+  const query = allRaces.where('racerUids', 'array-contains', uid);
   return updateRaces(query, (stored) => updateGhosts(stored, (race) => excludeRacer(race, uid)));
 }
 
@@ -101,7 +103,7 @@ async function retimeRace(stored: StoredRace, changedKeys: string[]): Promise<vo
 export async function retimeActivities(uid: string, activityIds: string[]): Promise<void> {
   const changedKeys = activityIds.map((activityId) => getActivityKey(uid, activityId));
   const queries = splitListQuery(changedKeys, (keys) =>
-    firestore.collectionGroup('climbRaces').where('activityKeys', 'array-contains-any', keys),
+    allRaces.where('activityKeys', 'array-contains-any', keys),
   );
   for (const query of queries) {
     await updateRaces(query, (stored) => retimeRace(stored, changedKeys));

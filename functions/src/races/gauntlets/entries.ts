@@ -5,7 +5,8 @@ import { evaluateActivity, overlapsWindow } from '@tornante/core/races/gauntletR
 import { passesSegmentStart } from '@tornante/core/segments/matchSegment';
 import { getEndMs } from '@tornante/core/segments/segment';
 import type { User } from '@tornante/core/users/user';
-import { millisecondsInDay } from 'date-fns/constants';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { queryActivities, readActivity, readStream } from '../../activities/activityDocuments';
@@ -27,18 +28,14 @@ import { settleGauntlet } from './settlement';
 import { buildEntry, saveEntry } from './standings';
 
 /** An activity that started this long before a window can still reach into it. */
-const WINDOW_MARGIN_MS = 2 * millisecondsInDay;
+const WINDOW_MARGIN_HOURS = 48;
 
 /** The activities in and just around the window that pass the segment's start, newest first. */
 export async function findNearbyActivities(uid: string, gauntlet: Gauntlet): Promise<Activity[]> {
   if (!hasSegment(gauntlet)) return [];
   const query = queryActivities(uid)
-    .where(
-      'startAt',
-      '>=',
-      new Date(Date.parse(gauntlet.startsAt) - WINDOW_MARGIN_MS).toISOString(),
-    )
-    .where('startAt', '<', new Date(Date.parse(gauntlet.endsAt) + WINDOW_MARGIN_MS).toISOString())
+    .where('startAt', '>=', subHours(gauntlet.startsAt, WINDOW_MARGIN_HOURS).toISOString())
+    .where('startAt', '<', addHours(gauntlet.endsAt, WINDOW_MARGIN_HOURS).toISOString())
     .orderBy('startAt', 'desc');
   const activities = await readDocuments<Activity>(query);
   return activities.filter(({ polyline }) => passesSegmentStart(gauntlet, polyline));
@@ -85,7 +82,8 @@ export async function updateEntry(
   activityIds: string[],
   now: Date,
 ): Promise<void> {
-  const [key, userId] = [{ groupId, gauntletId }, user.authSubject];
+  const key = { groupId, gauntletId };
+  const userId = user.authSubject;
   const offset = await getPrivacyOffset(user);
   await runUserTransaction(user, async (transaction, { displayName }) => {
     const [gauntlet, membership, stored] = await Promise.all([

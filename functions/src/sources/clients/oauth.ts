@@ -4,12 +4,11 @@ import { z } from 'zod';
 import type { SourceConfig } from '../sourceConfig';
 import {
   assertSuccess,
-  parseResponse,
-  readJson,
   sendRequest,
   type RetryTimeReader,
   type SourceResponse,
 } from './httpRequests';
+import { parseResponse, readJson } from './responseParsing';
 import type { SourceTokens } from './sourceClient';
 import { SourceError } from './SourceError';
 

@@ -3,16 +3,10 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { SourceConfig } from '../sourceConfig';
-import {
-  assertSuccess,
-  externalIdSchema,
-  externalInstantSchema,
-  parseResponse,
-  sendBearerRequest,
-  sendRequest,
-} from './httpRequests';
+import { assertSuccess, sendBearerRequest, sendRequest } from './httpRequests';
 import { parseListEntries } from './listEntries';
 import { createOAuthClient } from './oauth';
+import { externalIdSchema, externalInstantSchema, parseResponse } from './responseParsing';
 import {
   buildRecordings,
   parseSummary,

@@ -4,7 +4,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { z } from 'zod';
 
-import { externalInstantSchema, parseValue } from './httpRequests';
+import { externalInstantSchema, parseValue } from './responseParsing';
 import {
   ACTIVITY_KINDS,
   buildSummaryRecording,

@@ -4,16 +4,10 @@ import { secondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type { SourceConfig } from '../sourceConfig';
-import {
-  assertSuccess,
-  externalIdSchema,
-  externalInstantSchema,
-  parseResponse,
-  sendBearerRequest,
-  sendRequest,
-} from './httpRequests';
+import { assertSuccess, sendBearerRequest, sendRequest } from './httpRequests';
 import { parseListEntries } from './listEntries';
 import { createOAuthClient } from './oauth';
+import { externalIdSchema, externalInstantSchema, parseResponse } from './responseParsing';
 import { buildRecordings, parseWorkout } from './sourceBRecordings';
 import type { SourceClient } from './sourceClient';
 import { isSourceError, SourceError } from './SourceError';

@@ -3,7 +3,7 @@ import type { Recording } from '@tornante/core/imports/recording';
 import { getUtcOffsetMin } from '@tornante/core/time/localDate';
 import { z } from 'zod';
 
-import { externalInstantSchema, parseValue } from './httpRequests';
+import { externalInstantSchema, parseValue } from './responseParsing';
 import {
   ACTIVITY_KINDS,
   buildSummaryRecording,
