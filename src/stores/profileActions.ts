@@ -5,7 +5,6 @@ import { applyUserDefaults, type NewUser, type UserPreferences } from '@tornante
 import { randomUUID } from 'expo-crypto';
 
 import { getDeviceTimeZone } from '../config/deviceTimeZone';
-import { signOutAccount } from '../services/authService';
 import {
   createUser,
   fetchIsErasing,
@@ -18,7 +17,7 @@ import {
 import { getUid } from './accountStore';
 import { reportIfUnexpected } from './crashReporting';
 import { createLiveResourceStore } from './resources/resourceStore';
-import { getUser, profileStore, setProfileTransition } from './sessionStore';
+import { closeDeletedProfile, getUser, profileStore, setIsProfileNew } from './sessionStore';
 
 export type ProfileDraft = Omit<NewUser, 'id' | 'authSubject' | 'createdAt' | 'timeZone'>;
 export type ThresholdScope = ThresholdsUpdate['appliesTo'];
@@ -52,7 +51,7 @@ export async function createProfile(draft: ProfileDraft): Promise<void> {
     createdAt: new Date().toISOString(),
     timeZone: getDeviceTimeZone(),
   };
-  setProfileTransition('creating');
+  setIsProfileNew(true);
   try {
     await createUser(newUser);
   } catch (error) {
@@ -81,11 +80,7 @@ export function syncTimeZone(): void {
 }
 
 export async function deleteMyData(): Promise<void> {
-  setProfileTransition('deleting');
-  try {
-    await requestDataDeletion();
-    await signOutAccount();
-  } finally {
-    setProfileTransition('none');
-  }
+  const userId = getUser().id;
+  await requestDataDeletion();
+  await closeDeletedProfile(userId);
 }

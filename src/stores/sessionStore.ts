@@ -1,15 +1,15 @@
 import type { User } from '@tornante/core/users/user';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 
 import { getAdapters } from '../adapters/adapters';
-import { watchAccount, type Account } from '../services/authService';
+import { signOutAccount, watchAccount, type Account } from '../services/authService';
 import { reconnectFirestore } from '../services/firebaseConnection';
 import { clearOfflineCache } from '../services/offlineCache';
 import { watchUser } from '../services/userService';
 import { accountStore, createAccountScopedStore, resetAccountStores } from './accountStore';
 import { reportIfUnexpected, sendPendingCrashReport } from './crashReporting';
 import { needsReconnect, networkStore, setDeviceConnected } from './networkStore';
-import { createLiveResourceStore } from './resources/resourceStore';
+import { createLiveResourceStore, type ResourceStore } from './resources/resourceStore';
 
 export type Session =
   | { status: 'starting' | 'signedOut' | 'onboarding' }
@@ -17,24 +17,37 @@ export type Session =
   | { status: 'ready'; user: User; isNew: boolean };
 
 /** The signed-in user's profile; null until onboarding has created it. */
-export const profileStore = createLiveResourceStore<User | null>({
+export const profileStore: ResourceStore<User | null> = createLiveResourceStore({
   name: 'profile',
   retention: 'pinned',
-  subscribe: (uid, _key, observer) => watchUser(uid, observer),
+  subscribe: (uid, _key, observer) =>
+    watchUser(uid, {
+      onData(user) {
+        const openUser = profileStore.getData();
+        // The deletion was requested on another device, or its response never arrived.
+        const isDeleted = openUser && openUser.id !== user?.id && !onboardingStore.getState().isNew;
+        if (isDeleted) closeDeletedProfile(openUser.id).catch(reportIfUnexpected);
+        else observer.onData(user);
+      },
+      onError: observer.onError,
+    }),
 });
 
-/**
- * `creating` lasts until onboarding's last step is closed, after the profile exists. `deleting`
- * lasts until the sign-out, after the profile is gone.
- */
-type ProfileTransition = 'none' | 'creating' | 'deleting';
+/** `isNew` lasts from the creation of the profile until onboarding's last step is closed. */
+const onboardingStore = createAccountScopedStore(() => ({ isNew: false }));
 
-const transitionStore = createAccountScopedStore<{ transition: ProfileTransition }>(() => ({
-  transition: 'none',
-}));
+/** Tells Sign-in why the last session ended. */
+export const signOutReasonStore = create(() => ({ isProfileDeleted: false }));
 
-export function setProfileTransition(transition: ProfileTransition): void {
-  transitionStore.setState({ transition });
+export function setIsProfileNew(isNew: boolean): void {
+  onboardingStore.setState({ isNew });
+}
+
+/** Signs out, which clears the offline cache, if `userId` is still the open profile's `User.id`. */
+export async function closeDeletedProfile(userId: string): Promise<void> {
+  if (profileStore.getData()?.id !== userId) return;
+  signOutReasonStore.setState({ isProfileDeleted: true });
+  await signOutAccount();
 }
 
 function switchAccount(account: Account | null | undefined): void {
@@ -45,6 +58,7 @@ function switchAccount(account: Account | null | undefined): void {
     getAdapters().temporaryFiles.deleteAll().catch(reportIfUnexpected);
   }
   if (account) {
+    signOutReasonStore.setState({ isProfileDeleted: false });
     profileStore.activate();
     sendPendingCrashReport();
   }
@@ -68,13 +82,11 @@ export function startSession(): () => void {
 export function useSession(): Session {
   const account = accountStore((state) => state.account);
   const profile = useStore(profileStore.entries, (entries) => entries[profileStore.getEntryId()]);
-  const transition = transitionStore((state) => state.transition);
+  const isNew = onboardingStore((state) => state.isNew);
   if (account === null) return { status: 'signedOut' };
   if (!profile || profile.status === 'loading') return { status: 'starting' };
   if (profile.status === 'error') return profile;
-  if (profile.data)
-    return { status: 'ready', user: profile.data, isNew: transition === 'creating' };
-  return { status: transition === 'deleting' ? 'starting' : 'onboarding' };
+  return profile.data ? { status: 'ready', user: profile.data, isNew } : { status: 'onboarding' };
 }
 
 /** The profile, live. Only screens behind onboarding may call it. `authSubject` is the uid. */
