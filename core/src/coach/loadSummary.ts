@@ -2,6 +2,7 @@ import {
   computeFitnessDays,
   getRecentPeriodStart,
   RECENT_PERIOD_DAYS,
+  roundFitnessDay,
   type FitnessDay,
 } from '../history/fitness';
 import { computeTotals, selectRowsBetween, type SummaryRow } from '../history/summaryRow';
@@ -31,7 +32,8 @@ function hasTrainingLoad({ rows }: SummaryInput): boolean {
   return rows.some(({ tss }) => tss !== null);
 }
 
-function describeDay({ ctl, atl, tsb }: FitnessDay): string {
+function describeDay(day: FitnessDay): string {
+  const { ctl, atl, tsb } = roundFitnessDay(day);
   return `fitness ${formatNumber(ctl)}, fatigue ${formatNumber(atl)}, form ${formatSignedNumber(tsb)}`;
 }
 
@@ -53,7 +55,7 @@ export function describeForm(input: SummaryInput): string[] {
 export function describeAdvice(input: SummaryInput): string[] {
   if (!hasTrainingLoad(input)) return ['No result: no activity has a training stress score (TSS)'];
   const { rows, today } = input;
-  const [day] = computeFitnessDays(rows, today, today);
+  const [day] = computeFitnessDays(rows, today, today).map(roundFitnessDay);
   const { band, advice } = assessFitnessDay(day);
   const lastDate = rows[rows.length - 1].localDate;
   const lastWeekRows = selectRowsBetween(rows, addLocalDays(today, -6), today);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { addLocalDays } from '../time/localDate';
-import { computeFitnessDays, decayCtl, getProvisionalEndDate } from './fitness';
+import { computeFitnessDays, decayCtl, getProvisionalEndDate, roundFitnessDay } from './fitness';
 
 test('a day of 84 TSS from zero gives CTL 2, ATL 12 and TSB -10', () => {
   const days = computeFitnessDays(
@@ -82,4 +82,10 @@ test('the provisional period is the 42 days from the first activity with TSS', (
   ];
 
   expect(getProvisionalEndDate(rows)).toBe('2026-02-11');
+});
+
+test('the rounded form is the rounded fitness minus the rounded fatigue', () => {
+  const day = { date: '2026-05-04', tss: 0, ctl: 23.6, atl: 30.4, tsb: -6.8 };
+
+  expect(roundFitnessDay(day)).toMatchObject({ ctl: 24, atl: 30, tsb: -6 });
 });

@@ -64,6 +64,12 @@ export function computeFitnessDays(
   return days;
 }
 
+/** The day as it is displayed: in integers, of which form is exactly fitness minus fatigue. */
+export function roundFitnessDay(day: FitnessDay): FitnessDay {
+  const [ctl, atl] = [Math.round(day.ctl), Math.round(day.atl)];
+  return { ...day, ctl, atl, tsb: ctl - atl };
+}
+
 /**
  * The last of the first 42 days with training load, or null if there is none. Until then CTL is
  * still rising from zero, which understates fitness and form.

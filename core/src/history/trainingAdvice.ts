@@ -8,13 +8,16 @@ export interface FormAssessment {
   advice: TrainingAdvice;
 }
 
+/** The TSB at which each band begins, going up from `overloaded`. */
+export const FORM_BAND_BOUNDS = { productive: -30, neutral: -10, fresh: 5, detraining: 25 };
+
 /** The push, hold or rest rule. It classifies `tsb` as displayed: rounded to an integer. */
 export function assessForm(tsb: number): FormAssessment {
   const form = Math.round(tsb);
-  if (form > 25) return { band: 'detraining', advice: 'push' };
-  if (form > 5) return { band: 'fresh', advice: 'push' };
-  if (form >= -10) return { band: 'neutral', advice: 'hold' };
-  if (form >= -30) return { band: 'productive', advice: 'hold' };
+  if (form > FORM_BAND_BOUNDS.detraining) return { band: 'detraining', advice: 'push' };
+  if (form > FORM_BAND_BOUNDS.fresh) return { band: 'fresh', advice: 'push' };
+  if (form >= FORM_BAND_BOUNDS.neutral) return { band: 'neutral', advice: 'hold' };
+  if (form >= FORM_BAND_BOUNDS.productive) return { band: 'productive', advice: 'hold' };
   return { band: 'overloaded', advice: 'rest' };
 }
 
