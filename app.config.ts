@@ -44,7 +44,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Tornante uses your location only to centre the map when you plan a route.',
+          'Tornante uses your location only in the route planner, to centre the map and to start a round trip.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

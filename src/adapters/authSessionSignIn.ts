@@ -38,7 +38,9 @@ async function requestGoogleToken(
       extraParams: { code_verifier: request.codeVerifier ?? '' },
     },
     GOOGLE_ENDPOINTS,
-  );
+  ).catch((error: unknown) => {
+    throw new AppError('socialSignInFailed', `The code exchange failed: ${error}`);
+  });
   if (!idToken) throw new AppError('socialSignInFailed', 'The token response has no id_token');
   return { idToken };
 }

@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../../theme/tokens';
+import type { ButtonVariant } from '../common/Button';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { LinkButton } from './LinkButton';
 import { SourcesNotice } from './SourcesNotice';
 import { SyncCard } from './SyncCard';
 import { useSources } from './useSources';
 
+interface SourceLinkButtonsProps {
+  variant?: ButtonVariant;
+  onLinked?: () => void;
+}
+
 /** A link button for each source. A linked source shows its sync instead. Needs a profile. */
-export function SourceLinkButtons({ onLinked }: { onLinked?: () => void }): ReactElement {
+export function SourceLinkButtons({ variant, onLinked }: SourceLinkButtonsProps): ReactElement {
   const { t } = useTranslation();
   const sources = useSources();
 
@@ -34,7 +40,7 @@ export function SourceLinkButtons({ onLinked }: { onLinked?: () => void }): Reac
         <LinkButton
           key={source.provider}
           source={source}
-          variant="outline"
+          variant={variant}
           icon="link"
           label={t('sources.linkSource', { name: source.displayName })}
           onLinked={onLinked}

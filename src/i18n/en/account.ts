@@ -18,12 +18,17 @@ export const account = {
     passwordMissing: 'Enter your password.',
     passwordRule: 'At least {{minLength}} characters.',
     submit: { signIn: 'Sign in', signUp: 'Create account', reset: 'Send reset link' },
-    switchTo: {
-      signIn: 'I already have an account',
-      signUp: 'New here? Create an account',
-      reset: 'Forgot password?',
+    leaveMode: {
+      signIn: 'New here? Create an account',
+      signUp: 'I already have an account',
+      reset: 'Back to sign in',
     },
-    backToSignIn: 'Back to sign in',
+    forgotPassword: 'Forgot password?',
+    deleted: {
+      title: 'Your data is being erased',
+      message: 'Sign in again whenever you want a fresh start.',
+    },
+    resetHint: 'We’ll send you a link to choose a new password.',
     resetSent: 'If that address has an account, a reset link is on its way.',
     provider: { apple: 'Continue with Apple', google: 'Continue with Google' },
   },
@@ -32,9 +37,9 @@ export const account = {
     sport: {
       title: 'Welcome. What do you do most?',
       description: 'You can import rides, runs and walks whichever you choose.',
-      ride: 'Power, climbs and training load',
-      run: 'Pace, splits and training load',
-      walk: 'Distance, pace and elevation',
+      ride: 'You’ll see power, climbs and training load.',
+      run: 'You’ll see pace, splits and training load.',
+      walk: 'You’ll see distance, pace and elevation.',
     },
     numbers: {
       title: 'Your numbers',
@@ -46,6 +51,12 @@ export const account = {
         'Link a service and your past rides arrive by themselves. You can also import files at any time.',
       description_run:
         'Link a service and your past runs arrive by themselves. You can also import files at any time.',
+      benefits: {
+        score_ride: 'A score for every ride',
+        score_run: 'A score for every run',
+        fitness: 'Your fitness curve from day one',
+        medals: 'A medal for every personal best',
+      },
       skip: 'Skip',
       finish: 'Go to Home',
     },

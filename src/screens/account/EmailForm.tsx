@@ -50,12 +50,15 @@ export function EmailForm({ mode, onModeChange }: EmailFormProps): ReactElement 
       <FormTextField
         control={control}
         name="email"
+        icon="mail-outline"
         label={t('account.signIn.email')}
+        hint={mode === 'reset' ? t('account.signIn.resetHint') : undefined}
         errorMessage={t('errors.invalidEmail')}
         keyboardType="email-address"
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
+        submitBehavior="submit"
         returnKeyType={mode === 'reset' ? 'send' : 'next'}
         onSubmitEditing={mode === 'reset' ? submitForm : () => setFocus('password')}
       />
@@ -63,6 +66,7 @@ export function EmailForm({ mode, onModeChange }: EmailFormProps): ReactElement 
         <FormTextField
           control={control}
           name="password"
+          icon="lock-closed-outline"
           label={t('account.signIn.password')}
           hint={passwordRule}
           errorMessage={passwordRule ?? t('account.signIn.passwordMissing')}
@@ -86,7 +90,7 @@ export function EmailForm({ mode, onModeChange }: EmailFormProps): ReactElement 
       {mode === 'signIn' && (
         <View style={styles.resetLink}>
           <TextLink
-            label={t('account.signIn.switchTo.reset')}
+            label={t('account.signIn.forgotPassword')}
             onPress={() => onModeChange('reset')}
           />
         </View>

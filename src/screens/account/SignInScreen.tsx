@@ -1,19 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getAdapters } from '../../adapters/adapters';
 import type { SocialProvider } from '../../adapters/socialSignIn';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { Wordmark } from '../../components/common/Wordmark';
 import { LegalLinks } from '../../components/legal/LegalLinks';
 import { useAction } from '../../hooks/useAction';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { signOutReasonStore } from '../../stores/sessionStore';
 import { signInWithProvider } from '../../stores/signInActions';
 import { SPACING } from '../../theme/tokens';
 import { EmailForm, type EmailFormMode } from './EmailForm';
-import { HairpinArtwork } from './HairpinArtwork';
+import { SignInHero, StatusBarSky } from './SignInHero';
 
 function ProviderButton({ provider }: { provider: SocialProvider }): ReactElement {
   const { t } = useTranslation();
@@ -32,33 +34,32 @@ function ProviderButton({ provider }: { provider: SocialProvider }): ReactElemen
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const [mode, setMode] = useState<EmailFormMode>('signIn');
-  const otherMode = mode === 'signIn' ? 'signUp' : 'signIn';
+  const { isProfileDeleted } = signOutReasonStore();
+  const { bottom } = useSafeAreaInsets();
+  useAndroidBack(mode !== 'signIn', () => setMode('signIn'));
   return (
-    <Screen contentStyle={styles.content}>
-      <View style={styles.artwork}>
-        <HairpinArtwork />
-      </View>
-      <View style={styles.brand}>
-        <Wordmark size={40} />
-        <AppText color="textSecondary" align="center">
-          {t('account.signIn.tagline')}
-        </AppText>
-      </View>
+    <Screen header={<StatusBarSky />} contentStyle={{ paddingTop: 0, paddingBottom: bottom }}>
+      <SignInHero />
+      {isProfileDeleted && (
+        <Notice
+          tone="success"
+          icon="checkmark-circle"
+          title={t('account.signIn.deleted.title')}
+          message={t('account.signIn.deleted.message')}
+        />
+      )}
       <EmailForm mode={mode} onModeChange={setMode} />
+      <Button
+        variant="text"
+        label={t(`account.signIn.leaveMode.${mode}`)}
+        onPress={() => setMode(mode === 'signIn' ? 'signUp' : 'signIn')}
+        style={styles.modeButton}
+      />
       <View style={styles.alternatives}>
         {mode !== 'reset' &&
           getAdapters().socialSignIn.providers.map((provider) => (
             <ProviderButton key={provider} provider={provider} />
           ))}
-        <Button
-          variant="text"
-          label={
-            mode === 'reset'
-              ? t('account.signIn.backToSignIn')
-              : t(`account.signIn.switchTo.${otherMode}`)
-          }
-          onPress={() => setMode(otherMode)}
-        />
         <LegalLinks />
       </View>
     </Screen>
@@ -66,8 +67,6 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: SPACING.xxxl },
-  artwork: { flexGrow: 1, maxHeight: 260, marginHorizontal: -SPACING.gutter },
-  brand: { alignItems: 'center', gap: SPACING.xs },
+  modeButton: { marginVertical: -SPACING.md },
   alternatives: { gap: SPACING.sm },
 });

@@ -1,19 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { SourceLinkButtons } from '../../components/sources/SourceLinkButtons';
+import { useResource } from '../../hooks/useResource';
 import { useSportWording } from '../../hooks/useSportWording';
-import { setProfileTransition } from '../../stores/sessionStore';
-import { SPACING } from '../../theme/tokens';
-import { HairpinArtwork } from './HairpinArtwork';
+import { setIsProfileNew } from '../../stores/sessionStore';
+import { sourceLinksStore } from '../../stores/sourceStore';
+import { HistoryBenefits } from './HistoryBenefits';
 import { OnboardingStep } from './OnboardingStep';
 
 export function SourcesStep(): ReactElement {
   const { t } = useTranslation();
   const context = useSportWording();
-  const [hasLinked, setHasLinked] = useState(false);
+  const links = useResource(sourceLinksStore);
+  const hasLinked = links.status === 'ready' && links.data.length > 0;
   return (
     <OnboardingStep
       stepNumber={3}
@@ -24,16 +25,12 @@ export function SourcesStep(): ReactElement {
           size="large"
           variant={hasLinked ? 'primary' : 'secondary'}
           label={t(`account.onboarding.sources.${hasLinked ? 'finish' : 'skip'}`)}
-          onPress={() => setProfileTransition('none')}
+          onPress={() => setIsProfileNew(false)}
         />
       }
     >
-      <View style={styles.artwork}>
-        <HairpinArtwork />
-      </View>
-      <SourceLinkButtons onLinked={() => setHasLinked(true)} />
+      <HistoryBenefits />
+      <SourceLinkButtons />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({ artwork: { height: 200, marginHorizontal: -SPACING.gutter } });

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   displayNameSchema,
   MAX_DISPLAY_NAME_LENGTH,
-  SPORTS,
   sportSchema,
   UNIT_SYSTEMS,
   type UserPreferences,
@@ -14,13 +13,11 @@ import { z } from 'zod';
 
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
-import { ListGroup } from '../../components/common/ListGroup';
-import { ListRow } from '../../components/common/ListRow';
-import { SPORT_ICONS } from '../../components/activities/sportIcons';
 import { UnitsControl } from '../../components/profile/UnitsControl';
 import { useAction } from '../../hooks/useAction';
 import { signOutAccount } from '../../stores/signInActions';
 import { OnboardingStep } from './OnboardingStep';
+import { SportPicker } from './SportPicker';
 
 export type PreferenceDraft = Omit<UserPreferences, 'timeZone'>;
 
@@ -52,19 +49,7 @@ export function SportStep({ preferences, onContinue }: SportStepProps): ReactEle
         <Button size="large" label={t('common.continue')} onPress={handleSubmit(onContinue)} />
       }
     >
-      <ListGroup>
-        {SPORTS.map((sport) => (
-          <ListRow
-            key={sport}
-            icon={SPORT_ICONS[sport]}
-            title={t(`common.sport.${sport}`)}
-            description={t(`account.onboarding.sport.${sport}`)}
-            isSelected={watch('sport') === sport}
-            onPress={() => setValue('sport', sport)}
-          />
-        ))}
-      </ListGroup>
-      <UnitsControl units={watch('units')} onChange={(units) => setValue('units', units)} />
+      <SportPicker selectedSport={watch('sport')} onSelect={(sport) => setValue('sport', sport)} />
       <FormTextField
         control={control}
         name="displayName"
@@ -75,6 +60,7 @@ export function SportStep({ preferences, onContinue }: SportStepProps): ReactEle
         autoComplete="name"
         autoCapitalize="words"
       />
+      <UnitsControl units={watch('units')} onChange={(units) => setValue('units', units)} />
     </OnboardingStep>
   );
 }
