@@ -10,7 +10,7 @@ import { reportIfUnexpected } from './crashReporting';
 import { requireOnline } from './networkStore';
 
 export type ImportResult = { fileName: string } & (
-  { activity: ImportedActivity } | { error: unknown }
+  { activity: ImportedActivity } | { error: unknown; isSkipped?: boolean }
 );
 
 export interface ImportState {
@@ -109,7 +109,7 @@ export async function resumeImport(): Promise<void> {
 export function skipCurrentFile(): void {
   const { queue, pauseError } = importStore.getState();
   if (!pauseError) return;
-  finishCurrentFile([{ fileName: queue[0].name, error: pauseError }]);
+  finishCurrentFile([{ fileName: queue[0].name, error: pauseError, isSkipped: true }]);
   void resumeImport();
 }
 

@@ -21,6 +21,7 @@ export const imports = {
   stop: 'Stop importing',
   resume: 'Resume',
   skip: 'Skip this file',
+  skipped: 'You skipped this file. Choose it again to import it.',
   stopPaused: 'Stop',
   progress: {
     label: 'Import progress',

@@ -81,12 +81,13 @@ export const ImportResultRow = memo(function ImportResultRow({
 }: {
   result: ImportResult;
 }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Card padding="none">
       {'error' in result ? (
         <ListRow
           title={result.fileName}
-          description={getErrorMessage(result.error)}
+          description={result.isSkipped ? t('imports.skipped') : getErrorMessage(result.error)}
           leading={<IconDisc icon="alert" size={DISC_SIZE} tone="error" />}
         />
       ) : (

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { IMPORT_ACTIVITY_FILE } from '@tornante/core/history/activityCallables';
 import { getUserCollectionPath } from '@tornante/core/paths';
 import { zipSync } from 'fflate';
 
 import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecording';
 import { encodeFitActivity } from '../../../dev/recordings/encodeFitActivity';
 import { encodeGpxActivity } from '../../../dev/recordings/encodeGpxActivity';
+import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestUser, listAsAdmin } from '../../support/testBackend';
 
@@ -90,5 +92,53 @@ describe('an import that loses the network', () => {
     await pressControl('Stop');
 
     expect(await screen.findByText('1 file was left out.')).toBeOnTheScreen();
+  });
+});
+
+describe('an import that pauses at the first of two files', () => {
+  async function startImportUntilPaused() {
+    const user = await createTestUser();
+    const app = await renderApp({ user });
+    app.setFilesToPick([
+      { name: 'ride.fit', bytes: fit },
+      { name: 'lake.gpx', bytes: gpx },
+    ]);
+    await openScreen('ImportFiles');
+    await pressControl('Choose files');
+    await screen.findByText('Import paused');
+    return user;
+  }
+
+  test('imports only the second file after “Skip this file”', async () => {
+    dropNextRequest(IMPORT_ACTIVITY_FILE);
+    const user = await startImportUntilPaused();
+
+    await pressControl('Skip this file');
+
+    await screen.findByText('Import finished');
+    expect(screen.getByText(/^You skipped this file/)).toBeOnTheScreen();
+    expect(await listAsAdmin(getUserCollectionPath(user.uid, 'activities'))).toMatchObject([
+      { name: 'Lake loop' },
+    ]);
+  });
+
+  test('stores the first file once, although its response was lost', async () => {
+    dropNextResponse(IMPORT_ACTIVITY_FILE);
+    const user = await startImportUntilPaused();
+
+    await pressControl('Resume');
+
+    await screen.findByText('Import finished');
+    expect(await listAsAdmin(getUserCollectionPath(user.uid, 'activities'))).toHaveLength(2);
+  });
+
+  test('can be reopened from Home', async () => {
+    dropNextRequest(IMPORT_ACTIVITY_FILE);
+    await startImportUntilPaused();
+    await pressControl('Back');
+
+    await pressControl('Import paused');
+
+    expect(await screen.findByRole('button', { name: 'Resume' })).toBeOnTheScreen();
   });
 });
