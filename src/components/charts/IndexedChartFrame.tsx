@@ -104,7 +104,7 @@ export function IndexedChartFrame({
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   frame: { marginLeft: AXIS_WIDTH, marginRight: spacing.xs, gap: 6 },
-  plots: { gap: spacing.md, pointerEvents: 'none' },
+  plots: { gap: spacing.xl, pointerEvents: 'none' },
   cursor: {
     position: 'absolute',
     top: 0,

@@ -3,6 +3,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
+import { getTint } from '../../theme/colorUtils';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { computeValueAxis, getPlotY, type ValueAxis } from './chartGeometry';
 import { getPointX } from './IndexedChartFrame';
@@ -53,11 +54,11 @@ const Lines = memo(function Lines({ lines, bottom, top, spacing, width, height }
   return (
     <LineChart
       data={toData(lines.secondary)}
-      color1={lines.secondary.color}
+      color1={getTint(lines.secondary.color, 0.65)}
       thickness1={1.5}
       data2={toData(lines.primary)}
       color2={lines.primary.color}
-      thickness2={2.5}
+      thickness2={3}
       areaChart2
       startFillColor2={lines.primary.color}
       endFillColor2={lines.primary.color}

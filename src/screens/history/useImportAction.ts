@@ -10,7 +10,7 @@ export function useImportAction(): ButtonProps {
   const navigation = useNavigation();
   return {
     label: t('history.home.importFile'),
-    icon: 'document-attach-outline',
+    icon: 'folder-open',
     isDisabled: useIsOffline(),
     onPress: () => navigation.navigate('ImportFiles'),
   };

@@ -35,7 +35,7 @@ describe('Home, after a first ride of 100 TSS today', () => {
     expect(await screen.findByRole('button', { name: 'Fitness: 2' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Fatigue: 14' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Form: −12' })).toBeOnTheScreen();
-    expect(screen.getByText('Today: hold steady')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Today: Hold steady/ })).toBeOnTheScreen();
     expect(screen.getByText(/^Provisional until/)).toBeOnTheScreen();
   });
 

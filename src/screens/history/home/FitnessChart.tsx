@@ -1,4 +1,4 @@
-import type { FitnessDay } from '@tornante/core/history/fitness';
+import { roundFitnessDay, type FitnessDay } from '@tornante/core/history/fitness';
 import type { LocalDate } from '@tornante/core/time/localDate';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -47,7 +47,7 @@ export function FitnessChart({
   );
 
   const lastIndex = days.length - 1;
-  const selectedDay = days[selectedIndex];
+  const selectedDay = roundFitnessDay(days[selectedIndex]);
   const isFlat = days.every((day) => Math.round(day.atl) === 0 && Math.round(day.ctl) === 0);
   const provisionalIndexes = days.flatMap(({ date, ctl }, index) =>
     provisionalEndDate !== null && ctl > 0 && date <= provisionalEndDate ? [index] : [],

@@ -1,4 +1,4 @@
-import type { FitnessDay } from '@tornante/core/history/fitness';
+import { roundFitnessDay, type FitnessDay } from '@tornante/core/history/fitness';
 import { assessForm } from '@tornante/core/history/trainingAdvice';
 import { formatSignedNumber } from '@tornante/core/units/numberFormat';
 import { memo, type ReactElement } from 'react';
@@ -16,8 +16,7 @@ const BAR_WIDTH_FRACTION = 0.68;
 /** Keeps the labels of the outer ticks clear of the zero label. */
 const MIN_SIDE_FRACTION = 1 / 3;
 
-function computeFormAxis(days: FitnessDay[]): ValueAxis {
-  const values = days.map((day) => day.tsb);
+function computeFormAxis(values: number[]): ValueAxis {
   const [above, below] = [Math.max(1, ...values), -Math.min(-1, ...values)];
   const roundExtent = (extent: number, oppositeExtent: number) =>
     Math.ceil(Math.max(extent, oppositeExtent * MIN_SIDE_FRACTION) / TICK_STEP) * TICK_STEP;
@@ -34,12 +33,13 @@ export const FormBars = memo(function FormBars({
   width: number;
 }): ReactElement {
   const { colors } = useTheme();
-  const axis = computeFormAxis(days);
+  const formValues = days.map((day) => roundFitnessDay(day).tsb);
+  const axis = computeFormAxis(formValues);
   const zeroY = getPlotY(axis, 0, HEIGHT);
   const barWidth = getPointX(1, days.length, width) * BAR_WIDTH_FRACTION;
   const buildPath = (isIncluded: (tsb: number) => boolean) =>
-    days
-      .map(({ tsb }, index) =>
+    formValues
+      .map((tsb, index) =>
         isIncluded(tsb)
           ? `M${getPointX(index, days.length, width) + barWidth} ${zeroY}V${getPlotY(axis, tsb, HEIGHT)}`
           : '',

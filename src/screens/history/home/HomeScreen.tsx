@@ -7,10 +7,11 @@ import { useToday } from '../../../hooks/useNow';
 import { useResource } from '../../../hooks/useResource';
 import type { TrainingOverview } from '../../../services/historyService';
 import { trainingOverviewStore } from '../../../stores/historyStore';
-import { FitnessCard } from './FitnessCard';
+import { FitnessOverview } from './FitnessOverview';
 import { Greeting } from './Greeting';
 import { HomeHeader } from './HomeHeader';
 import { HomeSkeleton } from './HomeSkeleton';
+import { ImportStatus } from './ImportStatus';
 import { NewMedals } from './NewMedals';
 import { NoActivitiesCard } from './NoActivitiesCard';
 import { RecentActivities } from './RecentActivities';
@@ -22,14 +23,14 @@ function HomeContent({ rows, recentActivities }: TrainingOverview): ReactElement
     return (
       <>
         <NoActivitiesCard />
-        <FitnessCard rows={rows} today={today} hasActivities={false} />
+        <FitnessOverview rows={rows} today={today} hasActivities={false} />
       </>
     );
   }
   return (
     <>
       <SyncProgress />
-      <FitnessCard rows={rows} today={today} hasActivities />
+      <FitnessOverview rows={rows} today={today} hasActivities />
       <WeekCard rows={rows} today={today} />
       <NewMedals today={today} />
       <RecentActivities activities={recentActivities} />
@@ -46,6 +47,7 @@ export function HomeScreen(): ReactElement {
       isRefreshing={overview.isRefreshing}
     >
       <Greeting />
+      <ImportStatus />
       {overview.status === 'loading' && <HomeSkeleton />}
       {overview.status === 'error' && (
         <ErrorState error={overview.error} onRetry={overview.refresh} />

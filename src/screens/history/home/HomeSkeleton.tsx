@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/common/Card';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
-import { SPACING } from '../../../theme/tokens';
+import { RADII, SPACING } from '../../../theme/tokens';
 
 function ChartCardSkeleton({ chartHeight }: { chartHeight: number }): ReactElement {
   return (
@@ -22,7 +22,8 @@ function ChartCardSkeleton({ chartHeight }: { chartHeight: number }): ReactEleme
 export function HomeSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <ChartCardSkeleton chartHeight={300} />
+      <SkeletonBlock height={138} radius={RADII.card} />
+      <ChartCardSkeleton chartHeight={240} />
       <ChartCardSkeleton chartHeight={76} />
     </Skeleton>
   );

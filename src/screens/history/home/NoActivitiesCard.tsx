@@ -1,38 +1,54 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SPORT_ICONS } from '../../../components/activities/sportIcons';
+import { DuskBackdrop } from '../../../components/artwork/DuskBackdrop';
+import { SportFigure } from '../../../components/artwork/SportFigure';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { SourceLinkButtons } from '../../../components/sources/SourceLinkButtons';
+import { useResource } from '../../../hooks/useResource';
 import { useSportWording } from '../../../hooks/useSportWording';
 import { useUser } from '../../../stores/sessionStore';
+import { sourceLinksStore } from '../../../stores/sourceStore';
 import { SPACING } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
 import { useImportAction } from '../useImportAction';
 
 export function NoActivitiesCard(): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { sport } = useUser();
   const context = useSportWording();
   const importAction = useImportAction();
+  const links = useResource(sourceLinksStore);
+  const isSyncing =
+    links.status === 'ready' && links.data.some(({ status }) => status === 'syncing');
   return (
     <Card padding="none">
-      <EmptyState
-        icon={SPORT_ICONS[sport]}
-        title={t('history.home.emptyTitle')}
-        description={t('history.home.emptyDescription', { context })}
-        style={styles.emptyState}
-      >
-        <Button {...importAction} style={styles.importButton} />
-        <SourceLinkButtons />
-      </EmptyState>
+      <View style={styles.hero}>
+        <DuskBackdrop />
+        <View style={styles.texts}>
+          <AppText role="heading" variant="figure" color="onOverlay">
+            {t(isSyncing ? 'history.home.syncingTitle' : 'history.home.emptyTitle')}
+          </AppText>
+          <AppText variant="detail" color="onOverlay">
+            {t('history.home.emptyDescription', { context })}
+          </AppText>
+        </View>
+        <SportFigure sport={sport} color={colors.primary} size={84} />
+      </View>
+      <View style={styles.actions}>
+        <Button {...importAction} />
+        <SourceLinkButtons variant="outline" />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  emptyState: { paddingHorizontal: SPACING.xl, paddingVertical: SPACING.xl },
-  importButton: { marginBottom: SPACING.xs },
+  hero: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
+  texts: { flex: 1, gap: SPACING.xs },
+  actions: { gap: SPACING.md, padding: SPACING.lg },
 });

@@ -9,10 +9,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
+import { getTint } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import type { Palette } from '../../../theme/palettes';
 
 const MAX_BAR_HEIGHT = 56;
 const REST_BAR_HEIGHT = 3;
+
+export function getLastWeekColor(colors: Palette): string {
+  return getTint(colors.text, 0.18);
+}
 
 interface WeekBarsProps {
   rows: TrainingRow[];
@@ -75,7 +81,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   days: { flexDirection: 'row' },
   day: { flex: 1, alignItems: 'center', gap: 6 },
   bars: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xxs },
-  bar: { width: 12, borderRadius: 4, backgroundColor: colors.border },
+  bar: { width: 12, borderRadius: 4, backgroundColor: getLastWeekColor(colors) },
   currentBar: { backgroundColor: colors.primary },
   today: { fontWeight: '800' },
 }));

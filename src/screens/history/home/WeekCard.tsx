@@ -14,7 +14,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { WeekBars } from './WeekBars';
+import { getLastWeekColor, WeekBars } from './WeekBars';
 
 interface WeekCardProps {
   rows: TrainingRow[];
@@ -44,7 +44,7 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
         movingSec > 0 ? formatDuration(movingSec) : t('history.week.noTime'),
     },
     {
-      label: t('history.week.climbing'),
+      label: t('history.week.elevation'),
       formatTotal: ({ elevGainM }) => formatHeight(elevGainM).text,
     },
   ];
@@ -92,7 +92,7 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: colors.border },
+  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: getLastWeekColor(colors) },
   stats: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
   stat: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,12 +1,13 @@
 import type { Medal, MedalKind } from '@tornante/core/history/medal';
+import { formatNumber } from '@tornante/core/units/numberFormat';
 import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DuskBackdrop } from '../../../components/artwork/DuskBackdrop';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { HeroFigure } from '../../../components/common/HeroFigure';
 import { Touchable } from '../../../components/common/Touchable';
 import { MedalBadge } from '../../../components/medals/MedalBadge';
 import { useUser } from '../../../stores/sessionStore';
@@ -33,11 +34,16 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
   })).filter(({ kind, count }) => count > 0 || kind !== 'powerBest' || !isFootSport(sport));
 
   return (
-    <Card padding="compact">
-      <HeroFigure
-        value={String(medals.length)}
-        label={t('history.medals.total', { count: medals.length })}
-      />
+    <Card padding="none" style={styles.card}>
+      <DuskBackdrop />
+      <View accessible style={styles.total}>
+        <AppText variant="hero" color="onOverlay">
+          {formatNumber(medals.length)}
+        </AppText>
+        <AppText variant="label" color="onOverlaySecondary">
+          {t('history.medals.total', { count: medals.length })}
+        </AppText>
+      </View>
       <View style={styles.kinds}>
         {tallies.map(({ kind, label, count }) => (
           <Touchable
@@ -49,8 +55,10 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
             style={[styles.kind, kind === selectedKind && styles.selectedKind]}
           >
             <MedalBadge kind={kind} />
-            <AppText variant="figure">{count}</AppText>
-            <AppText variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="figure" color="onOverlay">
+              {count}
+            </AppText>
+            <AppText variant="caption" color="onOverlay" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </AppText>
           </Touchable>
@@ -61,6 +69,8 @@ export function MedalTally({ medals, selectedKind, onSelectKind }: MedalTallyPro
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  card: { gap: spacing.sm, padding: spacing.md },
+  total: { alignItems: 'center', paddingTop: spacing.sm },
   kinds: { flexDirection: 'row' },
   kind: {
     flex: 1,
@@ -69,5 +79,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.input,
   },
-  selectedKind: { backgroundColor: getTint(colors.primary, 0.14) },
+  selectedKind: { backgroundColor: getTint(colors.onOverlay, 0.16) },
 }));

@@ -2,19 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { groupMedalsByActivity, type Medal, type MedalKind } from '@tornante/core/history/medal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
+import {
+  Skeleton,
+  SkeletonBlock,
+  SkeletonCircle,
+  SkeletonLine,
+} from '../../../components/common/Skeleton';
 import { MedalCard } from '../../../components/medals/MedalCard';
 import { useResource } from '../../../hooks/useResource';
 import { useSportWording } from '../../../hooks/useSportWording';
 import { medalStore } from '../../../stores/historyStore';
-import { SPACING } from '../../../theme/tokens';
+import { RADII, SPACING } from '../../../theme/tokens';
 import { useImportAction } from '../useImportAction';
 import { MedalTally } from './MedalTally';
 
@@ -49,9 +54,13 @@ function MedalList({ medals }: { medals: Medal[] }): ReactElement {
 function MedalsSkeleton(): ReactElement {
   return (
     <Skeleton>
-      {[170, 110, 74].map((height) => (
-        <Card key={height}>
-          <SkeletonLine width="40%" />
+      <SkeletonBlock height={236} radius={RADII.card} />
+      {[116, 36, 76].map((height) => (
+        <Card key={height} padding="compact">
+          <View style={styles.skeletonHeader}>
+            <SkeletonCircle size={44} />
+            <SkeletonLine width="40%" />
+          </View>
           <SkeletonBlock height={height} />
         </Card>
       ))}
@@ -89,4 +98,7 @@ export function MedalsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { ...LIST_CONTENT_STYLE, gap: SPACING.md } });
+const styles = StyleSheet.create({
+  list: { ...LIST_CONTENT_STYLE, gap: SPACING.md },
+  skeletonHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

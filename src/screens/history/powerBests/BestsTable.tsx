@@ -63,12 +63,9 @@ function BestTile({ period, durationSec, best, unit }: BestTileProps): ReactElem
         {power.value}
         <AppText variant="caption" color="textSecondary">{` ${power.unit}`}</AppText>
       </AppText>
-      <View style={styles.date}>
-        <AppText variant="caption" color="textSecondary" style={styles.dateText}>
-          {date}
-        </AppText>
-        <Icon name="chevron-forward" size={12} color={colors.textTertiary} />
-      </View>
+      <AppText variant="caption" color="textSecondary">
+        {date}
+      </AppText>
     </Touchable>
   );
 }
@@ -110,6 +107,9 @@ export function BestsTable({ bestsByPeriod, unit }: BestsTableProps): ReactEleme
           </View>
         ))}
       </View>
+      <AppText variant="caption" color="textSecondary" align="center">
+        {t('history.powerBests.bestsHint')}
+      </AppText>
     </Card>
   );
 }
@@ -117,7 +117,7 @@ export function BestsTable({ bestsByPeriod, unit }: BestsTableProps): ReactEleme
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   table: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  duration: { width: 54, alignSelf: 'center' },
+  duration: { width: '22%', alignSelf: 'center' },
   heading: { flex: 1, paddingLeft: 10 },
   tile: {
     flex: 1,
@@ -129,6 +129,4 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   allTime: { backgroundColor: colors.inset },
   recent: { backgroundColor: getTint(colors.metric.power) },
   missingTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  date: { flexDirection: 'row', alignItems: 'center' },
-  dateText: { flex: 1 },
 }));
