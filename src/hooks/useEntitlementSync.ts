@@ -3,14 +3,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { reportIfUnexpected } from '../stores/crashReporting';
+import { useIsOffline } from '../stores/networkStore';
 import { syncEntitlement } from '../stores/premiumStore';
 import { useUser } from '../stores/sessionStore';
 
-/** While the user is not premium, checks the device's store at the start and on each return. */
+/** While the user is not premium, checks the device's store at each start, return and reconnection. */
 export function useEntitlementSync(): void {
   const hasPremium = isPremium(useUser(), new Date());
+  const isOffline = useIsOffline();
   useEffect(() => {
-    if (hasPremium) return;
+    if (hasPremium || isOffline) return;
     // The user asked for nothing, so a refusal is not shown. "Restore purchases" names its cause.
     const startSync = (): void => void syncEntitlement().catch(reportIfUnexpected);
     startSync();
@@ -18,5 +20,5 @@ export function useEntitlementSync(): void {
       if (state === 'active') startSync();
     });
     return () => subscription.remove();
-  }, [hasPremium]);
+  }, [hasPremium, isOffline]);
 }

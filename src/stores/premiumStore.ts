@@ -6,7 +6,9 @@ import type { PremiumOffer } from '../adapters/billing';
 import { fetchAccountToken, validateReceipt } from '../services/premiumService';
 import { createResourceStore } from './resources/resourceStore';
 
-export type BillingOutcome = ReceiptStatus | 'cancelled' | 'failed' | 'nothingToRestore';
+/** `unconfirmed`: the store has charged the user, but the server's validation did not finish. */
+export type BillingOutcome =
+  ReceiptStatus | 'unconfirmed' | 'cancelled' | 'failed' | 'nothingToRestore';
 
 /** Null where purchases are unavailable. */
 export const premiumOfferStore = createResourceStore<PremiumOffer | null>({
@@ -17,7 +19,14 @@ export const premiumOfferStore = createResourceStore<PremiumOffer | null>({
 
 export async function purchasePremium(store: BillingStore): Promise<BillingOutcome> {
   const result = await getAdapters().billing.purchase(await fetchAccountToken(store));
-  return result.status === 'purchased' ? validateReceipt(result.receipt) : result.status;
+  if (result.status !== 'purchased') return result.status;
+  try {
+    return await validateReceipt(result.receipt);
+  } catch (error) {
+    if (hasErrorCode(error, 'offline', 'timeout', 'serviceUnavailable', 'storeUnreachable'))
+      return 'unconfirmed';
+    throw error;
+  }
 }
 
 /** Stops at the first receipt that counts. If none does, fails with the newest one's refusal. */

@@ -34,8 +34,8 @@ export const premium = {
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   subscribe: 'Subscribe for {{price}} a month',
   renewal: 'Renews monthly until you cancel in {{store}}.',
-  manage:
-    'To change or cancel your subscription, open your subscriptions in the store where you bought it.',
+  manage: 'Manage subscription',
+  manageDescription: 'Change or cancel it in the store where you bought it.',
   restore: 'Restore purchases',
   unlocked: 'Premium is unlocked.',
   notices: {
@@ -51,6 +51,10 @@ export const premium = {
       title: 'Waiting for the store',
       message:
         'Your payment needs approval or a little more time. Premium starts as soon as it clears.',
+    },
+    unconfirmed: {
+      title: 'Confirming your payment',
+      message: 'Choose Restore purchases in a moment to finish. You won’t be charged twice.',
     },
     cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
     failed: {

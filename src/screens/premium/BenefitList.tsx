@@ -32,7 +32,7 @@ export function BenefitList({ isUnlocked }: { isUnlocked: boolean }): ReactEleme
   return (
     <ListGroup
       title={t('premium.benefits.title')}
-      footer={t(isUnlocked ? 'premium.manage' : 'premium.benefits.footer')}
+      footer={isUnlocked ? undefined : t('premium.benefits.footer')}
     >
       {benefits.map(({ icon, title, freeText }) => (
         <ListRow

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Notice } from '../../components/common/Notice';
-import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
 import { useResource } from '../../hooks/useResource';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { premiumOfferStore } from '../../stores/premiumStore';
@@ -15,8 +16,10 @@ export function OfferBar(): ReactElement {
   const offer = useResource(premiumOfferStore);
   if (offer.status === 'loading') {
     return (
-      <Skeleton>
+      <Skeleton style={styles.skeleton}>
         <SkeletonBlock height={56} radius={RADII.pill} />
+        <SkeletonLine width="70%" />
+        <SkeletonLine width="55%" />
       </Skeleton>
     );
   }
@@ -38,3 +41,5 @@ export function OfferBar(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ skeleton: { alignItems: 'center' } });

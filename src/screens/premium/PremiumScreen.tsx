@@ -13,6 +13,7 @@ import { useSportWording } from '../../hooks/useSportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useUser } from '../../stores/sessionStore';
 import { BenefitList } from './BenefitList';
+import { ManageSubscription } from './ManageSubscription';
 import { OfferBar } from './OfferBar';
 import { PLAN_LIMITS } from './planLimits';
 import { PremiumHero } from './PremiumHero';
@@ -29,7 +30,7 @@ export function PremiumScreen({ route }: ScreenProps<'Premium'>): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('premium.title')} />}
+      header={<ScreenHeader title={t('premium.name')} />}
       bottomBar={
         isActive ? (
           <Button size="large" label={t('common.done')} onPress={navigation.goBack} />
@@ -55,6 +56,7 @@ export function PremiumScreen({ route }: ScreenProps<'Premium'>): ReactElement {
         lead={t(`premium.lead.${topic}`, { ...PLAN_LIMITS, date: endDate })}
       />
       <BenefitList isUnlocked={isActive} />
+      {isActive && <ManageSubscription />}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ type Result = { outcome: BillingOutcome } | { error: unknown };
 
 const NOTICE_STYLES = {
   pending: { tone: 'warning', icon: 'time' },
+  unconfirmed: { tone: 'warning', icon: 'time' },
   cancelled: { tone: 'neutral', icon: 'close-circle' },
   failed: { tone: 'error', icon: 'alert-circle' },
   nothingToRestore: { tone: 'neutral', icon: 'information-circle' },
@@ -49,18 +50,20 @@ export function PurchaseBar({ offer }: { offer: PremiumOffer }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [result, setResult] = useState<Result | null>(null);
+  // An order that the store has accepted must not be placed again, whatever a later restore reports.
+  const [isOrderOpen, setIsOrderOpen] = useState(false);
 
   async function showOutcome(request: Promise<BillingOutcome>): Promise<void> {
     setResult(null);
     const outcome = await request;
     setResult({ outcome });
+    if (outcome === 'pending' || outcome === 'unconfirmed') setIsOrderOpen(true);
     if (outcome === 'active') showToast('success', t('premium.unlocked'));
   }
 
   const options = { onError: (error: unknown) => setResult({ error }) };
   const purchase = useAction(() => showOutcome(purchasePremium(offer.store)), options);
   const restore = useAction(() => showOutcome(restorePremium()), options);
-  const isAwaitingPayment = result !== null && 'outcome' in result && result.outcome === 'pending';
 
   return (
     <>
@@ -69,7 +72,7 @@ export function PurchaseBar({ offer }: { offer: PremiumOffer }): ReactElement {
         size="large"
         label={t('premium.subscribe', { price: offer.monthlyPrice })}
         isLoading={purchase.isPending}
-        isDisabled={isOffline || restore.isPending || isAwaitingPayment}
+        isDisabled={isOffline || restore.isPending || isOrderOpen}
         onPress={purchase.run}
       />
       <AppText variant="caption" color="textSecondary" align="center">

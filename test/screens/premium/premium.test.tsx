@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { getUserPath } from '@tornante/core/paths';
-import { PREPARE_PURCHASE } from '@tornante/core/premium/premiumCallables';
+import { PREPARE_PURCHASE, VALIDATE_RECEIPT } from '@tornante/core/premium/premiumCallables';
 import { randomUUID } from 'node:crypto';
 
 import { createFakeBilling, type FakeBillingOptions } from '../../../dev/adapters/fakeBilling';
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { unavailableBilling, type Billing } from '../../../src/adapters/billing';
+import { dropNextRequest } from '../../support/networkFaults';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestUser, mergeAsAdmin, testAddresses } from '../../support/testBackend';
 
@@ -43,6 +44,31 @@ test.each([
   await pressControl(/^Subscribe/);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('a payment whose receipt is lost on the way to the server', () => {
+  async function subscribeAndDropReceipt() {
+    const device = await openPremium(createBilling());
+    dropNextRequest(VALIDATE_RECEIPT);
+    await pressControl(/^Subscribe/);
+    await screen.findByText('Confirming your payment');
+    return device;
+  }
+
+  test('cannot be made twice', async () => {
+    await subscribeAndDropReceipt();
+
+    expect(screen.getByRole('button', { name: /^Subscribe/ })).toBeDisabled();
+  });
+
+  test('unlocks premium when the network returns', async () => {
+    const device = await subscribeAndDropReceipt();
+
+    device.setConnected(false);
+    device.setConnected(true);
+
+    expect(await screen.findByText('You’re Premium')).toBeOnTheScreen();
+  });
 });
 
 test('restore finds the user’s subscription among those of the store account', async () => {
