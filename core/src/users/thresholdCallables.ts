@@ -26,8 +26,15 @@ function buildZoneBoundsSchema(
   return z
     .array(z.number().int().min(min).max(max))
     .length(boundCount)
-    .refine((bounds) => bounds.every((bound, index) => index === 0 || bound > bounds[index - 1]), {
-      message: `${field} must be strictly ascending`,
+    .superRefine((bounds, context) => {
+      for (let index = 1; index < bounds.length; index++) {
+        if (bounds[index] > bounds[index - 1]) continue;
+        context.addIssue({
+          code: 'custom',
+          path: [index],
+          message: `${field} must be strictly ascending`,
+        });
+      }
     });
 }
 

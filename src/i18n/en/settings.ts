@@ -9,8 +9,9 @@ export const settings = {
   zonesDescription_ride: 'Power and heart rate',
   zonesDescription_run: 'Heart rate',
   reanalysis: 'Updating your history: {{processedCount}} of {{totalCount}}',
-  display: 'Units and theme',
+  display: 'Display',
   theme: { label: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  plan: 'Plan',
   premium: {
     title: 'Tornante Premium',
     active: 'Active until {{date}}',
@@ -20,13 +21,18 @@ export const settings = {
   legal: 'Legal',
   account: 'Account',
   version: 'Tornante {{version}}',
+  offlineSignOut: {
+    title: 'Sign out while offline?',
+    message:
+      'Your saved routes and activities leave this phone, and you need a connection to sign in again.',
+    confirm: 'Sign out anyway',
+  },
   deletion: {
     row: 'Delete my data',
     title: 'Delete all your data?',
     message:
       'This erases your profile, activities, bests, medals, routes, stories and coach chat, unlinks your sources and takes you out of friend lists and groups. A group you own passes to its longest-standing member. It can’t be undone.\n\nIt doesn’t cancel a subscription: do that in your app store.',
     confirm: 'Delete everything',
-    done: 'Your data is being erased.',
   },
   thresholds: { title: 'Your numbers' },
   scope: {
@@ -45,9 +51,10 @@ export const settings = {
       powerZoneBoundsPct: 'Where each zone ends, as a share of your FTP.',
       hrZoneBoundsPct: 'Where each zone ends, as a share of your maximum heart rate.',
     },
-    bound: 'Z{{number}} ends at',
+    range: '{{min}}–{{max}} {{unit}}',
+    openRange: '{{min}} {{unit}} and above',
     field: '{{title}}: end of zone {{number}}',
-    invalid: 'Enter whole percentages from {{min}} to {{max}}, each higher than the one before.',
+    invalid: 'Enter a whole number from {{min}} to {{max}}, above the zone before.',
     reset: 'Use defaults',
   },
   discardTitle: 'Discard your changes?',

@@ -6,15 +6,18 @@ import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { accountStore } from '../../stores/accountStore';
+import { useIsOffline } from '../../stores/networkStore';
 import { deleteMyData } from '../../stores/profileActions';
 import { signOutAccount } from '../../stores/signInActions';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation();
   const email = accountStore((state) => state.account?.email ?? undefined);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const isOffline = useIsOffline();
+  const [openDialog, setOpenDialog] = useState<'signOut' | 'deletion' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
   const signOut = useAction(signOutAccount, { worksOffline: true });
-  const deletion = useAction(deleteMyData, { successMessage: t('settings.deletion.done') });
+  const deletion = useAction(deleteMyData);
   return (
     <>
       <ListGroup title={t('settings.account')}>
@@ -23,25 +26,34 @@ export function AccountSection(): ReactElement {
           title={t('account.signOut')}
           description={email}
           trailing={null}
-          onPress={signOut.run}
+          onPress={isOffline ? () => setOpenDialog('signOut') : signOut.run}
         />
         <ListRow
           icon="trash"
           isDestructive
           title={t('settings.deletion.row')}
           trailing={null}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setOpenDialog('deletion')}
         />
       </ListGroup>
       <ConfirmDialog
-        isVisible={isConfirming}
+        isVisible={openDialog === 'signOut'}
+        isDestructive
+        title={t('settings.offlineSignOut.title')}
+        message={t('settings.offlineSignOut.message')}
+        confirmLabel={t('settings.offlineSignOut.confirm')}
+        onConfirm={signOut.run}
+        onCancel={closeDialog}
+      />
+      <ConfirmDialog
+        isVisible={openDialog === 'deletion'}
         isDestructive
         title={t('settings.deletion.title')}
         message={t('settings.deletion.message')}
         confirmLabel={t('settings.deletion.confirm')}
         isLoading={deletion.isPending}
         onConfirm={deletion.run}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={closeDialog}
       />
     </>
   );

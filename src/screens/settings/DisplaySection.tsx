@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldFrame } from '../../components/common/FieldFrame';
 import { ListGroup } from '../../components/common/ListGroup';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { UnitsControl } from '../../components/profile/UnitsControl';
@@ -24,16 +25,18 @@ export function DisplaySection(): ReactElement {
     <ListGroup title={t('settings.display')}>
       <View style={styles.controls}>
         <UnitsControl units={user.units} onChange={(units) => save.run({ units })} />
-        <SegmentedControl
-          variant="choice"
-          label={t('settings.theme.label')}
-          options={THEME_PREFERENCES.map((value) => ({
-            value,
-            label: t(`settings.theme.${value}`),
-          }))}
-          value={themePreference}
-          onChange={setThemePreference}
-        />
+        <FieldFrame label={t('settings.theme.label')}>
+          <SegmentedControl
+            variant="choice"
+            label={t('settings.theme.label')}
+            options={THEME_PREFERENCES.map((value) => ({
+              value,
+              label: t(`settings.theme.${value}`),
+            }))}
+            value={themePreference}
+            onChange={setThemePreference}
+          />
+        </FieldFrame>
       </View>
     </ListGroup>
   );

@@ -31,7 +31,7 @@ function PremiumSection(): ReactElement {
           date: formatDate(user.premiumUntil),
         });
   return (
-    <ListGroup>
+    <ListGroup title={t('settings.plan')}>
       <ListRow
         icon="star"
         title={t('settings.premium.title')}

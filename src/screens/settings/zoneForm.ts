@@ -10,6 +10,7 @@ import {
   DEFAULT_POWER_ZONE_BOUNDS_PCT,
   type Thresholds,
 } from '@tornante/core/users/user';
+import type { z } from 'zod';
 
 export const ZONE_KINDS = {
   powerZoneBoundsPct: {
@@ -18,6 +19,7 @@ export const ZONE_KINDS = {
     unit: 'W',
     getRanges: getPowerZoneRangesW,
     palette: 'powerZones',
+    namesKey: 'activities.zones.powerNames',
   },
   hrZoneBoundsPct: {
     defaultBoundsPct: DEFAULT_HR_ZONE_BOUNDS_PCT,
@@ -25,17 +27,23 @@ export const ZONE_KINDS = {
     unit: 'bpm',
     getRanges: getHrZoneRangesBpm,
     palette: 'effortZones',
+    namesKey: 'activities.zones.effortNames',
   },
 } as const;
 
 export type ZoneField = keyof typeof ZONE_KINDS;
 
+function validateZoneBounds(field: ZoneField, texts: string[]): z.ZodSafeParseResult<number[]> {
+  return thresholdsSchema.shape[field].safeParse(texts.map((text) => parseDecimal(text, ['%'])));
+}
+
 /** Null unless `texts` are whole percentages in range and ascending. */
 export function parseZoneBounds(field: ZoneField, texts: string[]): number[] | null {
-  return (
-    thresholdsSchema.shape[field].safeParse(texts.map((text) => parseDecimal(text, ['%']))).data ??
-    null
-  );
+  return validateZoneBounds(field, texts).data ?? null;
+}
+
+export function listInvalidBoundIndexes(field: ZoneField, texts: string[]): number[] {
+  return validateZoneBounds(field, texts).error?.issues.map(({ path }) => Number(path[0])) ?? [];
 }
 
 /** The zones in watts or bpm; null while the bounds are invalid or the reference value is not set. */

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { COMPLETE_SOURCE_LINK, UNLINK_SOURCE } from '@tornante/core/sources/sourceCallables';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import type { ConsentDecision, SourceAccount } from '../../../dev/standIns/sources/controlClient';
 import { buildDailyRides } from '../../../dev/standIns/sources/generatedHistories';
 import { createFakeSourceAuthorization } from '../../support/fakeSourceAuthorization';
+import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
 import { openScreen, pressControl, pressTab, renderApp } from '../../support/renderApp';
 import {
   createTestSourceAccount,
@@ -76,4 +78,28 @@ test('a confirmed unlink offers the source for linking again', async () => {
   await pressControl('Yes, unlink');
 
   expect(await screen.findByRole('button', { name: 'Link Ridelog' })).toBeOnTheScreen();
+});
+
+test('a link whose response is lost still shows as linked', async () => {
+  await renderWithConsent(await createTestUser(), await createTestSourceAccount(PROVIDER, []));
+  await openScreen('Settings');
+  dropNextResponse(COMPLETE_SOURCE_LINK);
+
+  await pressControl('Link Ridelog');
+
+  expect(await screen.findByRole('button', { name: 'Unlink Ridelog' })).toBeOnTheScreen();
+});
+
+test('an unlink whose request is lost says so and can be confirmed again', async () => {
+  const user = await createTestUser();
+  await linkAndSyncTestSource(user, PROVIDER, []);
+  await renderApp({ user });
+  await openScreen('Settings');
+  await pressControl('Unlink Ridelog');
+  dropNextRequest(UNLINK_SOURCE);
+
+  await pressControl('Yes, unlink');
+
+  expect(await screen.findByText(/^We couldn’t reach Tornante/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Yes, unlink' })).not.toBeBusy();
 });
