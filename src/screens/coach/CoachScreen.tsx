@@ -4,18 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { Divider } from '../../components/common/Divider';
+import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ScrollableState } from '../../components/common/ScrollableState';
 import { Tag } from '../../components/common/Tag';
 import { useResource } from '../../hooks/useResource';
+import { openTab } from '../../navigation/navigationRef';
 import { coachStatusStore } from '../../stores/coachStore';
+import { CoachIntro } from './CoachIntro';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { QuotaNotice } from './QuotaNotice';
 import { useCoachThread } from './useCoachThread';
 import { useQuestionForm } from './useQuestionForm';
 import { useSuggestedQuestions } from './useSuggestedQuestions';
+
+function UnavailableCoach(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollableState>
+      <EmptyState
+        icon="sparkles"
+        tone="neutral"
+        title={t('coach.unavailable')}
+        description={t('coach.unavailableHint')}
+        action={{ label: t('coach.openHome'), onPress: () => openTab('HomeTab') }}
+      />
+    </ScrollableState>
+  );
+}
 
 export function CoachScreen(): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +45,13 @@ export function CoachScreen(): ReactElement {
   // Without the status the user can still ask: the server enforces the quota.
   const { quota, isAvailable = true } = coachStatus.status === 'ready' ? coachStatus.data : {};
   const { messages } = thread;
+  const hasMessages = messages.status === 'ready' && messages.data.length > 0;
 
   /** Only above an empty draft, which leaves room for the thread while the user types. */
   function renderComposerHint(): ReactNode {
     if (form.draft !== '' || form.isSending) return null;
     if (quota?.remainingCount === 0) return <QuotaNotice quota={quota} />;
-    if (messages.status !== 'ready' || messages.data.length === 0) return null;
+    if (!hasMessages) return null;
     return (
       <ChipRow isInsideGutter>
         {suggestions.map(({ text, icon }) => (
@@ -63,12 +83,20 @@ export function CoachScreen(): ReactElement {
             <Composer form={form} isThreadReady={messages.status === 'ready'} />
           </>
         ) : (
-          <Notice message={t('coach.unavailable')} />
+          hasMessages && (
+            <Notice title={t('coach.unavailable')} message={t('coach.unavailableHint')} />
+          )
         )
       }
     >
       <Divider />
-      <MessageList thread={thread} form={form} />
+      <MessageList
+        thread={thread}
+        form={form}
+        emptyState={
+          isAvailable ? <CoachIntro onSelectQuestion={form.setDraft} /> : <UnavailableCoach />
+        }
+      />
     </Screen>
   );
 }

@@ -60,16 +60,23 @@ export function Composer({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderRadius: MIN_TOUCH_SIZE / 2 + spacing.xs,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
   input: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 120,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
     borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: colors.inset,
     color: colors.text,
     fontSize: 16,
   },

@@ -1,7 +1,11 @@
-import type { SummarySection } from '@tornante/core/coach/coachMessage';
+import {
+  getAnswerId,
+  type CoachMessage,
+  type SummarySection,
+} from '@tornante/core/coach/coachMessage';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
@@ -10,7 +14,6 @@ import { ScrollableState } from '../../components/common/ScrollableState';
 import { SkeletonBlock } from '../../components/common/Skeleton';
 import { RADII, SPACING } from '../../theme/tokens';
 import { AnswerCard } from './AnswerCard';
-import { CoachIntro } from './CoachIntro';
 import { QuestionBubble } from './QuestionBubble';
 import { SummarySheet } from './SummarySheet';
 import { AnswerLinesSkeleton, UnansweredQuestion } from './UnansweredQuestion';
@@ -28,20 +31,38 @@ function ThreadSkeleton(): ReactElement {
   );
 }
 
-export function MessageList({
-  thread,
-  form,
-}: {
+interface MessageListProps {
   thread: CoachThread;
   form: QuestionForm;
-}): ReactElement {
+  /** Shown until the first question. */
+  emptyState: ReactElement;
+}
+
+export function MessageList({ thread, form, emptyState }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const { messages, showEarlierMessages } = thread;
   const { sentQuestion } = form;
   const [openSummary, setOpenSummary] = useState<SummarySection[] | null>(null);
   const listRef = useRef<FlatList>(null);
+  const listHeight = useRef(0);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [sentQuestion]);
+
+  /** The list rests at its newest end, which hides the start of an answer that is taller than it. */
+  function scrollToAnswerStart({ nativeEvent }: LayoutChangeEvent): void {
+    const hiddenHeight = nativeEvent.layout.height + 2 * SPACING.md - listHeight.current;
+    if (hiddenHeight > 0) listRef.current?.scrollToOffset({ offset: hiddenHeight });
+  }
+
+  function renderMessage({ item }: { item: CoachMessage }): ReactElement {
+    if (item.role === 'user') return <QuestionBubble text={item.text} />;
+    const isNewAnswer = sentQuestion !== null && item.id === getAnswerId(sentQuestion.questionId);
+    return (
+      <View onLayout={isNewAnswer ? scrollToAnswerStart : undefined}>
+        <AnswerCard message={item} onOpenSummary={setOpenSummary} />
+      </View>
+    );
+  }
 
   if (messages.status === 'loading') return <ThreadSkeleton />;
   if (messages.status === 'error')
@@ -50,8 +71,7 @@ export function MessageList({
         <ErrorState error={messages.error} onRetry={messages.refresh} />
       </ScrollableState>
     );
-  if (messages.data.length === 0 && !sentQuestion)
-    return <CoachIntro onSelectQuestion={form.setDraft} />;
+  if (messages.data.length === 0 && !sentQuestion) return emptyState;
 
   const isUnanswered =
     sentQuestion && !messages.data.some(({ id }) => id === sentQuestion.questionId);
@@ -61,16 +81,13 @@ export function MessageList({
       <FlatList
         ref={listRef}
         inverted
+        aria-label={t('coach.thread')}
         data={messages.data}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        renderItem={({ item }) =>
-          item.role === 'user' ? (
-            <QuestionBubble text={item.text} />
-          ) : (
-            <AnswerCard message={item} onOpenSummary={setOpenSummary} />
-          )
-        }
+        keyboardDismissMode="on-drag"
+        onLayout={({ nativeEvent }) => (listHeight.current = nativeEvent.layout.height)}
+        renderItem={renderMessage}
         ListHeaderComponent={
           isUnanswered ? (
             <UnansweredQuestion

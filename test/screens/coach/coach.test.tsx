@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { getUserPath } from '@tornante/core/paths';
+import { screen, waitFor } from '@testing-library/react-native';
+import { ASK_COACH } from '@tornante/core/coach/coachCallables';
+import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
 
 import { listModelRequests } from '../../../dev/standIns/coach/modelClient';
+import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
 import { fillField, pressControl, pressTab, renderApp } from '../../support/renderApp';
 import { createTestUser, mergeAsAdmin, testAddresses } from '../../support/testBackend';
 import { waitUntil } from '../../support/waitUntil';
@@ -52,6 +54,27 @@ test('a failed question can be sent again', async () => {
   );
 });
 
+test('a question whose request is lost can be edited', async () => {
+  await openCoach();
+  dropNextRequest(ASK_COACH);
+  await askQuestion('Am I ready?');
+
+  await pressControl('Edit question');
+
+  expect(screen.getByLabelText('Your question')).toHaveDisplayValue('Am I ready?');
+});
+
+test('a question whose response is lost shows its answer and counts once', async () => {
+  await openCoach();
+  dropNextResponse(ASK_COACH);
+
+  await askQuestion('Am I ready?');
+
+  expect(await screen.findByText('4 of 5 free questions left')).toBeOnTheScreen();
+  expect(await screen.findByText(/development stand-in/)).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});
+
 test('offline, sending is refused and the draft stays', async () => {
   const { device } = await openCoach();
   await fillField('Your question', 'Am I ready?');
@@ -75,4 +98,25 @@ test('a question that the quota refused can be sent after subscribing', async ()
   await pressControl('Send');
 
   expect(await screen.findByText('29 of 30 questions left today')).toBeOnTheScreen();
+});
+
+test('“Show earlier messages” loads the rest of a thread of 41', async () => {
+  const user = await createTestUser();
+  await Promise.all(
+    Array.from({ length: 41 }, (_, index) =>
+      mergeAsAdmin(getUserDocumentPath(user.uid, 'coachMessages', `${index}`), {
+        id: `${index}`,
+        role: 'user',
+        text: `Question ${index}`,
+        createdAt: new Date(index).toISOString(),
+      }),
+    ),
+  );
+  await renderApp({ user });
+  await pressTab('Coach');
+
+  await pressControl('Show earlier messages');
+
+  // The list renders only the rows near its viewport, which has no size under Jest.
+  await waitFor(() => expect(screen.getByLabelText('Conversation').props.data).toHaveLength(41));
 });
