@@ -1,3 +1,4 @@
+import { AppError } from '@tornante/core/api/AppError';
 import type { BillingStore } from '@tornante/core/premium/premiumCallables';
 
 import type { Billing, PurchaseResult } from '../../src/adapters/billing';
@@ -9,6 +10,8 @@ export interface FakeBillingOptions {
   store?: BillingStore;
   /** Two fakes with the same value behave like one device before and after a reinstall. */
   storeAccountId?: string;
+  /** How the store answers the request for the price. */
+  offerStatus?: 'available' | 'pending' | 'failed';
   /** How the store's payment sheet ends. */
   purchaseStatus?: PurchaseResult['status'];
 }
@@ -19,11 +22,17 @@ export function createFakeBilling(
   {
     store = 'appStore',
     storeAccountId = 'dev-device',
+    offerStatus = 'available',
     purchaseStatus = 'purchased',
   }: FakeBillingOptions = {},
 ): Billing {
   return {
-    getOffer: async () => ({ store, monthlyPrice: '€4.99' }),
+    async getOffer() {
+      if (offerStatus === 'pending') return new Promise(() => {});
+      if (offerStatus === 'failed')
+        throw new AppError('billingUnavailable', 'offerStatus is failed');
+      return { store, monthlyPrice: '€4.99' };
+    },
 
     async purchase(accountToken) {
       if (purchaseStatus !== 'purchased') return { status: purchaseStatus };

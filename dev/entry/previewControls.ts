@@ -6,10 +6,8 @@ import { clearOfflineCache } from '../../src/services/offlineCache';
 import { resetAccountStores } from '../../src/stores/accountStore';
 import { setDeviceConnected } from '../../src/stores/networkStore';
 import { profileStore } from '../../src/stores/sessionStore';
-import { createFakeBilling } from '../adapters/fakeBilling';
+import { createFakeBilling, type FakeBillingOptions } from '../adapters/fakeBilling';
 import type { LocalAddresses } from '../backend/localAddresses';
-
-type FakeBillingOptions = Parameters<typeof createFakeBilling>[1];
 
 /** Lets the screenshot script put the browser preview into a state directly. */
 export interface PreviewControls {

@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
+import { signInAsNewUser } from './sceneSetup';
 
 async function signUp(page: Page): Promise<void> {
   await clickControl(page, /Create an account/);
@@ -27,6 +28,28 @@ export const scenes: Scene[] = [
     name: 'account-sign-in',
     email: null,
     prepare: ({ page }) => waitForText(page, 'Continue with Google'),
+  },
+  {
+    name: 'account-sign-in-offline',
+    email: null,
+    prepare: ({ page }) => page.evaluate(() => window.previewControls.setDeviceConnected(false)),
+  },
+  {
+    name: 'account-deleted',
+    email: null,
+    open: (context) => signInAsNewUser(context),
+    async prepare({ page }: SceneContext): Promise<void> {
+      await openScreen(page, 'Settings');
+      await clickControl(page, 'Delete my data');
+      await clickControl(page, 'Delete everything');
+      await waitForText(page, 'Your data is being erased');
+    },
+  },
+  {
+    name: 'account-reset-password',
+    email: null,
+    open: ({ page }) => page.reload(),
+    prepare: ({ page }) => clickControl(page, 'Forgot password?'),
   },
   {
     name: 'account-sign-up-invalid',
@@ -59,7 +82,7 @@ export const scenes: Scene[] = [
     name: 'settings',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 1700,
+    fullHeight: 1600,
     open: ({ page }) => openScreen(page, 'Settings'),
     prepare: ({ page }) => waitForText(page, 'Delete my data'),
   },
@@ -81,6 +104,24 @@ export const scenes: Scene[] = [
     fullHeight: 1500,
     open: ({ page }) => openScreen(page, 'EditZones'),
     prepare: ({ page }) => waitForText(page, 'All history'),
+  },
+  {
+    name: 'settings-zones-invalid',
+    email: DEMO_EMAILS.runner,
+    open: ({ page }) => openScreen(page, 'EditZones'),
+    prepare: ({ page }) => page.getByLabel('end of zone 3').fill('65'),
+  },
+  {
+    name: 'settings-sport',
+    email: DEMO_EMAILS.runner,
+    open: ({ page }) => openScreen(page, 'Settings'),
+    prepare: ({ page }) => clickControl(page, /^Main sport/),
+  },
+  {
+    name: 'settings-name',
+    email: DEMO_EMAILS.runner,
+    open: ({ page }) => openScreen(page, 'Settings'),
+    prepare: ({ page }) => clickControl(page, /^Name/),
   },
   {
     name: 'settings-drawer',

@@ -1,7 +1,37 @@
+import type { NewUser } from '@tornante/core/users/user';
+import { subDays } from 'date-fns';
 import type { Page } from 'playwright-core';
 
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
-import { clickControl, openScreen, openTab, waitForText, type Scene } from './scene';
+import { COURSES } from '../../dev/region/courses';
+import { simulateRecording } from '../../dev/region/simulateRecording';
+import { storeRecordings } from '../../functions/src/activities/storeRecordings';
+import {
+  clickControl,
+  openScreen,
+  openTab,
+  waitForText,
+  type Scene,
+  type SceneContext,
+} from './scene';
+import { signInAsNewUser } from './sceneSetup';
+
+/** A new user who has climbed the pass on each of the last `dayCount` days. */
+async function signInWithRides(
+  context: SceneContext,
+  dayCount: number,
+  overrides: Partial<NewUser>,
+): Promise<void> {
+  const user = await signInAsNewUser(context, overrides);
+  const items = Array.from({ length: dayCount }, (_, ageDays) => ({
+    recording: simulateRecording({
+      course: COURSES.hairpinOutAndBack,
+      startAt: subDays(new Date(), ageDays).toISOString(),
+      seed: ageDays + 1,
+    }),
+  }));
+  await storeRecordings(user, items);
+}
 
 async function refocusHome(page: Page): Promise<void> {
   await openTab(page, 'Activities');
@@ -13,7 +43,7 @@ export const scenes: Scene[] = [
     name: 'home',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 1720,
+    fullHeight: 1840,
     open: ({ page }) => refocusHome(page),
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
   },
@@ -34,8 +64,20 @@ export const scenes: Scene[] = [
   {
     name: 'home-runner',
     email: DEMO_EMAILS.runner,
-    fullHeight: 1480,
+    fullHeight: 1600,
     prepare: ({ page }) => waitForText(page, 'Recent activities'),
+  },
+  {
+    name: 'home-first-week',
+    email: null,
+    open: (context) => signInWithRides(context, 5, { ftpW: 200 }),
+    prepare: ({ page }) => waitForText(page, 'Time to rest'),
+  },
+  {
+    name: 'home-no-load',
+    email: null,
+    open: (context) => signInWithRides(context, 1, { ftpW: null, maxHr: null }),
+    prepare: ({ page }) => waitForText(page, 'No training load yet'),
   },
   {
     name: 'home-empty',
@@ -49,6 +91,15 @@ export const scenes: Scene[] = [
     fullHeight: 920,
     open: ({ page }) => openScreen(page, 'PowerBests'),
     prepare: ({ page }) => waitForText(page, 'Best efforts'),
+  },
+  {
+    name: 'power-bests-ftp-offer',
+    email: null,
+    async open(context: SceneContext): Promise<void> {
+      await signInWithRides(context, 1, { ftpW: 170 });
+      await openScreen(context.page, 'PowerBests');
+    },
+    prepare: ({ page }) => waitForText(page, 'Time to raise your FTP?'),
   },
   {
     name: 'power-bests-empty',

@@ -51,6 +51,13 @@ function chooseArchive(page: Page): Promise<void> {
   });
 }
 
+/** The request is left unanswered, which holds the import at its second file. */
+async function startStalledImport(page: Page): Promise<void> {
+  await interceptNextImport(page, () => {});
+  await chooseArchive(page);
+  await waitForText(page, 'Importing 2 of 25');
+}
+
 const importScreen = {
   email: DEMO_EMAILS.subscriber,
   open: ({ page }: SceneContext) => openScreen(page, 'ImportFiles'),
@@ -66,12 +73,7 @@ export const scenes: Scene[] = [
   {
     ...importScreen,
     name: 'import-running',
-    prepare: async ({ page }: SceneContext): Promise<void> => {
-      // The request is left unanswered, which holds the import at this file.
-      await interceptNextImport(page, () => {});
-      await chooseArchive(page);
-      await waitForText(page, 'Importing 2 of 25');
-    },
+    prepare: ({ page }) => startStalledImport(page),
   },
   {
     ...importScreen,
@@ -80,6 +82,15 @@ export const scenes: Scene[] = [
       await interceptNextImport(page, (route) => route.abort());
       await chooseArchive(page);
       await waitForText(page, 'Import paused');
+    },
+  },
+  {
+    ...importScreen,
+    name: 'import-on-home',
+    prepare: async ({ page }: SceneContext): Promise<void> => {
+      await startStalledImport(page);
+      await clickControl(page, 'Back');
+      await waitForText(page, 'Fitness curve');
     },
   },
   {

@@ -1,12 +1,26 @@
 import { getUserPath } from '@tornante/core/paths';
+import type { Page } from 'playwright-core';
 
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import type { SubscriptionOrder } from '../../dev/standIns/billing/subscription';
 import { firestore } from '../../functions/src/common/firebaseApp';
+import type { PremiumParamList } from '../../src/navigation/areas/premiumScreens';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
-function openPremium({ page }: SceneContext): Promise<void> {
-  return openScreen(page, 'Premium');
+type BillingSetup = Parameters<Window['previewControls']['setBilling']>[0];
+
+async function openPremium(
+  page: Page,
+  billing: BillingSetup = {},
+  params?: PremiumParamList['Premium'],
+): Promise<void> {
+  await page.evaluate((options) => window.previewControls.setBilling(options), billing);
+  await openScreen(page, 'Premium', params);
+}
+
+async function subscribeAndWait(page: Page, expectedText: string): Promise<void> {
+  await clickControl(page, /^Subscribe/);
+  await waitForText(page, expectedText);
 }
 
 /** Subscribes with `changes` applied to the order that the stand-in store receives. */
@@ -23,8 +37,7 @@ async function subscribeWith(
       }),
     { times: 1 },
   );
-  await clickControl(page, /^Subscribe/);
-  await waitForText(page, expectedText);
+  await subscribeAndWait(page, expectedText);
 }
 
 async function expireSubscription({ page, demo }: SceneContext): Promise<void> {
@@ -38,32 +51,62 @@ export const scenes: Scene[] = [
     name: 'premium',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    open: openPremium,
+    open: ({ page }) => openPremium(page),
     prepare: ({ page }) => waitForText(page, /^Subscribe/),
   },
   {
-    name: 'premium-active',
-    email: DEMO_EMAILS.subscriber,
-    open: openPremium,
-    prepare: ({ page }) => waitForText(page, 'You’re Premium'),
+    name: 'premium-price-loading',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openPremium(page, { offerStatus: 'pending' }, { reason: 'routeLimit' }),
+    prepare: ({ page }) => waitForText(page, 'What you get'),
+  },
+  {
+    name: 'premium-price-error',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openPremium(page, { offerStatus: 'failed' }),
+    prepare: ({ page }) => waitForText(page, 'We couldn’t get the price'),
+  },
+  {
+    name: 'premium-unavailable',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openPremium(page, 'unavailable'),
+    prepare: ({ page }) => waitForText(page, /^Purchases are unavailable/),
+  },
+  {
+    name: 'premium-cancelled',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openPremium(page, { purchaseStatus: 'cancelled' }),
+    prepare: ({ page }) => subscribeAndWait(page, 'Purchase cancelled'),
+  },
+  {
+    name: 'premium-payment-failed',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openPremium(page, { purchaseStatus: 'failed' }),
+    prepare: ({ page }) => subscribeAndWait(page, 'The payment didn’t go through'),
   },
   {
     name: 'premium-pending',
     email: DEMO_EMAILS.runner,
-    open: ({ page }) => openScreen(page, 'Premium', { reason: 'coach' }),
+    open: ({ page }) => openPremium(page, {}, { reason: 'coach' }),
     prepare: (context) =>
       subscribeWith(context, { store: 'googlePlay', state: 'pending' }, 'Waiting for the store'),
   },
   {
-    name: 'premium-failed',
+    name: 'premium-unconfirmed',
     email: DEMO_EMAILS.rider,
-    open: ({ page }) => openScreen(page, 'Premium', { reason: 'friendReplay' }),
-    prepare: (context) => subscribeWith(context, { hasOutage: true }, 'Premium isn’t unlocked yet'),
+    open: ({ page }) => openPremium(page, {}, { reason: 'friendReplay' }),
+    prepare: (context) => subscribeWith(context, { hasOutage: true }, 'Confirming your payment'),
   },
   {
     name: 'premium-expired',
     email: DEMO_EMAILS.newcomer,
-    open: openPremium,
+    open: ({ page }) => openPremium(page),
     prepare: expireSubscription,
+  },
+  {
+    name: 'premium-active',
+    email: DEMO_EMAILS.subscriber,
+    open: ({ page }) => openPremium(page),
+    prepare: ({ page }) => waitForText(page, 'You’re Premium'),
   },
 ];

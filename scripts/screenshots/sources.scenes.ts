@@ -1,17 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import type { SourceProvider } from '@tornante/core/history/activity';
 import { getUserDocumentPath } from '@tornante/core/paths';
+import { LIST_SOURCES } from '@tornante/core/sources/sourceCallables';
 import type { SourceLink } from '@tornante/core/sources/sourceLink';
 import { addMinutes, subMinutes } from 'date-fns';
 import type { Locator } from 'playwright-core';
 
-import {
-  closeLocalConnection,
-  createLocalUser,
-  LOCAL_PASSWORD,
-  openLocalConnection,
-} from '../../dev/backend/localUser';
+import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { SOURCE_DISPLAY_NAMES } from '../../dev/standIns/sources/controlClient';
 import { firestore } from '../../functions/src/common/firebaseApp';
 import {
@@ -22,6 +16,7 @@ import {
   type Scene,
   type SceneContext,
 } from './scene';
+import { scrollToText, signInAsNewUser, stubNextResponse } from './sceneSetup';
 
 type LinkStates = Partial<Record<SourceProvider, Partial<SourceLink>>>;
 
@@ -29,14 +24,8 @@ const COUNTS = { importedCount: 1240, skippedCount: 37, failedCount: 2 };
 const RUNNING: Partial<SourceLink> = { status: 'syncing', lastSyncAt: null, counts: COUNTS };
 const PAUSED: Partial<SourceLink> = { ...RUNNING, pauseReason: 'rateLimited' };
 
-/** Linking changes an account, so these scenes leave the demo accounts alone. */
-async function signInAsNewUser(
-  { page, addresses }: SceneContext,
-  links: LinkStates = {},
-): Promise<void> {
-  const connection = openLocalConnection(addresses);
-  const { uid, email } = await createLocalUser(connection, `${randomUUID()}@example.com`);
-  await closeLocalConnection(connection);
+async function signInWithLinks(context: SceneContext, links: LinkStates): Promise<void> {
+  const uid = (await signInAsNewUser(context)).authSubject;
   for (const [provider, fields] of Object.entries(links) as [SourceProvider, object][]) {
     const link: SourceLink = {
       id: provider,
@@ -53,11 +42,6 @@ async function signInAsNewUser(
     };
     await firestore.doc(getUserDocumentPath(uid, 'sourceLinks', provider)).set(link);
   }
-  await page.evaluate((login) => window.previewControls.signIn(login.email, login.password), {
-    email,
-    password: LOCAL_PASSWORD,
-  });
-  await page.waitForFunction(() => window.previewControls.isNavigationReady());
 }
 
 /** Home's empty state, which stays in the page, has the same button. */
@@ -79,11 +63,9 @@ async function openConsentPage(context: SceneContext): Promise<void> {
 }
 
 async function openSettings(context: SceneContext, links: LinkStates): Promise<void> {
-  await signInAsNewUser(context, links);
+  await signInWithLinks(context, links);
   await openScreen(context.page, 'Settings');
-  await context.page
-    .getByText(/^We check for new/)
-    .evaluate((footer) => footer.parentElement?.scrollIntoView({ block: 'center' }));
+  await scrollToText(context.page, /^Unlink$/);
 }
 
 function defineScene(name: string, prepare: Scene['prepare']): Scene {
@@ -103,12 +85,11 @@ export const scenes: Scene[] = [
       .waitFor();
   }),
   defineScene('home-syncing', async (context) => {
-    await signInAsNewUser(context, { activitySourceA: RUNNING });
+    await signInWithLinks(context, { activitySourceA: RUNNING });
     await waitForText(context.page, /^Bringing in your history/);
   }),
-  defineScene('activities-interrupted-320', async (context) => {
-    await context.page.setViewportSize({ width: 320, height: 640 });
-    await signInAsNewUser(context, {
+  defineScene('activities-interrupted', async (context) => {
+    await signInWithLinks(context, {
       activitySourceA: PAUSED,
       activitySourceB: { status: 'revoked' },
     });
@@ -124,6 +105,26 @@ export const scenes: Scene[] = [
       activitySourceB: { status: 'revoked' },
     }),
   ),
+  defineScene('settings-syncing', (context) =>
+    openSettings(context, {
+      activitySourceA: RUNNING,
+      activitySourceB: { status: 'syncing', pauseReason: 'unavailable' },
+    }),
+  ),
+  defineScene('home-unavailable', async (context) => {
+    await stubNextResponse(context.page, LIST_SOURCES, []);
+    await signInAsNewUser(context);
+    await waitForText(context.page, /isn’t available yet/);
+  }),
+  {
+    name: 'sources-settings-unavailable',
+    email: DEMO_EMAILS.rider,
+    async prepare({ page }: SceneContext): Promise<void> {
+      await stubNextResponse(page, LIST_SOURCES, []);
+      await openScreen(page, 'Settings');
+      await scrollToText(page, /isn’t available yet/);
+    },
+  },
   defineScene('unlink', async (context) => {
     await openSettings(context, { activitySourceA: {} });
     await clickControl(context.page, 'Unlink Ridelog');
