@@ -1,7 +1,12 @@
 import { AppError } from '@tornante/core/api/AppError';
 import { extractTrack } from '@tornante/core/geometry/track';
 import { getUserDocumentPath } from '@tornante/core/paths';
-import { getClimbRaceId, type ClimbKey, type ClimbRace } from '@tornante/core/races/climbRace';
+import {
+  alignOwnEffort,
+  getClimbRaceId,
+  type ClimbKey,
+  type ClimbRace,
+} from '@tornante/core/races/climbRace';
 import { findOwnEfforts } from '@tornante/core/segments/activityEfforts';
 import { MIN_SEGMENT_LENGTH_M } from '@tornante/core/segments/matchSegment';
 import { areConcurrent, buildSegment } from '@tornante/core/segments/segment';
@@ -22,7 +27,7 @@ function buildClimbRace({ activity, stream }: ActivityWithStream, climbIndex: nu
   const climb = activity.climbs.at(climbIndex);
   if (!climb) throw new AppError('notFound', `Activity ${activity.id} has no climb ${climbIndex}`);
   const range = { startSec: stream.tSec[climb.startIdx], endSec: stream.tSec[climb.endIdx] };
-  const segment = buildSegment(extractTrack(stream, range), stream);
+  const segment = buildSegment(extractTrack(stream, range), stream, [climb]);
   if (segment.lengthM < MIN_SEGMENT_LENGTH_M) {
     throw new AppError(
       'segmentTooShort',
@@ -47,7 +52,7 @@ function buildClimbRace({ activity, stream }: ActivityWithStream, climbIndex: nu
     ...key,
     ...segment,
     sport: activity.sport,
-    ownEffort,
+    ownEffort: alignOwnEffort(ownEffort, climb.elapsedSec),
     ghosts: [],
     isMatching: true,
     racerUids: [],

@@ -22,7 +22,7 @@ export async function cutSegment(
   const points = extractTrack(stream, activity.edits.crop).filter(
     ({ index }) => index >= startIdx && index <= endIdx,
   );
-  const segment = buildSegment(points, stream);
+  const segment = buildSegment(points, stream, activity.climbs);
   const { lengthM } = segment;
   if (lengthM < MIN_GAUNTLET_LENGTH_M || lengthM > MAX_GAUNTLET_LENGTH_M) {
     throw new AppError(

@@ -41,7 +41,10 @@ export function SegmentEditor({
   const track = useMemo(() => measureTrack(extractTrack(stream, crop)), [stream, crop]);
   const [stretch, setStretch] = useState(() => suggestStretch(track, activity.climbs));
   const points = useMemo(() => getStretchPoints(track, stretch), [track, stretch]);
-  const segment = useMemo(() => buildSegment(points, stream), [points, stream]);
+  const segment = useMemo(
+    () => buildSegment(points, stream, activity.climbs),
+    [points, stream, activity.climbs],
+  );
 
   const goBack = step === 'details' ? () => setStep('stretch') : onBack;
   useAndroidBack(useIsFocused(), goBack);
