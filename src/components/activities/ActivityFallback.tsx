@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { ResourceView } from '../../hooks/useResource';
+import { RADII } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { ErrorState } from '../common/ErrorState';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../common/Skeleton';
-import type { ResourceView } from '../../hooks/useResource';
-import { RADII } from '../../theme/tokens';
 import { UnavailableState } from '../common/UnavailableState';
 import { TRACK_MAP_HEIGHT } from '../map/TrackMap';
 

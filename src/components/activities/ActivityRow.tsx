@@ -1,6 +1,6 @@
 import type { Activity } from '@tornante/core/history/activity';
 import { isFootSport } from '@tornante/core/users/user';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { RouteThumbnail } from './RouteThumbnail';
 import { ScoreBadge } from './ScoreBadge';
 import { SPORT_ICONS } from './sportIcons';
 
-/** A narrower window fits only two figures on a line. */
+/** At normal text size, a narrower window fits only two figures on a line. */
 const MIN_WIDTH_FOR_THIRD_FIGURE = 360;
 
 export type ActivityRowData = TitledActivity &
@@ -34,7 +34,8 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatters = useFormatters();
-  const figureCount = useWindowDimensions().width < MIN_WIDTH_FOR_THIRD_FIGURE ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const figureCount = width / fontScale < MIN_WIDTH_FOR_THIRD_FIGURE ? 2 : 3;
   const { sport, distanceM, movingSec, score, tss = null } = activity;
 
   const title = getActivityTitle(activity);
@@ -53,12 +54,13 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
       ? [formatters.formatDistance(distanceM).text, duration, sportFigure.text]
       : [duration];
   const scoreLabels = typeof score === 'number' ? [t('activities.scoreOf', { score })] : [];
+  const privacyLabels = activity.isPrivate ? [t('activities.detail.tags.private')] : [];
   const Container = onPress ? Touchable : View;
 
   return (
     <Container
       accessible
-      aria-label={[title, subtitle, ...figures, ...scoreLabels].join(', ')}
+      aria-label={[title, subtitle, ...figures, ...scoreLabels, ...privacyLabels].join(', ')}
       {...(onPress && { onPress: () => onPress() })}
       style={styles.row}
     >
@@ -76,9 +78,12 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
         </View>
         <View style={styles.figures}>
           {figures.slice(0, figureCount).map((figure, index) => (
-            <AppText key={index} variant="figureSmall" style={styles.figure}>
-              {figure}
-            </AppText>
+            <Fragment key={index}>
+              {index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
+              <AppText variant="figureSmall" style={styles.figure}>
+                {figure}
+              </AppText>
+            </Fragment>
           ))}
         </View>
       </View>
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
   subtitle: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   shrink: { flexShrink: 1 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
+  divider: { width: 1, height: 12 },
   figure: { fontSize: 13, fontWeight: '700' },
 });

@@ -7,7 +7,6 @@ import { SPORT_ICONS } from '../../components/activities/sportIcons';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ErrorState } from '../../components/common/ErrorState';
 import { IconButton } from '../../components/common/IconButton';
-import { ListSkeleton } from '../../components/common/ListSkeleton';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollableState } from '../../components/common/ScrollableState';
@@ -22,6 +21,7 @@ import { useUser } from '../../stores/sessionStore';
 import { SPACING } from '../../theme/tokens';
 import { ActivityFilters, NO_FILTERS } from './list/ActivityFilters';
 import { ActivityList } from './list/ActivityList';
+import { ActivityListSkeleton } from './list/ActivityListSkeleton';
 import { resolveDateRange } from './list/datePresets';
 
 export function ActivitiesScreen(): ReactElement {
@@ -43,7 +43,7 @@ export function ActivitiesScreen(): ReactElement {
   };
 
   function renderPlaceholder(): ReactElement {
-    if (firstPage.status === 'loading') return <ListSkeleton rowCount={6} />;
+    if (firstPage.status === 'loading') return <ActivityListSkeleton />;
     if (firstPage.status === 'error') {
       return <ErrorState error={firstPage.error} onRetry={firstPage.refresh} />;
     }

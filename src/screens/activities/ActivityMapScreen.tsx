@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
 import { getActivityTitle } from '../../components/activities/activityTitle';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { useBottomInset } from '../../components/common/useBottomInset';
+import { TrackMap } from '../../components/map/TrackMap';
 import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { activityStore } from '../../stores/activityStore';
-import { ActivityFallback } from '../../components/activities/ActivityFallback';
-import { TrackMap } from '../../components/map/TrackMap';
 
 export function ActivityMapScreen({ route }: ScreenProps<'ActivityMap'>): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { Activity } from '@tornante/core/history/activity';
 import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { getActivityTitle } from '../../../components/activities/activityTitle';
 import { SPORT_ICONS } from '../../../components/activities/sportIcons';
@@ -12,10 +12,10 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { Tag } from '../../../components/common/Tag';
+import { TrackMap } from '../../../components/map/TrackMap';
 import { formatDay, formatTime } from '../../../i18n/dateFormat';
 import { getWordingContext } from '../../../i18n/sportWording';
 import { SPACING } from '../../../theme/tokens';
-import { TrackMap } from '../../../components/map/TrackMap';
 
 function listTags({ isPrivate, polyline, edits, recording, sport }: Activity) {
   const isRide = !isFootSport(sport);
@@ -40,10 +40,12 @@ export function ActivityHeading({ activity, coordinates }: ActivityHeadingProps)
   const navigation = useNavigation();
   const { sport } = activity;
   const tags = listTags(activity);
+  const openMap = (): void => navigation.navigate('ActivityMap', { activityId: activity.id });
   return (
     <>
       {coordinates.length > 0 && (
-        <View>
+        // Screen readers use the button, so the map around it is no second control.
+        <Pressable accessible={false} onPress={openMap}>
           <TrackMap
             coordinates={coordinates}
             accessibilityLabel={t('activities.detail.map', { context: getWordingContext(sport) })}
@@ -52,10 +54,10 @@ export function ActivityHeading({ activity, coordinates }: ActivityHeadingProps)
             icon="expand"
             variant="floating"
             label={t('activities.detail.openMap')}
-            onPress={() => navigation.navigate('ActivityMap', { activityId: activity.id })}
+            onPress={openMap}
             style={styles.expandButton}
           />
-        </View>
+        </Pressable>
       )}
       <View style={styles.titleRow}>
         <IconDisc icon={SPORT_ICONS[sport]} size={48} />

@@ -12,6 +12,7 @@ import { ProgressBar } from '../../../components/common/ProgressBar';
 import { getWordingContext } from '../../../i18n/sportWording';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
+import { roundScoreParts } from './roundScoreParts';
 
 const SCORE_PARTS = ['load', 'bests', 'climbs'] as const;
 
@@ -19,6 +20,7 @@ export function ScoreCard({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { score, scoreParts, sport } = activity;
+  const parts = scoreParts && score !== null ? roundScoreParts(scoreParts, score) : null;
   return (
     <Card
       padding="compact"
@@ -28,12 +30,12 @@ export function ScoreCard({ activity }: { activity: Activity }): ReactElement {
       <View style={styles.row}>
         <ScoreBadge score={score} size={92} />
         <View style={styles.parts}>
-          {scoreParts === null ? (
+          {parts === null ? (
             <AppText color="textSecondary">{t('activities.scorePending')}</AppText>
           ) : (
             SCORE_PARTS.map((part) => {
               const label = t(`activities.score.parts.${part}`);
-              const [points, max] = [Math.round(scoreParts[part]), MAX_SCORE_PARTS[part]];
+              const [points, max] = [parts[part], MAX_SCORE_PARTS[part]];
               const summary = t('activities.score.part', { label, points, max });
               return (
                 <View key={part} accessible aria-label={summary} style={styles.part}>

@@ -9,11 +9,11 @@ import { ListFooter } from '../../../components/common/ListFooter';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { PullToRefresh } from '../../../components/common/PullToRefresh';
 import { LIST_CONTENT_STYLE } from '../../../components/common/Screen';
+import { useActivityPages } from '../../../hooks/useActivityPages';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { formatDay } from '../../../i18n/dateFormat';
 import type { ActivityFilter } from '../../../services/activityService';
 import { SPACING } from '../../../theme/tokens';
-import { useActivityPages } from '../../../hooks/useActivityPages';
 
 function groupByDate(activities: Activity[]): [LocalDate, Activity[]][] {
   const activitiesByDate = new Map<LocalDate, Activity[]>();
