@@ -1,5 +1,5 @@
 import type { Activity } from '@tornante/core/history/activity';
-import { addDays, endOfDay, startOfDay } from 'date-fns';
+import { addDays, endOfDay, min, startOfDay } from 'date-fns';
 
 import { queryActivities } from '../../functions/src/activities/activityDocuments';
 import { readDocuments } from '../../functions/src/common/documents';
@@ -15,6 +15,7 @@ const CLUB_RIDE_NAME = 'Saturday club ride';
 const GAUNTLET_PLANS = [
   { name: 'King of the Falco', firstDay: -8, lastDay: 4, startFraction: 0, endFraction: 1 },
   { name: 'Hairpin sprint', firstDay: -24, lastDay: -10, startFraction: 0.5, endFraction: 0.8 },
+  { name: 'Valdorna ramp', firstDay: 6, lastDay: 12, startFraction: 0, endFraction: 0.25 },
 ];
 
 /** The newest one. Its first climb is contested, because every demo rider was on it. */
@@ -25,7 +26,7 @@ export async function findClubRide({ uid }: LocalUser): Promise<Activity> {
   return rides.sort((first, second) => second.startAt.localeCompare(first.startAt))[0];
 }
 
-/** An open and a closed Gauntlet in the rider's group. */
+/** An open, a closed and an upcoming Gauntlet in the rider's group. */
 export async function seedRaces(
   _context: DemoContext,
   { rider }: DemoAthletes,
@@ -48,8 +49,9 @@ export async function seedRaces(
       startsAt: startsAt.toISOString(),
       endsAt: endOfDay(addDays(now, lastDay)).toISOString(),
     };
-    // Created as of its first day, since the server refuses a window that has ended.
-    const key = { groupId, gauntletId: await startGauntlet(rider.profile, request, startsAt) };
+    // The server refuses a window that has ended, so a past one is created as of its first day.
+    const createdAt = min([startsAt, now]);
+    const key = { groupId, gauntletId: await startGauntlet(rider.profile, request, createdAt) };
     await backfillGauntlet(key);
     await settleGauntlet(key, now);
   }

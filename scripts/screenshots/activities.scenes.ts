@@ -1,6 +1,13 @@
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { createActivityOpener, type ActivityPredicate } from './activityOpener';
-import { clickControl, openTab, waitForText, type Scene, type SceneContext } from './scene';
+import {
+  clickControl,
+  openScreen,
+  openTab,
+  waitForText,
+  type Scene,
+  type SceneContext,
+} from './scene';
 
 const hasClimb: ActivityPredicate = (activity) => activity.climbs.length > 0;
 
@@ -53,6 +60,12 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => waitForText(page, /appear here/),
   },
   {
+    name: 'activities-no-match',
+    email: DEMO_EMAILS.newcomer,
+    open: ({ page }) => openTab(page, 'Activities'),
+    prepare: ({ page }) => clickControl(page, 'Walks'),
+  },
+  {
     name: 'activities-dates',
     email: DEMO_EMAILS.runner,
     open: ({ page }) => openTab(page, 'Activities'),
@@ -68,7 +81,7 @@ export const scenes: Scene[] = [
     name: 'activity-ride',
     email: DEMO_EMAILS.rider,
     hasAllStates: true,
-    fullHeight: 2600,
+    fullHeight: 3300,
     open: createActivityOpener('rider', hasClimb),
     prepare: waitForCharts,
   },
@@ -98,6 +111,14 @@ export const scenes: Scene[] = [
     open: createActivityOpener('rider', hasClimb, 'CropActivity'),
     prepare: ({ page }) => page.getByLabel('End earlier').click({ clickCount: 60 }),
   },
+  {
+    name: 'activity-gone',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openScreen(page, 'ActivityDetail', { activityId: 'deleted' }),
+    prepare: ({ page }) => waitForText(page, 'This activity is gone'),
+  },
+  defineDetailScene('activity-crop-discard', ['More actions', 'Crop', 'End earlier', 'Back']),
+  defineDetailScene('activity-sport', ['More actions', 'Correct the sport']),
   defineDetailScene('activity-map', ['Open the full map']),
   defineDetailScene('activity-metric', [/^TSS/]),
   defineDetailScene('activity-menu', ['More actions']),

@@ -10,6 +10,7 @@ export function createActivityOpener(
   athlete: 'rider' | 'runner',
   isMatch: ActivityPredicate,
   screenName = 'ActivityDetail',
+  params: object = {},
 ): Scene['open'] {
   return async ({ page, demo }) => {
     const { firestore } = await import('../../functions/src/common/firebaseApp');
@@ -18,6 +19,6 @@ export function createActivityOpener(
       .orderBy('startAt', 'desc')
       .get();
     const activity = snapshot.docs.find((document) => isMatch(document.data() as Activity));
-    await openScreen(page, screenName, { activityId: activity?.id });
+    await openScreen(page, screenName, { activityId: activity?.id, ...params });
   };
 }

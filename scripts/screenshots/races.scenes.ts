@@ -1,9 +1,13 @@
-import type { Activity } from '@tornante/core/history/activity';
-import { getGroupCollectionPath, getUserCollectionPath } from '@tornante/core/paths';
+import { getGroupCollectionPath } from '@tornante/core/paths';
+import type { GauntletStatus } from '@tornante/core/races/gauntlet';
+import { subDays } from 'date-fns';
 import type { Page } from 'playwright-core';
 
 import type { LocalUser } from '../../dev/backend/localUser';
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import { buildSteadyRecording } from '../../dev/recordings/buildSteadyRecording';
+import { importRecording } from '../../test/support/importRecording';
+import { createActivityOpener } from './activityOpener';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
 // Server code may load only once the backend runs, so these import it when they are called.
@@ -13,39 +17,39 @@ async function findClubRideId(user: LocalUser): Promise<string> {
   return (await findClubRide(user)).id;
 }
 
-async function findDocumentId(
-  collectionPath: string,
-  field: string,
-  value: unknown,
-): Promise<string> {
+async function findGauntlet(groupId: string, status: GauntletStatus) {
   const { firestore } = await import('../../functions/src/common/firebaseApp');
-  return (await firestore.collection(collectionPath).where(field, '==', value).limit(1).get())
-    .docs[0].id;
+  const gauntlets = firestore.collection(getGroupCollectionPath(groupId, 'gauntlets'));
+  const { docs } = await gauntlets.orderBy('endsAt', 'desc').get();
+  return docs.filter((document) => document.get('status') === status)[0];
 }
 
-function createReplayOpener(
-  athlete: 'rider' | 'runner',
-  field: keyof Activity,
-  value: unknown,
-): Scene['open'] {
-  return async ({ page, demo }) => {
-    const activityId = await findDocumentId(
-      getUserCollectionPath(demo[athlete].uid, 'activities'),
-      field,
-      value,
-    );
-    await openScreen(page, 'Replay', { activityId });
+function createGauntletOpener(screenName: string, status: GauntletStatus): Scene['open'] {
+  return async ({ page, demo: { groupId } }) => {
+    const { id: gauntletId } = await findGauntlet(groupId, status);
+    await openScreen(page, screenName, { groupId, gauntletId });
   };
 }
 
-function createGauntletOpener(screenName: string, status: string): Scene['open'] {
+/** Opens an older copy of the closed Gauntlet, as it is once its creator has deleted their data. */
+function createErasedCourseOpener(screenName: string): Scene['open'] {
   return async ({ page, demo: { groupId } }) => {
-    const gauntletId = await findDocumentId(
-      getGroupCollectionPath(groupId, 'gauntlets'),
-      'status',
-      status,
+    const original = await findGauntlet(groupId, 'closed');
+    const copy = original.ref.parent.doc('erasedCourse');
+    await copy.set({
+      ...original.data(),
+      id: copy.id,
+      name: 'Autumn classic',
+      segmentPolyline: '',
+      altitudesM: null,
+      startsAt: subDays(original.get('startsAt'), 60).toISOString(),
+      endsAt: subDays(original.get('endsAt'), 60).toISOString(),
+    });
+    const { docs: entries } = await original.ref.collection('entries').get();
+    await Promise.all(
+      entries.map((entry) => copy.collection('entries').doc(entry.id).set(entry.data())),
     );
-    await openScreen(page, screenName, { groupId, gauntletId });
+    await openScreen(page, screenName, { groupId, gauntletId: copy.id });
   };
 }
 
@@ -64,6 +68,18 @@ async function openClimbRace({ page, demo }: SceneContext): Promise<void> {
   });
 }
 
+/** The run is older than the demo history, which keeps it out of the other scenes. */
+async function openUncontestedClimb({ page, demo }: SceneContext): Promise<void> {
+  const run = buildSteadyRecording({
+    sport: 'run',
+    startAt: subDays(new Date(), 400).toISOString(),
+    durationSec: 600,
+    gradePct: (distanceM) => 4 + distanceM / 200,
+  });
+  const { activityId } = await importRecording(demo.runner, run);
+  await openScreen(page, 'ClimbRace', { activityId, climbIndex: 0 });
+}
+
 function openCreation({ page, demo }: SceneContext): Promise<void> {
   return openScreen(page, 'CreateGauntlet', { groupId: demo.groupId });
 }
@@ -80,6 +96,16 @@ async function prepareRace({ page }: SceneContext): Promise<void> {
   await scrubTo(page, 0.6);
 }
 
+async function removeRivals(page: Page, rivalCount: number): Promise<void> {
+  await waitForText(page, /Where it was/);
+  await clickControl(page, 'Choose rivals');
+  for (let index = 0; index < rivalCount; index++) {
+    await page.getByRole('checkbox', { checked: true }).last().click();
+  }
+  await clickControl(page, 'Done');
+  await scrubTo(page, 0.6);
+}
+
 const prepareReplay: Scene['prepare'] = ({ page }) => scrubTo(page, 0.4);
 const { rider, runner, subscriber } = DEMO_EMAILS;
 
@@ -88,19 +114,19 @@ export const scenes: Scene[] = [
     name: 'races-replay',
     email: rider,
     hasAllStates: true,
-    open: createReplayOpener('rider', 'name', 'Saturday club ride'),
+    open: createActivityOpener('rider', ({ name }) => name === 'Saturday club ride', 'Replay'),
     prepare: prepareReplay,
   },
   {
     name: 'races-replay-run',
     email: runner,
-    open: createReplayOpener('runner', 'sport', 'run'),
+    open: createActivityOpener('runner', ({ sport }) => sport === 'run', 'Replay'),
     prepare: prepareReplay,
   },
   {
     name: 'races-replay-indoor',
     email: rider,
-    open: createReplayOpener('rider', 'polyline', ''),
+    open: createActivityOpener('rider', ({ polyline }) => polyline === '', 'Replay'),
     prepare: prepareReplay,
   },
   {
@@ -119,7 +145,6 @@ export const scenes: Scene[] = [
     name: 'races-climb',
     email: rider,
     hasAllStates: true,
-    fullHeight: 1300,
     open: openClimbRace,
     prepare: prepareRace,
   },
@@ -128,6 +153,38 @@ export const scenes: Scene[] = [
     email: rider,
     open: openClimbRace,
     prepare: ({ page }) => clickControl(page, 'Choose rivals'),
+  },
+  {
+    name: 'races-climb-start',
+    email: rider,
+    open: openClimbRace,
+    prepare: ({ page }) => clickControl(page, 'How the race starts'),
+  },
+  {
+    name: 'races-climb-one-rival',
+    email: rider,
+    open: openClimbRace,
+    prepare: ({ page }) => removeRivals(page, 3),
+  },
+  {
+    name: 'races-climb-alone',
+    email: rider,
+    open: openClimbRace,
+    prepare: ({ page }) => removeRivals(page, 4),
+  },
+  {
+    name: 'races-climb-run',
+    email: runner,
+    open: openUncontestedClimb,
+    prepare: ({ page }) => waitForText(page, 'No rivals here yet'),
+  },
+  {
+    name: 'races-climb-refused',
+    email: rider,
+    open: createActivityOpener('rider', ({ polyline }) => polyline === '', 'ClimbRace', {
+      climbIndex: 0,
+    }),
+    prepare: ({ page }) => waitForText(page, 'Not available'),
   },
   {
     name: 'races-gauntlet',
@@ -142,6 +199,44 @@ export const scenes: Scene[] = [
     email: subscriber,
     open: createGauntletOpener('Gauntlet', 'closed'),
     prepare: ({ page }) => waitForText(page, /winner/i),
+  },
+  {
+    name: 'races-gauntlet-upcoming',
+    email: rider,
+    fullHeight: 1400,
+    open: createGauntletOpener('Gauntlet', 'upcoming'),
+    prepare: ({ page }) => waitForText(page, 'Not open yet'),
+  },
+  {
+    name: 'races-gauntlet-cancel',
+    email: rider,
+    open: createGauntletOpener('Gauntlet', 'open'),
+    prepare: ({ page }) => clickControl(page, 'Cancel Gauntlet'),
+  },
+  {
+    name: 'races-gauntlet-standings',
+    email: rider,
+    hasAllStates: true,
+    open: createGauntletOpener('GauntletStandings', 'open'),
+    prepare: ({ page }) => waitForText(page, /entrants/),
+  },
+  {
+    name: 'races-gauntlet-entry',
+    email: rider,
+    open: createGauntletOpener('GauntletStandings', 'open'),
+    prepare: ({ page }) => clickControl(page, /Luca/),
+  },
+  {
+    name: 'races-gauntlet-erased',
+    email: rider,
+    open: createErasedCourseOpener('Gauntlet'),
+    prepare: ({ page }) => waitForText(page, /course was removed/),
+  },
+  {
+    name: 'races-gauntlet-erased-replay',
+    email: rider,
+    open: createErasedCourseOpener('GauntletReplay'),
+    prepare: prepareRace,
   },
   {
     name: 'races-gauntlet-attempts',

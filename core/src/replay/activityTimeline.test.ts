@@ -64,6 +64,7 @@ test('reads the live values on a climb', () => {
     altM: 580,
     powerW: 240,
     hr: 150,
+    cadence: null,
   });
 });
 

@@ -1,6 +1,7 @@
 import { computeGradeSeries, computeSpeedSeries } from '../analysis/speed';
 import type { Coordinate } from '../geometry/coordinate';
 import type { Stream } from '../imports/recording';
+import { selectValues } from '../imports/streamChannels';
 import { findFloorIndex, interpolateSeries } from '../numeric/sortedSearch';
 
 /** A stop or pause plays for at most this long. */
@@ -9,7 +10,7 @@ const MIN_MOVING_SPEED_M_PER_SEC = 0.3;
 
 /**
  * An activity on the replay clock, which skips long stops. Columns have equal length, and only
- * `gradePct`, `powerW` and `hr` contain NaN.
+ * `gradePct` and the sensor channels contain NaN.
  */
 export interface ActivityTimeline {
   durationSec: number;
@@ -26,6 +27,7 @@ export interface ActivityTimeline {
   gradePct: Float64Array | null;
   powerW: Float64Array | null;
   hr: Float64Array | null;
+  cadence: Float64Array | null;
 }
 
 export interface ActivityReadout {
@@ -36,6 +38,7 @@ export interface ActivityReadout {
   altM: number | null;
   powerW: number | null;
   hr: number | null;
+  cadence: number | null;
 }
 
 function getMovingDistancesM({ distanceM }: Stream): Float64Array | null {
@@ -85,23 +88,24 @@ function fillGaps(times: number[], values: Float64Array | null): Float64Array | 
 export function buildActivityTimeline(stream: Stream): ActivityTimeline | null {
   if (stream.tSec.length < 2) return null;
   const { indexes, replaySec } = selectFrames(stream);
-  const selectValues = (values: Float64Array | null): Float64Array | null =>
-    values && Float64Array.from(indexes, (index) => values[index]);
+  const selectChannel = (values: Float64Array | null): Float64Array | null =>
+    values && selectValues(values, indexes);
   const selectOffsets = (values: Float64Array): Float64Array =>
-    Float64Array.from(indexes, (index) => values[index] - values[0]);
+    selectValues(values, indexes).map((value) => value - values[0]);
   const distanceM = getMovingDistancesM(stream);
   return {
     durationSec: replaySec[replaySec.length - 1],
     replaySec: Float64Array.from(replaySec),
     elapsedSec: selectOffsets(stream.tSec),
     distanceM: distanceM && selectOffsets(distanceM),
-    lat: fillGaps(replaySec, selectValues(stream.lat)),
-    lng: fillGaps(replaySec, selectValues(stream.lng)),
-    altM: fillGaps(replaySec, selectValues(stream.altM)),
-    speedMPerSec: distanceM && selectValues(computeSpeedSeries(stream)),
-    gradePct: distanceM && selectValues(computeGradeSeries(stream)),
-    powerW: selectValues(stream.powerW),
-    hr: selectValues(stream.hr),
+    lat: fillGaps(replaySec, selectChannel(stream.lat)),
+    lng: fillGaps(replaySec, selectChannel(stream.lng)),
+    altM: fillGaps(replaySec, selectChannel(stream.altM)),
+    speedMPerSec: distanceM && selectChannel(computeSpeedSeries(stream)),
+    gradePct: distanceM && selectChannel(computeGradeSeries(stream)),
+    powerW: selectChannel(stream.powerW),
+    hr: selectChannel(stream.hr),
+    cadence: selectChannel(stream.cadence),
   };
 }
 
@@ -134,5 +138,6 @@ export function getActivityReadout(timeline: ActivityTimeline, timeSec: number):
     altM: getSample(timeline.altM),
     powerW: getSample(timeline.powerW),
     hr: getSample(timeline.hr),
+    cadence: getSample(timeline.cadence),
   };
 }

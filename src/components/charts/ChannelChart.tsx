@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SeriesChart, type ChartInteractionProps } from './SeriesChart';
-import { AppText } from '../common/AppText';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../common/AppText';
 import type { ChartChannel } from './chartChannels';
+import { SeriesChart, type ChartInteractionProps } from './SeriesChart';
+import type { XTick } from './xTicks';
 
 const CHART_HEIGHT = 72;
 
@@ -18,12 +19,12 @@ interface ChannelChartProps extends ChartInteractionProps {
   rangeSummary: RangeSummary;
   /** The position whose value the title row shows. */
   readoutX?: number;
-  formatX?: (x: number) => string;
+  xTicks?: XTick[];
 }
 
-/** A chart under a title row with its current value and average. */
+/** A chart under a title row with its average, and its value at `readoutX` or else its peak. */
 export function ChannelChart({
-  channel: { name, metric, series, axis, unit, formatValue, formatSummary },
+  channel: { name, metric, series, axis, unit, formatValue, formatSummary, findPeak },
   rangeSummary,
   readoutX,
   ...chartProps
@@ -36,12 +37,21 @@ export function ChannelChart({
   return (
     <View style={styles.chart}>
       <View style={styles.titleRow}>
-        <AppText variant="label" style={{ color }}>
-          {label}
-        </AppText>
-        <AppText variant="label" style={styles.readout}>
-          {readoutX !== undefined && formatWithUnit(getSeriesValue(series, readoutX))}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText variant="label" style={{ color }}>
+            {label}
+          </AppText>
+          {readoutX !== undefined && (
+            <AppText variant="label" style={styles.readout}>
+              {formatWithUnit(getSeriesValue(series, readoutX))}
+            </AppText>
+          )}
+        </View>
+        {findPeak && readoutX === undefined && (
+          <AppText variant="detail" color="textTertiary">
+            {t('activities.charts.peak', { value: formatValue(findPeak(rangeSummary)) })}
+          </AppText>
+        )}
         <AppText variant="label" color="textSecondary">
           {t(name === 'elevation' ? 'activities.charts.gain' : 'activities.charts.average', {
             value: formatSummary(rangeSummary),
@@ -67,7 +77,8 @@ export function ChannelChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: 6 },
-  titleRow: { flexDirection: 'row', gap: SPACING.sm },
-  readout: { flex: 1, fontWeight: '800', fontVariant: ['tabular-nums'] },
+  chart: { gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  heading: { flexGrow: 1, flexDirection: 'row', gap: SPACING.sm },
+  readout: { fontWeight: '800', fontVariant: ['tabular-nums'] },
 });

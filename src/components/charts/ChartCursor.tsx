@@ -14,12 +14,9 @@ const DOT_SIZE = 12;
 /** An x value that moves on the UI thread, without a React render. Null hides the cursor. */
 export type CursorValue = Readonly<Pick<SharedValue<number | null>, 'value'>>;
 
-export interface SeriesCursor {
+interface ChartCursorProps {
   x: CursorValue;
   color: string;
-}
-
-interface ChartCursorProps extends SeriesCursor {
   series: EvenSeries;
   axis: ValueAxis;
   width: number;

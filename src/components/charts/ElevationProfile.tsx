@@ -1,4 +1,4 @@
-import { computeSeriesSlopes, mapSeries, resampleSeries } from '@tornante/core/numeric/evenSeries';
+import { mapSeries, resampleSeries } from '@tornante/core/numeric/evenSeries';
 import { toDisplayHeight } from '@tornante/core/units/conversion';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +7,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getGradeColor } from '../../theme/colorUtils';
 import { useTheme } from '../../theme/useTheme';
 import { CHART_POINT_COUNT } from './chartGeometry';
+import { computeBandGradesPct } from './gradeBands';
 import { SeriesChart, type ChartInteractionProps } from './SeriesChart';
+import { buildDistanceTicks } from './xTicks';
 
 export const MIN_ELEVATION_SPAN_M = 50;
-/** Over a shorter step, altimeter noise would dominate the grade. */
+/** Closer points would only draw altimeter noise. */
 const MIN_POINT_SPACING_M = 20;
 
 interface ElevationProfileProps extends ChartInteractionProps {
@@ -34,12 +36,12 @@ export function ElevationProfile({
   const { units, unitLabels, formatDistance, formatNumber } = useFormatters();
   const lengthM = distancesM[distancesM.length - 1] - distancesM[0];
 
-  const { series, pointColors } = useMemo(() => {
+  const { series, bandColors } = useMemo(() => {
     const pointCount = Math.min(CHART_POINT_COUNT, 2 + Math.floor(lengthM / MIN_POINT_SPACING_M));
     const seriesM = resampleSeries(distancesM, elevationsM, pointCount);
     return {
       series: mapSeries(seriesM, (elevationM) => toDisplayHeight(elevationM, units)),
-      pointColors: computeSeriesSlopes(seriesM).map((slope) => getGradeColor(colors, slope * 100)),
+      bandColors: computeBandGradesPct(seriesM).map((gradePct) => getGradeColor(colors, gradePct)),
     };
   }, [distancesM, elevationsM, lengthM, units, colors]);
 
@@ -48,10 +50,10 @@ export function ElevationProfile({
     <SeriesChart
       series={series}
       color={colors.metric.elevation}
-      pointColors={hasGradeColors ? pointColors : undefined}
+      bandColors={hasGradeColors ? bandColors : undefined}
       minSpan={toDisplayHeight(MIN_ELEVATION_SPAN_M, units)}
       formatValue={formatNumber}
-      formatX={(distanceM) => formatDistance(distanceM, distanceM === 0 ? 0 : 1).text}
+      xTicks={buildDistanceTicks(series, units)}
       summary={t('components.elevationSummary', {
         distance: formatDistance(lengthM).text,
         min: formatNumber(Math.min(...heights)),

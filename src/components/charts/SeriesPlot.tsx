@@ -10,7 +10,7 @@ interface SeriesPlotProps {
   width: number;
   height: number;
   color: string;
-  pointColors?: string[];
+  bandColors?: string[];
 }
 
 /** The static layer of `SeriesChart`: grid lines, area and line. */
@@ -20,7 +20,7 @@ export const SeriesPlot = memo(function SeriesPlot({
   width,
   height,
   color,
-  pointColors,
+  bandColors,
 }: SeriesPlotProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
@@ -29,11 +29,17 @@ export const SeriesPlot = memo(function SeriesPlot({
   return (
     <Svg width={width} height={height}>
       <Defs>
-        {pointColors ? (
+        {bandColors ? (
           <LinearGradient id={gradientId} gradientUnits="userSpaceOnUse" x1={0} x2={width}>
-            {pointColors.map((stopColor, index) => (
-              <Stop key={index} offset={index / (pointColors.length - 1)} stopColor={stopColor} />
-            ))}
+            {bandColors.flatMap((stopColor, index) =>
+              [index, index + 1].map((edgeIndex) => (
+                <Stop
+                  key={index + edgeIndex}
+                  offset={edgeIndex / bandColors.length}
+                  stopColor={stopColor}
+                />
+              )),
+            )}
           </LinearGradient>
         ) : (
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
@@ -46,12 +52,12 @@ export const SeriesPlot = memo(function SeriesPlot({
         const y = getPlotY(axis, tick, height);
         return <Line key={tick} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />;
       })}
-      <Path d={areaPath} fill={gradient} fillOpacity={pointColors ? 0.6 : 1} />
+      <Path d={areaPath} fill={gradient} fillOpacity={bandColors ? 0.6 : 1} />
       <Path
         d={linePath}
         fill="none"
-        stroke={pointColors ? gradient : color}
-        strokeWidth={pointColors ? 2.5 : 1.75}
+        stroke={bandColors ? gradient : color}
+        strokeWidth={bandColors ? 2.5 : 1.75}
         strokeLinejoin="round"
       />
     </Svg>

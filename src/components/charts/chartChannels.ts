@@ -1,8 +1,9 @@
 import type { RangeSummary } from '@tornante/core/analysis/rangeSummary';
 import { computeSpeedSeries } from '@tornante/core/analysis/speed';
+import type { IndexRange } from '@tornante/core/imports/cropStream';
 import type { Stream } from '@tornante/core/imports/recording';
 import { mapSeries, resampleSeries, type EvenSeries } from '@tornante/core/numeric/evenSeries';
-import { computePercentile } from '@tornante/core/numeric/statistics';
+import { computePercentile, findMaximum } from '@tornante/core/numeric/statistics';
 import {
   convertSpeedToPace,
   toDisplayHeight,
@@ -11,17 +12,18 @@ import {
 } from '@tornante/core/units/conversion';
 import { secondsInMinute } from 'date-fns/constants';
 
-import { CHART_POINT_COUNT, type AxisOptions } from './chartGeometry';
-import { MIN_ELEVATION_SPAN_M } from './ElevationProfile';
 import type { Formatters } from '../../hooks/useFormatters';
 import type { Palette } from '../../theme/palettes';
+import { formatCadence, toDisplayCadence } from '../activities/cadence';
+import { CHART_POINT_COUNT, type AxisOptions } from './chartGeometry';
+import { MIN_ELEVATION_SPAN_M } from './ElevationProfile';
 
 /** A stop would stretch the pace axis without limit, so slower paces are drawn at this bound. */
 const MIN_SHARE_OF_MEDIAN_SPEED = 0.6;
 
 /** One measurement of a stream, ready for `SeriesChart`. */
 export interface ChartChannel {
-  name: 'elevation' | 'power' | 'heartRate' | 'speed' | 'pace';
+  name: 'elevation' | 'power' | 'heartRate' | 'speed' | 'pace' | 'cadence';
   metric: keyof Palette['metric'];
   /** In display units. */
   series: EvenSeries;
@@ -30,6 +32,12 @@ export interface ChartChannel {
   formatValue: (value: number) => string;
   /** The channel's average over a range, or for elevation its gain. */
   formatSummary: (summary: RangeSummary) => string;
+  /** The highest sample of a range, in display units. The drawn line averages such peaks away. */
+  findPeak?: (range: IndexRange) => number;
+}
+
+function findRangeMaximum(values: Float64Array, { startIdx, endIdx }: IndexRange): number {
+  return findMaximum(values.subarray(startIdx, endIdx + 1));
 }
 
 function buildPaceChannel(speedsMps: EvenSeries, formatters: Formatters): ChartChannel {
@@ -58,6 +66,7 @@ export function buildChartChannels(
   const { units, unitLabels, formatNumber } = formatters;
   const resampleValues = (values: Float64Array): EvenSeries =>
     resampleSeries(xs, values, CHART_POINT_COUNT);
+  const { powerW, hr } = stream;
   const speedsMps = computeSpeedSeries(stream);
   const channels: ChartChannel[] = [];
 
@@ -72,26 +81,28 @@ export function buildChartChannels(
       formatSummary: ({ elevGainM }) => formatters.formatHeight(elevGainM).text,
     });
   }
-  if (stream.powerW) {
+  if (powerW) {
     channels.push({
       name: 'power',
       metric: 'power',
-      series: resampleValues(stream.powerW),
+      series: resampleValues(powerW),
       axis: { startsAtZero: true, minSpan: 100 },
       unit: 'W',
       formatValue: formatNumber,
       formatSummary: ({ avgPowerW }) => formatters.formatPower(avgPowerW).text,
+      findPeak: (range) => findRangeMaximum(powerW, range),
     });
   }
-  if (stream.hr) {
+  if (hr) {
     channels.push({
       name: 'heartRate',
       metric: 'heartRate',
-      series: resampleValues(stream.hr),
+      series: resampleValues(hr),
       axis: { minSpan: 40 },
       unit: 'bpm',
       formatValue: formatNumber,
       formatSummary: ({ avgHr }) => formatters.formatHeartRate(avgHr).text,
+      findPeak: (range) => findRangeMaximum(hr, range),
     });
   }
   if (speedsMps?.some((speedMps) => speedMps > 0)) {
@@ -108,8 +119,22 @@ export function buildChartChannels(
             formatValue: formatNumber,
             formatSummary: ({ avgSpeedMPerSec }) =>
               formatters.formatSpeed(avgSpeedMPerSec ?? 0).text,
+            findPeak: (range) => toDisplaySpeed(findRangeMaximum(speedsMps, range), units),
           },
     );
+  }
+  if (stream.cadence) {
+    // Coasting is a gap in the line, since the average leaves it out too.
+    const series = resampleValues(stream.cadence.map((cadence) => cadence || NaN));
+    channels.push({
+      name: 'cadence',
+      metric: 'cadence',
+      series: mapSeries(series, (cadence) => toDisplayCadence(cadence, isOnFoot)),
+      axis: { minSpan: 40 },
+      unit: formatCadence(null, isOnFoot).unit,
+      formatValue: formatNumber,
+      formatSummary: ({ avgCadence }) => formatCadence(avgCadence, isOnFoot).text,
+    });
   }
   return channels.filter((channel) => channel.series.values.some(Number.isFinite));
 }

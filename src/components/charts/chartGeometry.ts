@@ -9,6 +9,11 @@ const MAX_TICK_INTERVAL_COUNT = 3.5;
 const TICK_STEP_FACTORS = [1, 2, 3, 5];
 const DOMAIN_PADDING_FRACTION = 0.08;
 
+export interface ChartRange {
+  startX: number;
+  endX: number;
+}
+
 export interface ValueAxis {
   /** The values at the bottom and top edges of the plot. */
   bottom: number;
@@ -24,10 +29,16 @@ export interface AxisOptions {
   isInverted?: boolean;
 }
 
-function getTickStep(span: number): number {
-  const minStep = span / MAX_TICK_INTERVAL_COUNT;
+/** The least round number from `minStep` up. */
+export function getTickStep(minStep: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   return (TICK_STEP_FACTORS.find((factor) => factor * magnitude >= minStep) ?? 10) * magnitude;
+}
+
+export function listMultiples(step: number, min: number, max: number): number[] {
+  const firstMultiple = Math.ceil(min / step);
+  const count = Math.floor(max / step) - firstMultiple + 1;
+  return Array.from({ length: count }, (_, index) => (firstMultiple + index) * step);
 }
 
 /** Fits the finite `values`, with ticks at round numbers. */
@@ -44,11 +55,14 @@ export function computeValueAxis(
   const low = startsAtZero ? 0 : min - padding - (span - dataSpan) / 2;
   const high = low + span + 2 * padding;
 
-  const step = getTickStep(span);
-  const firstMultiple = Math.ceil(low / step);
-  const tickCount = Math.floor(high / step) - firstMultiple + 1;
-  const ticks = Array.from({ length: tickCount }, (_, index) => (firstMultiple + index) * step);
+  const step = getTickStep(span / MAX_TICK_INTERVAL_COUNT);
+  const ticks = listMultiples(step, low, high);
   return isInverted ? { bottom: high, top: low, ticks } : { bottom: low, top: high, ticks };
+}
+
+/** The distance of `x` from the left edge of a plot. */
+export function getPlotX({ startX, endX }: ChartRange, x: number, width: number): number {
+  return endX > startX ? ((x - startX) / (endX - startX)) * width : 0;
 }
 
 /** The distance of `value` below the top edge of a plot. */

@@ -5,6 +5,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
 import { Button } from '../../components/common/Button';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
@@ -15,16 +16,13 @@ import type { ScreenProps } from '../../navigation/paramLists';
 import { activityStore } from '../../stores/activityStore';
 import { medalStore } from '../../stores/historyStore';
 import { SPACING } from '../../theme/tokens';
-import { ActivityFallback } from '../../components/activities/ActivityFallback';
 import { ActivityHeading } from './detail/ActivityHeading';
 import { ActivityMenu } from './detail/ActivityMenu';
-import { ClimbsCard } from './detail/ClimbsCard';
+import { AnalysisSections } from './detail/AnalysisSections';
 import { ScoreCard } from './detail/ScoreCard';
-import { StreamSections } from './detail/StreamSections';
 import { SummaryCard } from './detail/SummaryCard';
 import { TrainingLoadCard } from './detail/TrainingLoadCard';
 import { UnrankedNotice } from './detail/UnrankedNotice';
-import { ZonesCard } from './detail/ZonesCard';
 
 export function ActivityDetailScreen({ route }: ScreenProps<'ActivityDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -82,10 +80,7 @@ function ActivityDetail({ activity }: { activity: Activity }): ReactElement {
       {medals.status === 'ready' && (
         <MedalCard medals={medals.data.filter((medal) => medal.activityId === activityId)} />
       )}
-      <StreamSections activity={activity} coordinates={coordinates}>
-        <ZonesCard activity={activity} />
-        <ClimbsCard activity={activity} />
-      </StreamSections>
+      <AnalysisSections activity={activity} coordinates={coordinates} />
     </Screen>
   );
 }

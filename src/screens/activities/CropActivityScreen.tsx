@@ -3,30 +3,31 @@ import { createRangeSummarizer } from '@tornante/core/analysis/rangeSummary';
 import { findCropIndexes } from '@tornante/core/imports/cropStream';
 import type { TimeRange } from '@tornante/core/imports/recording';
 import { isFootSport } from '@tornante/core/users/user';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ActivityFallback } from '../../components/activities/ActivityFallback';
+import { ChannelChart } from '../../components/charts/ChannelChart';
+import { buildChartChannels } from '../../components/charts/chartChannels';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { DiscardGuard } from '../../components/common/DiscardGuard';
 import { Divider } from '../../components/common/Divider';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { StatGrid } from '../../components/common/StatGrid';
+import { TrackMap } from '../../components/map/TrackMap';
 import { useAction } from '../../hooks/useAction';
 import { useActivityWithStream, type ActivityWithStream } from '../../hooks/useActivityStream';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { updateActivity } from '../../stores/activityStore';
 import { SPACING } from '../../theme/tokens';
-import { ActivityFallback } from '../../components/activities/ActivityFallback';
-import { ChannelChart } from '../../components/charts/ChannelChart';
-import { buildChartChannels } from '../../components/charts/chartChannels';
-import { CROP_EDGES, moveCropEdge, type CropEdge } from './crop/cropRange';
+import { CROP_EDGES, isSameRange, moveCropEdge, type CropEdge } from './crop/cropRange';
 import { CropSlider } from './crop/CropSlider';
 import { CropStepper } from './crop/CropStepper';
 import { selectMapCoordinates } from './streamSelection';
-import { TrackMap } from '../../components/map/TrackMap';
 
 export function CropActivityScreen({ route }: ScreenProps<'CropActivity'>): ReactElement {
   const { t } = useTranslation();
@@ -43,18 +44,20 @@ function CropEditor({ activity, stream }: ActivityWithStream): ReactElement {
   const formatters = useFormatters();
   const durationSec = stream.tSec[stream.tSec.length - 1];
   const fullRange = { startSec: 0, endSec: durationSec };
-  const [range, setRange] = useState<TimeRange>(activity.edits.crop ?? fullRange);
-  const isFullRange = range.startSec === 0 && range.endSec === durationSec;
+  const storedRange = activity.edits.crop ?? fullRange;
+  const [range, setRange] = useState<TimeRange>(storedRange);
+  const [isSaved, setIsSaved] = useState(false);
+  const isFullRange = isSameRange(range, fullRange);
   const save = useAction(() => updateActivity(activity.id, { crop: isFullRange ? null : range }), {
     successMessage: t('activities.menu.saved'),
   });
 
   const isOnFoot = isFootSport(activity.sport);
-  // The last channel is speed or pace, where a forgotten timer or a drive home stands out.
-  const channel = useMemo(
-    () => buildChartChannels(stream, stream.tSec, isOnFoot, formatters).pop(),
-    [stream, isOnFoot, formatters],
-  );
+  const channel = useMemo(() => {
+    const channels = buildChartChannels(stream, stream.tSec, isOnFoot, formatters);
+    // A forgotten timer or a drive home stands out in the speed.
+    return channels.find(({ metric }) => metric === 'speed') ?? channels.at(0);
+  }, [stream, isOnFoot, formatters]);
   const summarizeRange = useMemo(() => createRangeSummarizer(stream), [stream]);
   const { startIdx, endIdx } = findCropIndexes(stream, range);
   const keptSummary = summarizeRange(startIdx, endIdx);
@@ -67,8 +70,13 @@ function CropEditor({ activity, stream }: ActivityWithStream): ReactElement {
     setRange((current) => moveCropEdge(current, edge, targetSec, durationSec));
 
   async function saveCrop(): Promise<void> {
-    if ((await save.run()) && navigation.isFocused()) navigation.goBack();
+    if (await save.run()) setIsSaved(true);
   }
+
+  // After the render that lifts the discard guard, which would otherwise hold this back.
+  useEffect(() => {
+    if (isSaved && navigation.isFocused()) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const keptDistance = {
     label: t('activities.crop.keptDistance'),
@@ -76,6 +84,7 @@ function CropEditor({ activity, stream }: ActivityWithStream): ReactElement {
   };
   return (
     <Screen
+      contentStyle={styles.content}
       header={
         <ScreenHeader title={t('activities.crop.title')} subtitle={t('activities.crop.hint')} />
       }
@@ -101,6 +110,7 @@ function CropEditor({ activity, stream }: ActivityWithStream): ReactElement {
           coordinates={coordinates}
           selection={keptCoordinates}
           accessibilityLabel={t('activities.charts.map')}
+          style={styles.map}
         />
       )}
       <Card padding="compact">
@@ -133,12 +143,19 @@ function CropEditor({ activity, stream }: ActivityWithStream): ReactElement {
           />
         ))}
       </Card>
+      <DiscardGuard
+        hasChanges={!isSaved && !isSameRange(range, storedRange)}
+        title={t('activities.crop.discardTitle')}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: SPACING.sm },
+  content: { paddingBottom: SPACING.lg },
+  // Takes the height that the controls leave.
+  map: { flexGrow: 1, height: 120 },
   saveButton: { flex: 1 },
   timeline: { paddingEnd: SPACING.md },
 });

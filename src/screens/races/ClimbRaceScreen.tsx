@@ -11,9 +11,10 @@ import { getWordingContext } from '../../i18n/sportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { climbRaceStore, ghostSearchStore } from '../../stores/raceStore';
 import { useUser } from '../../stores/sessionStore';
+import { FullMapFallback } from './FullMapFallback';
 import { RaceReplay } from './raceReplay/RaceReplay';
 import type { RaceField } from './raceReplay/useRaceLineup';
-import { isRefusal, FullMapFallback } from './FullMapFallback';
+import { isRefusal } from './refusal';
 
 export function ClimbRaceScreen({ route }: ScreenProps<'ClimbRace'>): ReactElement {
   const { t } = useTranslation();

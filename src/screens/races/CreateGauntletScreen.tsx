@@ -19,6 +19,7 @@ export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): 
   const [activity, setActivity] = useState<Activity | null>(null);
   const [createdId, setCreatedId] = useState<string | null>(null);
   const stream = useActivityStream(activity);
+  const clearActivity = (): void => setActivity(null);
 
   // After the render that lifts the discard guard, which would otherwise hold this back.
   useEffect(() => {
@@ -29,14 +30,16 @@ export function CreateGauntletScreen({ route }: ScreenProps<'CreateGauntlet'>): 
   function renderStep(): ReactElement {
     if (!activity) return <ActivityStep onSelect={setActivity} />;
     if (stream.status !== 'ready')
-      return <FullMapFallback title={t('races.create.title')} resource={stream} />;
+      return (
+        <FullMapFallback title={t('races.create.title')} resource={stream} onBack={clearActivity} />
+      );
     return (
       <SegmentEditor
         groupId={groupId}
         activity={activity}
         stream={stream.data}
         form={form}
-        onBack={() => setActivity(null)}
+        onBack={clearActivity}
         onCreated={setCreatedId}
       />
     );

@@ -1,5 +1,3 @@
-import { AppError } from '@tornante/core/api/AppError';
-import type { ErrorCode } from '@tornante/core/api/errorCodes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,35 +11,22 @@ import type { ResourceView } from '../../hooks/useResource';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { RADII, SPACING } from '../../theme/tokens';
 import { FullMapLayout } from './FullMapLayout';
-
-const REFUSAL_CODES: ErrorCode[] = [
-  'notFound',
-  'forbidden',
-  'notFriends',
-  'activityHasNoTrack',
-  'activityUnranked',
-  'segmentTooShort',
-  'segmentNotTimeable',
-  'trackFullyHidden',
-];
-
-/** Whether the server has said no, so that a retry cannot help. */
-export function isRefusal(error: unknown): boolean {
-  return error instanceof AppError && REFUSAL_CODES.includes(error.code);
-}
+import { isRefusal } from './refusal';
 
 interface FullMapFallbackProps {
   title: string;
   resource: ResourceView<unknown>;
+  /** Replaces the default, which is `navigation.goBack()`. */
+  onBack?: () => void;
 }
 
 /** The whole of a `FullMapLayout` screen while its data is loading, or has failed to. */
-export function FullMapFallback({ title, resource }: FullMapFallbackProps): ReactElement {
+export function FullMapFallback({ title, resource, onBack }: FullMapFallbackProps): ReactElement {
   const { t } = useTranslation();
   if (resource.status !== 'error') {
     const footer = <SkeletonBlock height={56} radius={RADII.pill} style={styles.controls} />;
     return (
-      <FullMapLayout title={title} subtitle="" map={null} footer={footer}>
+      <FullMapLayout title={title} subtitle="" map={null} onBack={onBack} footer={footer}>
         <Skeleton>
           <SkeletonBlock height={48} width="45%" />
           <SkeletonBlock height={56} radius={RADII.input} />
@@ -52,7 +37,7 @@ export function FullMapFallback({ title, resource }: FullMapFallbackProps): Reac
     );
   }
   return (
-    <Screen header={<ScreenHeader title={title} />}>
+    <Screen header={<ScreenHeader title={title} onBack={onBack} />}>
       {isRefusal(resource.error) ? (
         <UnavailableState
           icon="eye-off-outline"

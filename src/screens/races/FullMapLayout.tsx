@@ -13,12 +13,17 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 
 const TOP_BAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.sm;
+/** The panel grows with its content until this much of the map is left, and then scrolls. */
+const MIN_VISIBLE_MAP_HEIGHT = 112;
+
+export type FullMap = Omit<MapViewProps, 'isInteractive' | 'padding' | 'style' | 'ref'>;
 
 interface FullMapLayoutProps {
   title: string;
   subtitle: string;
-  /** Null draws an empty map area, while loading. */
-  map: Omit<MapViewProps, 'isInteractive' | 'padding' | 'style' | 'ref'> | null;
+  /** Null draws an empty map area, with `noMapMessage` if that is given. */
+  map: FullMap | null;
+  noMapMessage?: string;
   /** Replaces the default, which is `navigation.goBack()`. */
   onBack?: () => void;
   /** Pinned below the panel's scrolling content. */
@@ -31,6 +36,7 @@ export function FullMapLayout({
   title,
   subtitle,
   map,
+  noMapMessage,
   onBack,
   footer,
   children,
@@ -40,17 +46,19 @@ export function FullMapLayout({
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const mapRef = useRef<MapViewHandle>(null);
+  const padding = { top: top + TOP_BAR_HEIGHT, bottom: RADII.sheet };
+  const minHeight = padding.top + MIN_VISIBLE_MAP_HEIGHT + padding.bottom;
   return (
     <View style={styles.screen}>
-      <View style={styles.mapArea}>
-        {map && (
-          <MapView
-            ref={mapRef}
-            isInteractive
-            padding={{ top: top + TOP_BAR_HEIGHT, bottom: RADII.sheet }}
-            style={styles.fill}
-            {...map}
-          />
+      <View style={[styles.mapArea, { minHeight }]}>
+        {map ? (
+          <MapView ref={mapRef} isInteractive padding={padding} style={styles.fill} {...map} />
+        ) : (
+          <View style={[styles.noMap, { paddingTop: padding.top }]}>
+            <AppText variant="detail" color="textSecondary" align="center">
+              {noMapMessage}
+            </AppText>
+          </View>
         )}
         <View style={[styles.topBar, { top: top + SPACING.sm }]}>
           <IconButton
@@ -79,7 +87,12 @@ export function FullMapLayout({
         </View>
       </View>
       <View style={[styles.panel, { paddingBottom: bottom + SPACING.md }]}>
-        <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         <View style={styles.footer}>{footer}</View>
@@ -92,6 +105,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
   screen: { flex: 1, backgroundColor: colors.card },
   fill: { flex: 1 },
   mapArea: { flex: 1, marginBottom: -radii.sheet, backgroundColor: colors.map.land },
+  noMap: { flex: 1, justifyContent: 'center', padding: spacing.xxxl },
   topBar: {
     position: 'absolute',
     left: spacing.md,
@@ -112,7 +126,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
     borderRadius: radii.pill,
   },
   panel: {
-    maxHeight: '66%',
+    flexShrink: 1,
     overflow: 'hidden',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -8,10 +8,10 @@ import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { UnavailableState } from '../../components/common/UnavailableState';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { useUser } from '../../stores/sessionStore';
+import { FullMapFallback } from './FullMapFallback';
 import { useGauntlet, type GauntletWithStandings } from './gauntlet/useGauntlet';
 import { RaceReplay } from './raceReplay/RaceReplay';
 import type { RaceField } from './raceReplay/useRaceLineup';
-import { FullMapFallback } from './FullMapFallback';
 
 export function GauntletReplayScreen({ route }: ScreenProps<'GauntletReplay'>): ReactElement {
   const { t } = useTranslation();

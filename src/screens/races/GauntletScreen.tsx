@@ -6,22 +6,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/Skeleton';
 import { GauntletStatusTag } from '../../components/gauntlets/GauntletStatusTag';
-import { TrackMap } from '../../components/map/TrackMap';
-import { useResource } from '../../hooks/useResource';
-import { formatDateTime } from '../../i18n/dateFormat';
+import { useSegmentSummary } from '../../components/gauntlets/useSegmentSummary';
+import { TRACK_MAP_HEIGHT, TrackMap } from '../../components/map/TrackMap';
 import type { ScreenProps } from '../../navigation/paramLists';
-import { joinedGroupsStore } from '../../stores/groupStore';
-import { SPACING } from '../../theme/tokens';
+import { RADII, SPACING } from '../../theme/tokens';
 import { CancelButton } from './gauntlet/CancelButton';
 import { Countdown } from './gauntlet/Countdown';
-import { GauntletFallback } from './gauntlet/GauntletFallback';
+import { formatWindow } from './gauntlet/formatWindow';
+import { GauntletError } from './gauntlet/GauntletError';
 import { RulesCard } from './gauntlet/RulesCard';
 import { Standings } from './gauntlet/Standings';
 import { useGauntlet, type GauntletWithStandings } from './gauntlet/useGauntlet';
 import { useGauntletStatus } from './gauntlet/useGauntletStatus';
+import { useJoinedGroup } from './gauntlet/useJoinedGroup';
 import { WinnerCard } from './gauntlet/WinnerCard';
 import { SegmentCard } from './SegmentCard';
 
@@ -32,7 +34,17 @@ export function GauntletScreen({ route }: ScreenProps<'Gauntlet'>): ReactElement
     return <GauntletDetail key={resource.data.gauntlet.id} {...resource.data} />;
   return (
     <Screen header={<ScreenHeader title={t('races.gauntlet.title')} />}>
-      <GauntletFallback resource={resource} />
+      {resource.status === 'error' ? (
+        <GauntletError error={resource.error} onRetry={resource.refresh} />
+      ) : (
+        <Skeleton>
+          <SkeletonBlock height={TRACK_MAP_HEIGHT} radius={RADII.card} />
+          <SkeletonBlock height={28} width="65%" />
+          <SkeletonLine width="45%" />
+          <SkeletonBlock height={100} radius={RADII.card} />
+          <SkeletonBlock height={220} radius={RADII.card} />
+        </Skeleton>
+      )}
     </Screen>
   );
 }
@@ -42,13 +54,9 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
   const navigation = useNavigation();
   const { id: gauntletId, groupId, name, startsAt, endsAt, segmentPolyline } = gauntlet;
   const status = useGauntletStatus(gauntlet);
-  const groups = useResource(joinedGroupsStore);
-  const group =
-    groups.status === 'ready'
-      ? groups.data.find((joined) => joined.groupId === groupId)
-      : undefined;
-  const isOwner = group?.role === 'owner';
+  const group = useJoinedGroup(groupId);
   const coordinates = useMemo(() => decodePolyline(segmentPolyline), [segmentPolyline]);
+  const summary = useSegmentSummary(gauntlet);
   const hasEntries = standings.length > 0;
 
   return (
@@ -56,9 +64,9 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
       header={
         <ScreenHeader
           title={t('races.gauntlet.title')}
-          subtitle={group?.name}
+          subtitle={group.name}
           trailing={
-            isOwner &&
+            group.isOwner &&
             status !== 'closed' && <CancelButton groupId={groupId} gauntletId={gauntletId} />
           }
         />
@@ -73,18 +81,24 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
         )
       }
     >
-      <TrackMap coordinates={coordinates} accessibilityLabel={t('races.gauntlet.map')} />
+      {coordinates.length > 0 ? (
+        <TrackMap coordinates={coordinates} accessibilityLabel={t('races.gauntlet.map')} />
+      ) : (
+        <Notice icon="map-outline" message={t('races.gauntlet.courseErased')} />
+      )}
       <View style={styles.heading}>
-        <AppText role="heading" variant="title">
-          {name}
-        </AppText>
+        <View>
+          <AppText role="heading" variant="title">
+            {name}
+          </AppText>
+          <AppText variant="rowTitle" color="textSecondary">
+            {summary}
+          </AppText>
+        </View>
         <View style={styles.statusRow}>
           <GauntletStatusTag status={status} />
           <AppText variant="detail" color="textSecondary">
-            {t('races.gauntlet.window', {
-              start: formatDateTime(startsAt),
-              end: formatDateTime(endsAt),
-            })}
+            {formatWindow(gauntlet)}
           </AppText>
         </View>
       </View>
@@ -97,9 +111,9 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
       {status === 'closed' && hasEntries && (
         <WinnerCard gauntlet={gauntlet} standings={standings} />
       )}
-      <Standings gauntlet={gauntlet} standings={standings} status={status} isOwner={isOwner} />
+      <Standings gauntlet={gauntlet} standings={standings} status={status} />
       <SegmentCard segment={gauntlet} />
-      <RulesCard gauntlet={gauntlet} />
+      {coordinates.length > 0 && <RulesCard gauntlet={gauntlet} />}
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useMemo, type ReactElement } from 'react';
 import { ElevationProfile } from '../../components/charts/ElevationProfile';
 import { GradeLegend } from '../../components/charts/GradeLegend';
 import { Card } from '../../components/common/Card';
-import { useSegmentStats } from './useSegmentStats';
 import { StatGrid } from '../../components/common/StatGrid';
+import { useSegmentStats } from './useSegmentStats';
 
 export function SegmentCard({ segment }: { segment: Segment }): ReactElement {
   const { lengthM, altitudesM } = segment;

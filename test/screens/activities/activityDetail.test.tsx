@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { StoredClimb } from '@tornante/core/history/activity';
+import { DELETE_ACTIVITY, UPDATE_ACTIVITY } from '@tornante/core/history/activityCallables';
 import { getUserDocumentPath } from '@tornante/core/paths';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { showImportedActivity } from '../../support/activityFlows';
+import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
 import { fillField, openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestUser, mergeAsAdmin, readAsAdmin } from '../../support/testBackend';
 
@@ -26,6 +28,10 @@ const CLIMB: StoredClimb = {
 async function chooseAction(label: string) {
   await pressControl('More actions');
   await pressControl(label);
+}
+
+function findConnectionAlert() {
+  return screen.findByRole('alert', { name: /couldn’t reach Tornante/ });
 }
 
 async function dragAcrossChart(channel: string, startPct: number, endPct: number) {
@@ -55,6 +61,18 @@ describe('reading an activity', () => {
     expect(await screen.findByRole('button', { name: /^Climb 1/ })).toHaveAccessibleName(
       'Climb 1: 2.4 km at 6.0%, 144 m up · starts at 1.0 km, Score 864, Time 10:00, Power 260, VAM m/h 864',
     );
+  });
+
+  test('peak power shows in watts and in watts per kilogram', async () => {
+    await showImportedActivity(SHORT_RIDE, { weightKg: 80 });
+
+    expect(screen.getByLabelText('5 min: 200 W, 2.5 W/kg')).toBeOnTheScreen();
+  });
+
+  test('a run’s cadence chart counts the steps of both feet', async () => {
+    await showImportedActivity({ sport: 'run', durationSec: 300, cadence: 85 });
+
+    expect(await screen.findByText('avg 170 spm')).toBeOnTheScreen();
   });
 
   test('an indoor ride has charts and no map', async () => {
@@ -122,6 +140,16 @@ describe('editing an activity', () => {
     expect(await screen.findByLabelText('Moving time: 9:50')).toBeOnTheScreen();
   });
 
+  test('leaving the crop editor with a change asks first', async () => {
+    await showImportedActivity(SHORT_RIDE);
+    await chooseAction('Crop');
+    await pressControl('Start later');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('Discard this crop?')).toBeOnTheScreen();
+  });
+
   test('ignoring power removes the power figures', async () => {
     await showImportedActivity(SHORT_RIDE);
 
@@ -161,5 +189,52 @@ describe('editing an activity', () => {
     expect(
       await readAsAdmin(getUserDocumentPath(user.uid, 'activities', activityId)),
     ).toBeUndefined();
+  });
+});
+
+describe('when the network drops', () => {
+  test('a name whose request is lost stays in its field', async () => {
+    await showImportedActivity(SHORT_RIDE);
+    await chooseAction('Rename');
+    await fillField('Name', 'Stelvio');
+    dropNextRequest(UPDATE_ACTIVITY);
+
+    await pressControl('Save');
+
+    await findConnectionAlert();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stelvio');
+  });
+
+  test('a crop that is saved again after a lost response applies once', async () => {
+    await showImportedActivity(SHORT_RIDE);
+    await chooseAction('Crop');
+    await pressControl('Start later');
+    dropNextResponse(UPDATE_ACTIVITY);
+    await pressControl('Save crop');
+    await findConnectionAlert();
+
+    await pressControl('Save crop');
+
+    expect(await screen.findByLabelText('Moving time: 9:50')).toBeOnTheScreen();
+  });
+
+  test('a privacy change whose request is lost is not shown as made', async () => {
+    await showImportedActivity(SHORT_RIDE);
+    dropNextRequest(UPDATE_ACTIVITY);
+
+    await chooseAction('Make private');
+
+    await findConnectionAlert();
+    expect(screen.queryByText('Private')).not.toBeOnTheScreen();
+  });
+
+  test('a deletion whose response is lost shows that the activity is gone', async () => {
+    await showImportedActivity(SHORT_RIDE);
+    await chooseAction('Delete ride');
+    dropNextResponse(DELETE_ACTIVITY);
+
+    await pressControl('Delete');
+
+    expect(await screen.findByText('This activity is gone')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import type { Activity } from '@tornante/core/history/activity';
+import { getUserDocumentPath } from '@tornante/core/paths';
+import { formatClock } from '@tornante/core/units/numberFormat';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import type { MapViewProps } from '../../../src/adapters/mapView';
@@ -7,7 +10,7 @@ import { getInstant } from '../../support/raceFixtures';
 import { buildHairpinRide } from '../../support/raceTracks';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createFriendship } from '../../support/socialFixtures';
-import { createTestUser } from '../../support/testBackend';
+import { createTestUser, readAsAdmin } from '../../support/testBackend';
 
 const MapView = jest.fn<null, [MapViewProps]>(() => null);
 
@@ -50,7 +53,28 @@ test('says where the race was lost', () => {
   expect(screen.getByText('You lost 20 s between 1.2 and 1.6 km, on the 8% ramp')).toBeVisible();
 });
 
+test('shows the length, grade and time that the activity shows for the climb', async () => {
+  const path = getUserDocumentPath(viewer.uid, 'activities', activityId);
+  const [{ lengthM, avgGradePct, elapsedSec }] = (await readAsAdmin<Activity>(path))!.climbs;
+
+  await pressControl('Skip to the finish');
+
+  const summary = `${(lengthM / 1000).toFixed(1)} km at ${avgGradePct.toFixed(1)}%`;
+  expect(screen.getByText(summary, { exact: false })).toBeVisible();
+  expect(await screen.findByLabelText(`You: ${formatClock(elapsedSec)}`)).toBeVisible();
+});
+
+test('plays from the start of the stretch where it was lost', async () => {
+  await pressControl('1×', 'radio');
+
+  await pressControl('Watch that stretch');
+
+  expect(await screen.findByText(/^1\.2 of/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
+});
+
 test('switches from clock time to a common start', async () => {
+  await pressControl('How the race starts');
   await pressControl('Start together', 'radio');
 
   expect(await screen.findByRole('button', { name: 'Fred: level' })).toBeVisible();

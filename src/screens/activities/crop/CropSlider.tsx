@@ -3,7 +3,8 @@ import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { SERIES_CHART_PLOT_INSET } from '../../../components/charts/SeriesChart';
+import { CHART_PLOT_INSET } from '../../../components/charts/ChartFrame';
+import { GESTURE_THRESHOLD } from '../../../components/charts/chartGeometry';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../../theme/tokens';
 import { CROP_EDGES, type CropEdge } from './cropRange';
@@ -27,7 +28,8 @@ export function CropSlider({ range, durationSec, onMoveEdge }: CropSliderProps):
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(0)
+    .activeOffsetX([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
+    .failOffsetY([-GESTURE_THRESHOLD, GESTURE_THRESHOLD])
     .onBegin(({ x }) => {
       const isNearerStart = getSeconds(x) < (range.startSec + range.endSec) / 2;
       draggedEdge.current = isNearerStart ? 'startSec' : 'endSec';
@@ -62,7 +64,7 @@ const useStyles = createThemedStyles(({ colors, radii, shadows }) => ({
     height: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: MIN_TOUCH_SIZE / 2,
-    marginLeft: SERIES_CHART_PLOT_INSET - MIN_TOUCH_SIZE / 2,
+    marginLeft: CHART_PLOT_INSET - MIN_TOUCH_SIZE / 2,
     marginRight: -MIN_TOUCH_SIZE / 2,
   },
   track: {

@@ -4,6 +4,10 @@ import type { TimeRange } from '@tornante/core/imports/recording';
 export const CROP_EDGES = ['startSec', 'endSec'] as const;
 export type CropEdge = (typeof CROP_EDGES)[number];
 
+export function isSameRange(first: TimeRange, second: TimeRange): boolean {
+  return first.startSec === second.startSec && first.endSec === second.endSec;
+}
+
 /** Moves one edge to the nearest whole second that leaves a valid crop within `durationSec`. */
 export function moveCropEdge(
   range: TimeRange,

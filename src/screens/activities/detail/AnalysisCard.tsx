@@ -7,16 +7,17 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ChannelChart } from '../../../components/charts/ChannelChart';
+import { buildChartChannels } from '../../../components/charts/chartChannels';
+import { buildDistanceTicks, buildTimeTicks } from '../../../components/charts/xTicks';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { renderMapDot } from '../../../components/map/routeOverlays';
+import { TrackMap } from '../../../components/map/TrackMap';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { ChannelChart } from '../../../components/charts/ChannelChart';
-import { buildChartChannels } from '../../../components/charts/chartChannels';
 import { selectMapCoordinates } from '../streamSelection';
-import { TrackMap } from '../../../components/map/TrackMap';
 import { useChartSelection } from './useChartSelection';
 
 interface AnalysisCardProps {
@@ -43,7 +44,9 @@ export function AnalysisCard({
   const distancesM = coordinates.length > 0 ? stream.distanceM : null;
   const xs = distancesM ?? stream.tSec;
   const formatX = (x: number): string =>
-    distancesM ? formatters.formatDistance(x, x === 0 ? 0 : 1).text : formatters.formatClock(x);
+    distancesM ? formatters.formatDistance(x, 1).text : formatters.formatClock(x);
+  const xRange = { startX: xs[0], endX: xs[lastIdx] };
+  const xTicks = distancesM ? buildDistanceTicks(xRange, formatters.units) : buildTimeTicks(xRange);
 
   const channels = useMemo(
     () => buildChartChannels(stream, xs, isOnFoot, formatters),
@@ -52,11 +55,13 @@ export function AnalysisCard({
   const summarizeRange = useMemo(() => createRangeSummarizer(stream), [stream]);
   const selection = useChartSelection(stream, xs);
   const { range, cursorX } = selection;
-  // The device's own totals, which the cards above show, can differ from the samples' sums.
+  // The cards above show the device's own totals and rounded averages, and these must agree.
   const totals = useMemo(
     () => ({
       ...summarizeRange(0, lastIdx),
       elevGainM: activity.elevGainM,
+      avgPowerW: activity.avgPowerW,
+      avgCadence: activity.avgCadence,
       avgSpeedMPerSec: activity.distanceM / activity.movingSec,
     }),
     [summarizeRange, lastIdx, activity],
@@ -126,7 +131,7 @@ export function AnalysisCard({
           channel={channel}
           rangeSummary={rangeSummary}
           readoutX={cursorX}
-          formatX={index === channels.length - 1 ? formatX : undefined}
+          xTicks={index === channels.length - 1 ? xTicks : undefined}
           cursor={selection.cursor}
           highlight={range}
           onScrub={selection.scrubTo}

@@ -1,33 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Climb } from '@tornante/core/analysis/activityAnalysis';
 import type { Activity } from '@tornante/core/history/activity';
-import type { ReactElement } from 'react';
+import { cropStream } from '@tornante/core/imports/cropStream';
+import type { Stream } from '@tornante/core/imports/recording';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ElevationProfile } from '../../../components/charts/ElevationProfile';
+import { GradeLegend } from '../../../components/charts/GradeLegend';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
-import { IconDisc } from '../../../components/common/IconDisc';
 import { MetricInfo } from '../../../components/common/MetricInfo';
 import type { Stat } from '../../../components/common/StatBlock';
 import { StatGrid } from '../../../components/common/StatGrid';
 import { Touchable } from '../../../components/common/Touchable';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getGradeColor } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
 import { CollapsedRows } from './CollapsedRows';
 
 const COLLAPSED_CLIMB_COUNT = 3;
 
+function ClimbProfile({ climb, stream }: { climb: Climb; stream: Stream }): ReactElement | null {
+  const { startIdx, endIdx } = climb;
+  const { distanceM, altM } = useMemo(
+    () => cropStream(stream, { startSec: stream.tSec[startIdx], endSec: stream.tSec[endIdx] }),
+    [stream, startIdx, endIdx],
+  );
+  if (!distanceM || !altM) return null;
+  return <ElevationProfile distancesM={distanceM} elevationsM={altM} height={64} hasGradeColors />;
+}
+
 interface ClimbRowProps {
   climb: Climb;
+  stream: Stream | null;
   number: number;
   onOpenRace?: () => void;
 }
 
-function ClimbRow({ climb, number, onOpenRace }: ClimbRowProps): ReactElement {
+function ClimbRow({ climb, stream, number, onOpenRace }: ClimbRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -64,13 +77,8 @@ function ClimbRow({ climb, number, onOpenRace }: ClimbRowProps): ReactElement {
       style={styles.row}
     >
       <View style={styles.header}>
-        <IconDisc
-          icon="trending-up"
-          size={36}
-          fillColor={getGradeColor(colors, climb.avgGradePct)}
-        />
         <View style={styles.titles}>
-          <AppText variant="rowTitle">{heading}</AppText>
+          <AppText variant="heading">{heading}</AppText>
           <AppText variant="detail" color="textSecondary">
             {position}
           </AppText>
@@ -84,12 +92,19 @@ function ClimbRow({ climb, number, onOpenRace }: ClimbRowProps): ReactElement {
           </View>
         )}
       </View>
+      {stream && <ClimbProfile climb={climb} stream={stream} />}
       <StatGrid stats={stats} columnCount={stats.length} size="small" />
     </Container>
   );
 }
 
-export function ClimbsCard({ activity }: { activity: Activity }): ReactElement | null {
+interface ClimbsCardProps {
+  activity: Activity;
+  /** Uncropped, for the profiles. Null until it has loaded. */
+  stream: Stream | null;
+}
+
+export function ClimbsCard({ activity, stream }: ClimbsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (activity.climbs.length === 0) return null;
@@ -110,12 +125,14 @@ export function ClimbsCard({ activity }: { activity: Activity }): ReactElement |
             <ClimbRow
               key={climb.startIdx}
               climb={climb}
+              stream={stream}
               number={index + 1}
               onOpenRace={canRace ? () => openRace(index) : undefined}
             />
           );
         })}
       />
+      {stream && <GradeLegend />}
     </Card>
   );
 }

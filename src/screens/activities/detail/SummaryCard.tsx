@@ -3,14 +3,13 @@ import { isFootSport } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatCadence } from '../../../components/activities/cadence';
 import { Card } from '../../../components/common/Card';
 import { HeroFigure } from '../../../components/common/HeroFigure';
 import type { Stat } from '../../../components/common/StatBlock';
 import { StatGrid } from '../../../components/common/StatGrid';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getWordingContext } from '../../../i18n/sportWording';
-
-const STEPS_PER_STRIDE = 2;
 
 export function SummaryCard({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
@@ -46,11 +45,7 @@ export function SummaryCard({ activity }: { activity: Activity }): ReactElement 
     stats.push({ label: t('activities.stats.avgHr'), ...formatters.formatHeartRate(avgHr) });
   }
   if (avgCadence !== null) {
-    stats.push({
-      label: t('activities.stats.cadence'),
-      value: formatters.formatNumber(isOnFoot ? avgCadence * STEPS_PER_STRIDE : avgCadence),
-      unit: t('activities.stats.cadenceUnit', { context }),
-    });
+    stats.push({ label: t('activities.stats.cadence'), ...formatCadence(avgCadence, isOnFoot) });
   }
 
   return (

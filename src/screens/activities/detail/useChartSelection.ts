@@ -4,7 +4,7 @@ import { findFloorIndex } from '@tornante/core/numeric/sortedSearch';
 import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { ChartRange } from '../../../components/charts/SeriesChart';
+import type { ChartRange } from '../../../components/charts/chartGeometry';
 import { getSampleCoordinate } from '../streamSelection';
 
 interface Scrub {

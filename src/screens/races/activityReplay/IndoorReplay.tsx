@@ -7,6 +7,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { ChannelChart } from '../../../components/charts/ChannelChart';
 import { buildChartChannels } from '../../../components/charts/chartChannels';
+import { buildTimeTicks } from '../../../components/charts/xTicks';
 import { Card } from '../../../components/common/Card';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
@@ -47,22 +48,25 @@ export function IndoorReplay({
       header={<ScreenHeader title={title} subtitle={subtitle} />}
       bottomBar={<PlaybackControls playback={playback} />}
     >
-      <Card>
+      <Card padding="compact">
         <LiveReadout timeline={timeline} playback={playback} isOnFoot={isOnFoot} />
       </Card>
-      {channels.map((channel) => (
-        <Card key={channel.name} padding="compact">
-          <ChannelChart
-            channel={channel}
-            rangeSummary={summary}
-            cursor={cursorSec}
-            formatX={formatters.formatClock}
-            onScrub={(scrubSec) =>
-              playback.seekTo(interpolateSeries(elapsedSec, replaySec, scrubSec))
-            }
-          />
+      {channels.length > 0 && (
+        <Card padding="compact">
+          {channels.map((channel, index) => (
+            <ChannelChart
+              key={channel.name}
+              channel={channel}
+              rangeSummary={summary}
+              cursor={cursorSec}
+              xTicks={index === channels.length - 1 ? buildTimeTicks(channel.series) : undefined}
+              onScrub={(scrubSec) =>
+                playback.seekTo(interpolateSeries(elapsedSec, replaySec, scrubSec))
+              }
+            />
+          ))}
         </Card>
-      ))}
+      )}
     </Screen>
   );
 }

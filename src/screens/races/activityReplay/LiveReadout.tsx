@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatCadence } from '../../../components/activities/cadence';
 import { AppText } from '../../../components/common/AppText';
 import { HeroFigure } from '../../../components/common/HeroFigure';
 import { StatBlock, type Stat } from '../../../components/common/StatBlock';
@@ -51,6 +52,11 @@ export function LiveReadout({ timeline, playback, isOnFoot }: LiveReadoutProps):
       label: t('races.replay.grade'),
       color: metric.elevation,
       value: readout.gradePct === null ? MISSING_VALUE : formatters.formatGrade(readout.gradePct),
+    },
+    timeline.cadence && {
+      label: t('races.replay.cadence'),
+      color: metric.cadence,
+      ...formatCadence(readout.cadence, isOnFoot),
     },
     timeline.altM && {
       label: t('races.replay.altitude'),

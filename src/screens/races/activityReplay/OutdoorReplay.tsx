@@ -1,4 +1,5 @@
 import { computeBounds } from '@tornante/core/geometry/coordinate';
+import type { Coordinate } from '@tornante/core/geometry/coordinate';
 import { decodePolyline } from '@tornante/core/geometry/polyline';
 import { interpolateSeries } from '@tornante/core/numeric/sortedSearch';
 import {
@@ -9,7 +10,6 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
-import type { Coordinate } from '@tornante/core/geometry/coordinate';
 
 import { ElevationProfile } from '../../../components/charts/ElevationProfile';
 import { AppText } from '../../../components/common/AppText';

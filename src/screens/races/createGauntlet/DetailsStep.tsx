@@ -42,6 +42,8 @@ export function DetailsStep({
   const { t } = useTranslation();
   const [firstDay, lastDay] = useWatch({ control, name: ['firstDay', 'lastDay'] });
   const windowProblem = findWindowProblem(getFormWindow({ firstDay, lastDay }));
+  const setDay = (field: 'firstDay' | 'lastDay', day: Date): void =>
+    setValue(field, day, { shouldDirty: true });
   return (
     <Screen
       header={
@@ -77,7 +79,7 @@ export function DetailsStep({
       <DateField
         label={t('races.create.firstDay')}
         value={firstDay}
-        onChange={(date) => setValue('firstDay', date)}
+        onChange={(date) => setDay('firstDay', date)}
       />
       <DateField
         label={t('races.create.lastDay')}
@@ -88,7 +90,7 @@ export function DetailsStep({
             ? t(`races.create.windowProblems.${windowProblem}`, { days: MAX_GAUNTLET_WINDOW_DAYS })
             : undefined
         }
-        onChange={(date) => setValue('lastDay', date)}
+        onChange={(date) => setDay('lastDay', date)}
       />
       <ChipRow isInsideGutter>
         {PRESET_DURATIONS_DAYS.map((count) => (
@@ -96,7 +98,7 @@ export function DetailsStep({
             key={count}
             label={t('races.create.durationDays', { count })}
             isSelected={isSameDay(lastDay, getLastDay(firstDay, count))}
-            onPress={() => setValue('lastDay', getLastDay(firstDay, count))}
+            onPress={() => setDay('lastDay', getLastDay(firstDay, count))}
           />
         ))}
       </ChipRow>

@@ -35,16 +35,14 @@ export function Countdown({ label, targetAt }: { label: string; targetAt: string
       aria-label={`${label} ${spokenParts.join(', ')}`}
       style={styles.countdown}
     >
-      <AppText variant="overline" color="onPrimary">
+      <AppText variant="overline" color="primaryText" style={styles.label}>
         {label}
       </AppText>
       <View style={styles.parts}>
         {parts.map(({ unit, value }) => (
           <View key={unit} style={styles.part}>
-            <AppText variant="figureLarge" color="onPrimary">
-              {String(value).padStart(2, '0')}
-            </AppText>
-            <AppText variant="label" color="onPrimary">
+            <AppText variant="figure">{String(value).padStart(2, '0')}</AppText>
+            <AppText variant="caption" color="textSecondary">
               {unit}
             </AppText>
           </View>
@@ -54,15 +52,19 @@ export function Countdown({ label, targetAt }: { label: string; targetAt: string
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   countdown: {
-    gap: spacing.xxs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
-    backgroundColor: colors.primary,
-    ...shadows.glow,
+    backgroundColor: colors.card,
   },
-  parts: { flexDirection: 'row' },
-  part: { flex: 1 },
+  label: { flexGrow: 1 },
+  parts: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
+  part: { minWidth: 38, alignItems: 'center' },
 }));

@@ -8,11 +8,11 @@ import { ActionSheet, type SheetAction } from '../../../components/common/Action
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { useAction } from '../../../hooks/useAction';
 import { disqualifyEntry } from '../../../stores/gauntletStore';
+import { useJoinedGroup } from './useJoinedGroup';
 
 interface EntryActionsProps extends GauntletKey {
   /** Null while no entry is selected. */
   entry: Standing | null;
-  isOwner: boolean;
   onClose: () => void;
 }
 
@@ -21,11 +21,11 @@ export function EntryActions({
   groupId,
   gauntletId,
   entry,
-  isOwner,
   onClose,
 }: EntryActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isOwner } = useJoinedGroup(groupId);
   const [entryToDisqualify, setEntryToDisqualify] = useState<Standing | null>(null);
   const disqualify = useAction(disqualifyEntry, {
     successMessage: t('races.gauntlet.disqualified'),

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { GauntletStatus, Standing } from '@tornante/core/races/gauntlet';
 import { formatClock } from '@tornante/core/units/numberFormat';
 import { useState, type ReactElement } from 'react';
@@ -5,19 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { Card } from '../../../components/common/Card';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { SectionTitle } from '../../../components/common/SectionTitle';
 import { OwnRankBanner } from '../../../components/leaderboard/OwnRankBanner';
 import { Ranking } from '../../../components/leaderboard/Ranking';
 import { i18n } from '../../../i18n';
 import { useUser } from '../../../stores/sessionStore';
-import { formatGap, formatSignedGap } from '../raceReplay/racer';
+import { formatGap } from '../gapFormat';
 import { EntryActions } from './EntryActions';
+import { formatStanding } from './standingItem';
 import type { GauntletWithStandings } from './useGauntlet';
 
-const COLLAPSED_COUNT = 15;
+/** The rest are on the standings screen, whose list is virtualized. */
+const MAX_ROW_COUNT = 10;
 
 /** How the entry compares with the leader or, for a leader, with the next entry. */
 function describeOwnStanding(own: Standing, standings: Standing[]): string {
@@ -33,44 +34,37 @@ function describeOwnStanding(own: Standing, standings: Standing[]): string {
 
 interface StandingsProps extends GauntletWithStandings {
   status: GauntletStatus;
-  isOwner: boolean;
 }
 
-export function Standings({ gauntlet, standings, status, isOwner }: StandingsProps): ReactElement {
+export function Standings({ gauntlet, standings, status }: StandingsProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const uid = useUser().authSubject;
   const [selectedUid, setSelectedUid] = useState<string | null>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const key = { groupId: gauntlet.groupId, gauntletId: gauntlet.id };
   const count = standings.length;
   const own = standings.find(({ userId }) => userId === uid);
-  const items = standings.slice(0, isExpanded ? count : COLLAPSED_COUNT).map((entry) => ({
-    id: entry.userId,
-    name: entry.displayName,
-    rank: entry.rank,
-    valueText: formatClock(entry.elapsedSec),
-    detail: entry.rank === 1 ? undefined : formatSignedGap(entry.gapSec),
-    isOwn: entry.userId === uid,
-  }));
+  const items = standings.slice(0, MAX_ROW_COUNT).map((entry) => formatStanding(entry, uid));
 
   return (
     <>
       <SectionTitle
         title={t('races.gauntlet.standings')}
         trailing={
-          <AppText variant="detail" color="textSecondary">
-            {t('races.gauntlet.entrants', { count })}
-          </AppText>
+          count > 0 && (
+            <AppText variant="detail" color="textSecondary">
+              {t('races.gauntlet.entrants', { count })}
+            </AppText>
+          )
         }
       />
       {gauntlet.isBackfilling && <Notice icon="search" message={t('races.gauntlet.backfilling')} />}
       {count === 0 && !gauntlet.isBackfilling && (
-        <Card padding="none">
-          <EmptyState
-            icon="stopwatch-outline"
-            title={t(`races.gauntlet.noEntriesTitle.${status}`)}
-            description={t(`races.gauntlet.noEntries.${status}`)}
-          />
-        </Card>
+        <Notice
+          icon="stopwatch-outline"
+          title={t(`races.gauntlet.noEntriesTitle.${status}`)}
+          message={t(`races.gauntlet.noEntries.${status}`)}
+        />
       )}
       {own && (
         <OwnRankBanner
@@ -85,14 +79,12 @@ export function Standings({ gauntlet, standings, status, isOwner }: StandingsPro
         <Button
           label={t('races.gauntlet.showAll', { count })}
           variant="text"
-          onPress={() => setIsExpanded(true)}
+          onPress={() => navigation.navigate('GauntletStandings', key)}
         />
       )}
       <EntryActions
-        groupId={gauntlet.groupId}
-        gauntletId={gauntlet.id}
+        {...key}
         entry={standings.find(({ userId }) => userId === selectedUid) ?? null}
-        isOwner={isOwner}
         onClose={() => setSelectedUid(null)}
       />
     </>

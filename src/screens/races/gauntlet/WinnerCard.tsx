@@ -10,7 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import { formatDateTime } from '../../../i18n/dateFormat';
 import { getTint } from '../../../theme/colorUtils';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { formatGap } from '../raceReplay/racer';
+import { formatGap } from '../gapFormat';
 import type { GauntletWithStandings } from './useGauntlet';
 
 /** `standings` must not be empty. */

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,12 +9,20 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { Scrubber } from './Scrubber';
 import { PLAYBACK_SPEEDS, type Playback } from './usePlayback';
 
+/** A replay runs for minutes without a touch, in which the phone would lock its screen. */
+function ScreenWakeLock(): null {
+  // Android rejects the release once its activity is gone, which has ended the lock anyway.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function PlaybackControls({ playback }: { playback: Playback }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isPlaying, durationSec, seekTo } = playback;
   return (
     <View>
+      {isPlaying && <ScreenWakeLock />}
       <Scrubber playback={playback} />
       <View style={styles.row}>
         <IconButton

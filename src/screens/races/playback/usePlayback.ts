@@ -26,6 +26,8 @@ export interface Playback {
   isPlaying: boolean;
   speed: PlaybackSpeed;
   setSpeed: (speed: PlaybackSpeed) => void;
+  setIsPlaying: (isPlaying: boolean) => void;
+  /** At the end, it plays again from the start. */
   togglePlaying: () => void;
   seekTo: (timeSec: number) => void;
 }
@@ -74,7 +76,17 @@ export function usePlayback(durationSec: number): Playback {
     timeSec.set(Math.min(durationSec, Math.max(0, targetSec)));
   }
 
-  return { timeSec, isScrubbing, durationSec, isPlaying, speed, setSpeed, togglePlaying, seekTo };
+  return {
+    timeSec,
+    isScrubbing,
+    durationSec,
+    isPlaying,
+    speed,
+    setSpeed,
+    setIsPlaying,
+    togglePlaying,
+    seekTo,
+  };
 }
 
 /**

@@ -1,151 +1,143 @@
 import type { DecidingStretch } from '@tornante/core/replay/decidingStretch';
-import { useId, useMemo, useState, type ReactElement } from 'react';
+import { computeCheckpointGapsSec } from '@tornante/core/replay/raceTimeline';
+import type { Segment } from '@tornante/core/segments/segment';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Defs, Line, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { ChartCursor, type CursorValue } from '../../../components/charts/ChartCursor';
+import { ChartFrame } from '../../../components/charts/ChartFrame';
 import {
   buildSeriesPaths,
   computeValueAxis,
-  getPlotY,
+  getPlotX,
 } from '../../../components/charts/chartGeometry';
-import { SERIES_CHART_PLOT_INSET } from '../../../components/charts/SeriesChart';
+import { MIN_ELEVATION_SPAN_M } from '../../../components/charts/ElevationProfile';
+import { buildDistanceTicks } from '../../../components/charts/xTicks';
 import { AppText } from '../../../components/common/AppText';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/useTheme';
-import { formatGapSeconds } from './racer';
+import { formatGapSeconds, formatSignedGap } from '../gapFormat';
+import type { RaceLineup } from './useRaceLineup';
 
-const HEIGHT = 96;
-const LABEL_HEIGHT = 14;
 const MIN_SPAN_SEC = 10;
 
 interface GapChartProps {
-  /** The reference's lead at each checkpoint. Memoize it. */
-  gapsSec: number[];
-  lengthM: number;
+  segment: Segment;
+  lineup: RaceLineup;
+  /** Shaded in the rival's color. */
   stretch: DecidingStretch | null;
-  cursorM: CursorValue;
-  summary: string;
+  height: number;
+  /** The reference's distance along the segment. */
+  cursor: CursorValue;
+  onScrub: (distanceM: number) => void;
 }
 
-/** The gap against distance: green above the zero line while ahead, red below it while behind. */
+/**
+ * Each racer's gap against distance, over the outline of the terrain. The reference is the level
+ * line at zero, and whoever is ahead is drawn above it.
+ */
 export function GapChart({
-  gapsSec,
-  lengthM,
+  segment: { lengthM, altitudesM },
+  lineup: { racers, timeline, rival },
   stretch,
-  cursorM,
-  summary,
+  height,
+  cursor,
+  onScrub,
 }: GapChartProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { colors } = useTheme();
-  const { formatDistance } = useFormatters();
-  const gradientId = useId();
-  const [width, setWidth] = useState(0);
-  const series = useMemo(() => ({ startX: 0, endX: lengthM, values: gapsSec }), [gapsSec, lengthM]);
-  const axis = useMemo(() => computeValueAxis(gapsSec, { minSpan: MIN_SPAN_SEC }), [gapsSec]);
-  const { linePath } = buildSeriesPaths(gapsSec, axis, width, HEIGHT);
-  const zeroY = getPlotY(axis, 0, HEIGHT);
-  const gradient = `url(#${gradientId})`;
-  const getX = (distanceM: number): number => (distanceM / lengthM) * width;
-  const isAhead = gapsSec[gapsSec.length - 1] >= 0;
+  const { units } = useFormatters();
+  const range = { startX: 0, endX: lengthM };
+  const { lines, axis } = useMemo(() => {
+    const gapsSec = racers.map((_, index) => computeCheckpointGapsSec(timeline, index));
+    return {
+      // Reversed, so that the reference is drawn on top.
+      lines: racers
+        .map(({ id, color }, index) => ({
+          id,
+          color,
+          series: { startX: 0, endX: lengthM, values: gapsSec[index] },
+        }))
+        .reverse(),
+      axis: computeValueAxis(gapsSec.flat(), { minSpan: MIN_SPAN_SEC, isInverted: true }),
+    };
+  }, [racers, timeline, lengthM]);
 
-  return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <View style={styles.valueAxis}>
-        {axis.ticks.map((tick) => (
-          <AppText
-            key={tick}
-            color={tick === 0 ? 'textTertiary' : tick > 0 ? 'success' : 'error'}
-            maxFontSizeMultiplier={1}
-            style={[styles.label, styles.tickLabel, { top: getPlotY(axis, tick, HEIGHT) }]}
-          >
-            {formatGapSeconds(tick)}
-          </AppText>
-        ))}
-      </View>
-      <View style={styles.plotColumn}>
-        <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-          <Svg width={width} height={HEIGHT} style={styles.layer}>
-            <Defs>
-              <LinearGradient
-                id={gradientId}
-                gradientUnits="userSpaceOnUse"
-                x1={0}
-                x2={0}
-                y1={zeroY - 1}
-                y2={zeroY + 1}
-              >
-                <Stop offset={0} stopColor={colors.success} />
-                <Stop offset={1} stopColor={colors.error} />
-              </LinearGradient>
-            </Defs>
-            {stretch && !stretch.isWholeSegment && (
-              <Rect
-                x={getX(stretch.startM)}
-                width={getX(stretch.endM - stretch.startM)}
-                height={HEIGHT}
-                rx={6}
-                fill={colors.map.highlight}
-                fillOpacity={0.2}
-              />
-            )}
-            <Line
-              x1={0}
-              x2={width}
-              y1={zeroY}
-              y2={zeroY}
-              stroke={colors.textTertiary}
-              strokeDasharray="3 4"
+  // The side of the zero line that has more room gets the hint.
+  const isHintOnTop = -axis.top > axis.bottom;
+
+  function renderTerrain(width: number): ReactElement | null {
+    if (!altitudesM) return null;
+    const altitudeAxis = computeValueAxis(altitudesM, { minSpan: MIN_ELEVATION_SPAN_M });
+    const { areaPath } = buildSeriesPaths(altitudesM, altitudeAxis, width, height);
+    return <Path d={areaPath} fill={colors.inset} />;
+  }
+
+  function renderPlot(width: number): ReactElement {
+    return (
+      <>
+        <Svg width={width} height={height}>
+          {renderTerrain(width)}
+          {stretch && (
+            <Rect
+              x={getPlotX(range, stretch.startM, width)}
+              width={getPlotX(range, stretch.endM - stretch.startM, width)}
+              height={height}
+              fill={rival?.color}
+              fillOpacity={0.16}
             />
-            <Path d={`${linePath}V${zeroY}H0Z`} fill={gradient} fillOpacity={0.18} />
+          )}
+          {lines.map(({ id, color, series }) => (
             <Path
-              d={linePath}
+              key={id}
+              d={buildSeriesPaths(series.values, axis, width, height).linePath}
               fill="none"
-              stroke={gradient}
-              strokeWidth={2.5}
+              stroke={color}
+              strokeWidth={id === rival?.id || id === racers[0].id ? 2.75 : 1.5}
               strokeLinejoin="round"
             />
-          </Svg>
-          <AppText
-            color={isAhead ? 'success' : 'error'}
-            style={[styles.label, styles.layer, isAhead ? styles.topCorner : styles.bottomCorner]}
-          >
-            {t(isAhead ? 'races.analysis.ahead' : 'races.analysis.behind')}
-          </AppText>
-          <ChartCursor
-            x={cursorM}
-            color={colors.primary}
-            series={series}
-            axis={axis}
-            width={width}
-            height={HEIGHT}
-            hasLine
-          />
-        </View>
-        <View style={styles.distanceAxis}>
-          {[0, lengthM / 2, lengthM].map((distanceM) => (
-            <AppText key={distanceM} color="textTertiary" style={styles.label}>
-              {formatDistance(distanceM, distanceM === 0 ? 0 : 1).text}
-            </AppText>
           ))}
-        </View>
-      </View>
-    </View>
+        </Svg>
+        <AppText
+          variant="caption"
+          color="textTertiary"
+          maxFontSizeMultiplier={1}
+          style={[styles.hint, isHintOnTop ? styles.topHint : styles.bottomHint]}
+        >
+          {t(isHintOnTop ? 'races.analysis.ahead' : 'races.analysis.behind')}
+        </AppText>
+        {lines.map(({ id, color, series }, index) => (
+          <ChartCursor
+            key={id}
+            x={cursor}
+            hasLine={index === 0}
+            {...{ color, series, axis, width, height }}
+          />
+        ))}
+      </>
+    );
+  }
+
+  return (
+    <ChartFrame
+      testID="gap"
+      range={range}
+      axis={axis}
+      height={height}
+      formatValue={(gapSec) => formatSignedGap(gapSec, formatGapSeconds)}
+      xTicks={buildDistanceTicks(range, units)}
+      summary={t('races.analysis.chartSummary')}
+      onScrub={onScrub}
+    >
+      {renderPlot}
+    </ChartFrame>
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
-  chart: { flexDirection: 'row' },
-  valueAxis: { width: SERIES_CHART_PLOT_INSET, height: HEIGHT },
-  label: { fontSize: 10, lineHeight: LABEL_HEIGHT, fontWeight: '600' },
-  tickLabel: { position: 'absolute', right: 6, marginTop: -LABEL_HEIGHT / 2 },
-  plotColumn: { flex: 1, gap: spacing.xs },
-  plot: { height: HEIGHT },
-  layer: { position: 'absolute' },
-  topCorner: { top: 0, left: spacing.sm },
-  bottomCorner: { bottom: 0, left: spacing.sm },
-  distanceAxis: { flexDirection: 'row', justifyContent: 'space-between' },
-}));
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', left: 6 },
+  topHint: { top: -4 },
+  bottomHint: { bottom: 0 },
+});

@@ -1,9 +1,9 @@
 import { MAX_GHOST_COUNT } from '@tornante/core/replay/raceTimeline';
 import { areConcurrent } from '@tornante/core/segments/segment';
 import { formatClock } from '@tornante/core/units/numberFormat';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
@@ -15,8 +15,12 @@ import { Touchable } from '../../../components/common/Touchable';
 import { formatDate } from '../../../i18n/dateFormat';
 import { SPACING } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { formatSignedGap, type Racer } from './racer';
-import type { RaceField, RaceLineup } from './useRaceLineup';
+import { formatSignedGap } from '../gapFormat';
+import type { Racer } from './racer';
+import type { RaceLineup } from './useRaceLineup';
+
+/** Fills the tallest sheet, so that it does not grow while later rows render. */
+const VISIBLE_ROW_COUNT = 16;
 
 interface CandidateRowProps {
   candidate: Racer;
@@ -69,49 +73,60 @@ function CandidateRow({
 }
 
 interface GhostPickerProps {
-  isVisible: boolean;
-  onClose: () => void;
   /** The heading above the efforts of others. */
   othersTitle: string;
-  field: RaceField;
+  candidates: Racer[];
   lineup: RaceLineup;
 }
 
-export function GhostPicker({
-  isVisible,
-  onClose,
-  othersTitle,
-  field,
-  lineup,
-}: GhostPickerProps): ReactElement {
+/** A button, and its sheet that adds ghosts to the race and removes them. */
+export function GhostPicker({ othersTitle, candidates, lineup }: GhostPickerProps): ReactElement {
   const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const closeSheet = (): void => setIsSheetVisible(false);
   const sections = [
-    { title: othersTitle, candidates: field.candidates.filter(({ isViewer }) => !isViewer) },
+    { key: 'others', title: othersTitle, data: candidates.filter(({ isViewer }) => !isViewer) },
     {
+      key: 'own',
       title: t('races.race.pickerOwn'),
-      candidates: field.candidates.filter(({ isViewer }) => isViewer),
+      data: candidates.filter(({ isViewer }) => isViewer),
     },
-  ].filter(({ candidates }) => candidates.length > 0);
+  ].filter(({ data }) => data.length > 0);
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t('races.race.pickerTitle', { maxCount: MAX_GHOST_COUNT })}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
-      {sections.map(({ title, candidates }) => (
-        <View key={title}>
-          <SectionTitle title={title} variant="overline" />
-          {candidates.map((candidate) => (
-            <CandidateRow key={candidate.id} candidate={candidate} lineup={lineup} />
-          ))}
-        </View>
-      ))}
-    </BottomSheet>
+    <>
+      <Button
+        label={t('races.race.chooseGhosts')}
+        accessibilityLabel={t('races.race.chooseGhostsLabel')}
+        icon="people"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        isScrollable={false}
+        title={t('races.race.pickerTitle', { maxCount: MAX_GHOST_COUNT })}
+        onClose={closeSheet}
+        footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      >
+        <SectionList
+          sections={sections}
+          stickySectionHeadersEnabled={false}
+          initialNumToRender={VISIBLE_ROW_COUNT}
+          renderSectionHeader={({ section }) => (
+            <SectionTitle title={section.title} variant="overline" style={styles.sectionTitle} />
+          )}
+          renderItem={({ item }) => <CandidateRow candidate={item} lineup={lineup} />}
+          contentContainerStyle={styles.list}
+        />
+      </BottomSheet>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.gutter },
+  sectionTitle: { paddingTop: SPACING.sm },
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
   result: { alignItems: 'flex-end' },

@@ -2,7 +2,7 @@ import type { DecidingStretch } from '@tornante/core/replay/decidingStretch';
 import type { UnitFormatters } from '@tornante/core/units/unitFormatters';
 
 import { i18n } from '../../../i18n';
-import { formatGap } from './racer';
+import { formatGap } from '../gapFormat';
 
 const MIN_SLOPE_GRADE_PCT = 3;
 /** The ends of a shorter stretch could round to the same tenth of a mile. */

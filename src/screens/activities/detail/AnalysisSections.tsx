@@ -2,7 +2,7 @@ import { getAnalyzedStream } from '@tornante/core/analysis/analyzeRecording';
 import type { Coordinate } from '@tornante/core/geometry/coordinate';
 import type { Activity } from '@tornante/core/history/activity';
 import { isFootSport } from '@tornante/core/users/user';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/common/Card';
@@ -10,22 +10,19 @@ import { ErrorState } from '../../../components/common/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../../components/common/Skeleton';
 import { useActivityStream } from '../../../hooks/useActivityStream';
 import { AnalysisCard } from './AnalysisCard';
+import { ClimbsCard } from './ClimbsCard';
 import { LapsCard } from './LapsCard';
+import { PeakPowerCard } from './PeakPowerCard';
 import { SplitsCard } from './SplitsCard';
+import { ZonesCard } from './ZonesCard';
 
-interface StreamSectionsProps {
+interface AnalysisSectionsProps {
   activity: Activity;
   coordinates: Coordinate[];
-  /** Placed between the charts and the laps, and shown whether or not the stream loads. */
-  children: ReactNode;
 }
 
-/** The parts of the detail that need the samples, which load after the rest. */
-export function StreamSections({
-  activity,
-  coordinates,
-  children,
-}: StreamSectionsProps): ReactElement {
+/** The charts and the cards below them. The samples that some of them need load after the rest. */
+export function AnalysisSections({ activity, coordinates }: AnalysisSectionsProps): ReactElement {
   const { t } = useTranslation();
   const resource = useActivityStream(activity);
   const storedStream = resource.status === 'ready' ? resource.data : null;
@@ -68,7 +65,9 @@ export function StreamSections({
           coordinates={coordinates}
         />
       )}
-      {children}
+      <ClimbsCard activity={activity} stream={storedStream} />
+      <ZonesCard activity={activity} />
+      <PeakPowerCard activity={activity} />
       {stream && <LapsCard stream={stream} isOnFoot={isOnFoot} />}
     </>
   );
