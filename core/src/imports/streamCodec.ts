@@ -20,7 +20,7 @@ const STEADY_CHANNELS: StreamChannel[] = ['distanceM', 'lat', 'lng'];
 
 const MISSING_VALUE_CODE = 0;
 
-// The varint and zigzag functions use arithmetic because bitwise operators stop at 32 bits.
+// The varint and zigzag functions multiply and divide because shifts stop at 32 bits.
 function writeVarint(bytes: number[], value: number): void {
   let rest = value;
   for (; rest >= 128; rest = Math.floor(rest / 128)) bytes.push(128 + (rest % 128));
@@ -32,8 +32,8 @@ function createVarintReader(bytes: Uint8Array): () => number {
   return () => {
     for (let value = 0, factor = 1; offset < bytes.length; factor *= 128) {
       const byte = bytes[offset++];
-      value += (byte % 128) * factor;
-      if (byte < 128) return value;
+      if (byte < 128) return value + byte * factor;
+      value += (byte - 128) * factor;
     }
     throw new RangeError(`Stream data ends inside a value at offset ${offset}`);
   };
@@ -44,7 +44,7 @@ function encodeZigzag(value: number): number {
 }
 
 function decodeZigzag(code: number): number {
-  return code % 2 === 1 ? -(code + 1) / 2 : code / 2;
+  return code & 1 ? -(code + 1) / 2 : code / 2;
 }
 
 function writeColumn(
