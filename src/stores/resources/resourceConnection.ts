@@ -4,7 +4,8 @@ import type { Observer, Unsubscribe } from '../../services/listeners';
 import { reportIfUnexpected } from '../crashReporting';
 import { networkStore, setDisconnected } from '../networkStore';
 
-const RETRY_DELAY_MS = 5000;
+const RECONNECT_DELAY_MS = 5000;
+const SERVER_FAULT_RETRY_DELAY_MS = 30_000;
 
 export interface ResourceConnection {
   /** Subscribes again. Resolves at the first value or error. */
@@ -12,14 +13,23 @@ export interface ResourceConnection {
   close(): void;
 }
 
+/** Null if the failure is final: a refusal, or a fault that the screen shows as its error state. */
+function getRetryDelayMs(error: unknown, hasData: boolean): number | null {
+  if (hasErrorCode(error, 'offline', 'timeout')) return RECONNECT_DELAY_MS;
+  const isServerFault =
+    !(error instanceof AppError) || hasErrorCode(error, 'serviceUnavailable', 'internal');
+  return isServerFault && hasData ? SERVER_FAULT_RETRY_DELAY_MS : null;
+}
+
 /**
  * Keeps one subscription alive: it pauses while the device is offline, retries while the server
- * does not answer, and tells the network store about both.
+ * does not answer or fails behind data that is still shown, and tells the network store about both.
  */
 export function openResourceConnection<Data>(
   id: string,
   subscribe: (observer: Observer<Data>) => Unsubscribe,
   observer: Observer<Data>,
+  hasData: () => boolean,
 ): ResourceConnection {
   let unsubscribe: Unsubscribe | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -43,9 +53,10 @@ export function openResourceConnection<Data>(
   }
 
   function handleError(error: unknown): void {
-    const isDisconnected = hasErrorCode(error, 'offline', 'timeout');
-    if (isDisconnected) retryTimer = setTimeout(startSubscription, RETRY_DELAY_MS);
-    setDisconnected(id, isDisconnected);
+    clearTimeout(retryTimer);
+    const retryDelayMs = getRetryDelayMs(error, hasData());
+    if (retryDelayMs !== null) retryTimer = setTimeout(startSubscription, retryDelayMs);
+    setDisconnected(id, retryDelayMs !== null);
     reportIfUnexpected(error);
     observer.onError(error);
     resolveRestarts();

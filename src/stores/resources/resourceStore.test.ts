@@ -4,7 +4,7 @@ import { waitUntil } from '../../../test/support/waitUntil';
 import { readCacheEntry, writeCacheEntry } from '../../services/offlineCache';
 import { accountStore, resetAccountStores } from '../accountStore';
 import { requireOnline, setDeviceConnected } from '../networkStore';
-import { createResourceStore } from './resourceStore';
+import { createLiveResourceStore, createResourceStore } from './resourceStore';
 
 function signInAs(uid: string) {
   resetAccountStores();
@@ -23,7 +23,10 @@ beforeEach(() => {
   signInAs('uid');
   setDeviceConnected(true);
 });
-afterEach(resetAccountStores);
+afterEach(() => {
+  resetAccountStores();
+  jest.useRealTimers();
+});
 
 test('shows the cached value while the request is pending', async () => {
   const store = createStore(() => new Promise(() => {}));
@@ -87,6 +90,55 @@ test('removes the cached value once access is denied', async () => {
 
   await waitUntil(() => expect(getResource(store)).toMatchObject({ status: 'error' }));
   expect(await readCacheEntry('uid', store.getEntryId())).toBeUndefined();
+});
+
+describe('a listener that fails', () => {
+  function activateListener() {
+    jest.useFakeTimers();
+    const subscribe = jest.fn().mockReturnValue(() => {});
+    const store = createLiveResourceStore<string>({ name: 'test', retention: 'none', subscribe });
+    const deactivate = store.activate();
+    return { store, subscribe, deactivate, observer: subscribe.mock.calls[0][2] };
+  }
+
+  test('keeps its last value behind the offline banner', () => {
+    const { store, observer } = activateListener();
+    observer.onData('rows');
+
+    observer.onError(new AppError('internal', 'Fault'));
+
+    expect(store.getData()).toBe('rows');
+    expect(requireOnline).toThrow('offline');
+  });
+
+  test('subscribes again after a delay', () => {
+    const { subscribe, observer } = activateListener();
+    observer.onData('rows');
+    observer.onError(new AppError('internal', 'Fault'));
+
+    jest.runOnlyPendingTimers();
+
+    expect(subscribe).toHaveBeenCalledTimes(2);
+  });
+
+  test('before its first value leaves the app online', () => {
+    const { observer } = activateListener();
+
+    observer.onError(new AppError('internal', 'Fault'));
+
+    expect(requireOnline).not.toThrow();
+  });
+
+  test('twice does not subscribe again once its screen has closed', () => {
+    const { subscribe, deactivate, observer } = activateListener();
+    observer.onError(new AppError('timeout', 'No response'));
+    observer.onError(new AppError('offline', 'Disconnected'));
+
+    deactivate();
+    jest.runOnlyPendingTimers();
+
+    expect(subscribe).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('drops a response that arrives after the account changed', async () => {

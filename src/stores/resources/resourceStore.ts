@@ -99,10 +99,15 @@ export function createLiveResourceStore<Data, Key = void>({
       if (!isReady(id)) setEntry(id, { status: 'error', error });
     }
 
-    return openResourceConnection<Data>(id, (observer) => subscribe(uid, key, observer), {
-      onData: (data) => setData(key, data),
-      onError: (error) => void showError(error),
-    });
+    return openResourceConnection<Data>(
+      id,
+      (observer) => subscribe(uid, key, observer),
+      {
+        onData: (data) => setData(key, data),
+        onError: (error) => void showError(error),
+      },
+      () => isReady(id),
+    );
   }
 
   async function refreshEntry(id: string): Promise<void> {
