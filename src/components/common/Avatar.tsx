@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
 
+import { accountStore } from '../../stores/accountStore';
 import { selectStableColor } from '../../theme/colorUtils';
 import { RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 interface AvatarProps {
   name: string;
-  /** Selects the color; pass the uid or group id so that it survives a rename. */
+  /** The uid or group id, which selects the color. The user's own avatar is orange. */
   colorKey?: string;
   /** Overrides the selected color, such as with a ghost or holder color. */
   color?: string;
@@ -36,7 +37,9 @@ export function Avatar({
 }: AvatarProps): ReactElement {
   const { colors } = useTheme();
   const borderRadius = shape === 'circle' ? RADII.pill : size * 0.3;
-  const backgroundColor = color ?? selectStableColor(colors.avatars, colorKey);
+  const isOwn = accountStore(({ account }) => account?.uid === colorKey);
+  const backgroundColor =
+    color ?? (isOwn ? colors.primary : selectStableColor(colors.avatars, colorKey));
   return (
     <View
       aria-hidden
