@@ -4,7 +4,7 @@ import { SetupError } from '../../dev/backend/prerequisites';
 
 /** Samples along one side of a cell. Valhalla reads only the 1 arc-second size. */
 export const ONE_ARC_SECOND_SIZE = 3601;
-export const THREE_ARC_SECOND_SIZE = 1201;
+const THREE_ARC_SECOND_SIZE = 1201;
 
 export const VOID_SAMPLE = -32768;
 const MAX_VOID_SHARE = 0.2;

@@ -7,8 +7,8 @@ import type { Climb } from './activityAnalysis';
 import { buildClimbProfile, PROFILE_STEP_M } from './climbProfile';
 import type { RangeSummarizer } from './rangeSummary';
 
-export const MIN_CLIMB_GAIN_M = 20;
-export const MIN_CLIMB_GRADE_PCT = 3;
+const MIN_CLIMB_GAIN_M = 20;
+const MIN_CLIMB_GRADE_PCT = 3;
 /** The first scan is gentler, so that a false flat does not cut a long climb in two. */
 const CANDIDATE_GRADE_PCT = 2;
 /** A gentle approach or run-out that is longer than this is not part of the climb. */

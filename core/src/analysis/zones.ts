@@ -2,7 +2,7 @@ import { findMaximum } from '../numeric/statistics';
 import type { Thresholds } from '../users/user';
 
 /** Pace zones 1 to 4 are slower than these percentages of the threshold pace. */
-export const PACE_ZONE_BOUNDS_PCT = [129, 114, 106, 99];
+const PACE_ZONE_BOUNDS_PCT = [129, 114, 106, 99];
 
 /** A slower sample is standing, not a pace. */
 const MIN_PACE_SPEED_M_PER_SEC = 0.5;
