@@ -3,6 +3,8 @@ const SHARED_COLORS = {
   primary: '#FF7A33',
   /** Text and icons on `primary`, and on any zone, grade, medal, ghost, holder or avatar color. */
   onPrimary: '#111111',
+  /** For fills. Amber text uses `warning`, whose tint is beige in the light theme. */
+  warningFill: '#FFB84D',
   /** Dark in both themes: panels over a map, and their text. */
   overlay: '#111111E6',
   onOverlay: '#FFFFFF',

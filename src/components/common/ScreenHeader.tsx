@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   largeHeader: { minHeight: 64, paddingHorizontal: SPACING.gutter },
   // Both sides grow equally, which centers the title whenever it fits.

@@ -12,6 +12,8 @@ export function getToneColors(colors: Palette, tone: Tone): ToneColors {
   switch (tone) {
     case 'primary':
       return { foreground: colors.primaryText, background: getTint(colors.primary, 0.12) };
+    case 'warning':
+      return { foreground: colors.warning, background: getTint(colors.warningFill, 0.18) };
     case 'neutral':
       return { foreground: colors.textSecondary, background: colors.inset };
     default:
