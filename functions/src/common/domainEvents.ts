@@ -11,8 +11,8 @@ import { ignoreDeletedUser } from './users';
 export interface DomainEvents {
   /** `rows` is the user's whole history at `historyVersion`, ascending by `startAt`. */
   historyRecomputed: { user: User; rows: SummaryRow[]; historyVersion: number };
-  /** These activities were inserted, edited, replaced or deleted. */
-  activitiesChanged: { user: User; activityIds: string[] };
+  /** These activities were inserted, edited, replaced or deleted at `changedAt`. */
+  activitiesChanged: { user: User; activityIds: string[]; changedAt: Date };
   /** The user joined or left the group, or was removed from it. `wasOwner` if they left as owner. */
   membershipChanged: { groupId: string; uid: string; wasOwner?: boolean };
   groupDeleted: { groupId: string };
@@ -54,7 +54,7 @@ export async function publishEvent<Name extends keyof DomainEvents>(
   event: DomainEvents[Name],
 ): Promise<void> {
   const results = await Promise.allSettled(
-    handlersByName[name].map((handler) => ignoreDeletedUser(handler(event))),
+    handlersByName[name].map(async (handler) => ignoreDeletedUser(handler(event))),
   );
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []));
   if (errors.length > 0) {

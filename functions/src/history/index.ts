@@ -16,7 +16,7 @@ export const onHistoryVersionWritten = onDocumentWritten(
   { ...EVENT_PUBLISHER_OPTIONS, document: getHistoryVersionPath('{uid}'), retry: true },
   async ({ data, params }) => {
     const change = data?.after.data() as HistoryVersion | undefined;
-    if (change) await recomputeHistory(params.uid, change);
+    if (change) await recomputeHistory(params.uid, change, data?.after.updateTime?.toDate());
   },
 );
 

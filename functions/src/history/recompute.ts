@@ -5,7 +5,11 @@ import { settleHistory } from './settlement';
 import { readSummaryRows } from './summaryRows';
 
 /** Derives everything that follows from one history version. Safe to repeat and to reorder. */
-export async function recomputeHistory(uid: string, change: HistoryVersion): Promise<void> {
+export async function recomputeHistory(
+  uid: string,
+  change: HistoryVersion,
+  changedAt = new Date(),
+): Promise<void> {
   const { userId, version, activityIds, leaseExpiresAt } = change;
   const [user, history] = await Promise.all([readUser(uid), readSummaryRows(uid)]);
   if (user?.id !== userId) return;
@@ -17,7 +21,7 @@ export async function recomputeHistory(uid: string, change: HistoryVersion): Pro
   ]);
   const otherResults = await Promise.allSettled([
     leaseExpiresAt === null && ignoreDeletedUser(settleHistory(user, version, history)),
-    hasChangedActivities && publishEvent('activitiesChanged', { user, activityIds }),
+    hasChangedActivities && publishEvent('activitiesChanged', { user, activityIds, changedAt }),
   ]);
   const failure = [...boardResults, ...otherResults].find((result) => result.status === 'rejected');
   if (failure) throw failure.reason;

@@ -33,8 +33,9 @@ const STREAM_CALLABLE_OPTIONS = {
   rateLimit: { maxCallCount: 120, windowSec: 3600 },
 } as const;
 
-subscribeToEvent('activitiesChanged', ({ user, activityIds }) =>
-  enterChangedActivities(user, activityIds, new Date()),
+// By the time of the change, so that a delayed or retried trigger does not make an upload late.
+subscribeToEvent('activitiesChanged', ({ user, activityIds, changedAt }) =>
+  enterChangedActivities(user, activityIds, changedAt),
 );
 subscribeToEvent('membershipChanged', ({ groupId, uid }) =>
   applyMembership(groupId, uid, new Date()),

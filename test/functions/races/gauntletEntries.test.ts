@@ -9,11 +9,13 @@ import {
   type NewGauntlet,
 } from '@tornante/core/races/raceCallables';
 import { JOIN_GROUP, REMOVE_GROUP_MEMBER } from '@tornante/core/social/socialCallables';
+import { Timestamp } from 'firebase-admin/firestore';
 import { collection, doc, getDocsFromServer, updateDoc } from 'firebase/firestore';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { runScheduledFunction } from '../../../dev/backend/scheduledFunctions';
 import { editActivity, removeActivity } from '../../../functions/src/activities/activityEdits';
+import { getHistoryVersionPath } from '../../../functions/src/history/historyVersion';
 import { enterChangedActivities } from '../../../functions/src/races/gauntlets/entryEvents';
 import { startGauntlet } from '../../../functions/src/races/gauntlets/ownerActions';
 import {
@@ -27,6 +29,7 @@ import {
 import { createTestGroup } from '../../support/socialFixtures';
 import { createTestUser, listAsAdmin, readAsAdmin, testAddresses } from '../../support/testBackend';
 import { waitUntil } from '../../support/waitUntil';
+import { runFunction } from '../deployedFunctions';
 import { storeRide } from './storeRide';
 
 let owner: LocalUser;
@@ -264,6 +267,24 @@ describe('a Gauntlet whose window has ended', () => {
     await storeAndEnterRide(member, getInstant(-60));
 
     expect(await listOutcomes(member, key)).toEqual(['uploadedLate']);
+  });
+
+  test('enters an upload from before the deadline whose trigger runs after it', async () => {
+    const member = await createMember();
+    const key = await setUpGauntlet([member], {
+      startsAt: getInstant(-72),
+      endsAt: getInstant(-49),
+    });
+    await storeRide(member, { startAt: getInstant(-60) });
+    const change = await readAsAdmin(getHistoryVersionPath(member.uid));
+    const updateTime = Timestamp.fromDate(new Date(getInstant(-2)));
+
+    await runFunction('onHistoryVersionWritten', {
+      params: { uid: member.uid },
+      data: { after: { data: () => change, updateTime } },
+    });
+
+    expect(await readEntryTimes(key)).toEqual({ Max: 500 });
   });
 
   test('still drops an activity that is deleted after 48 hours', async () => {
