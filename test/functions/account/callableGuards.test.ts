@@ -44,6 +44,13 @@ const VALID_REQUESTS: Record<string, object> = {
   listGauntletAttempts: gauntletKey,
   listSources: {},
   openClimbRace: { activityId, climbIndex: 0 },
+  planRoundTrip: {
+    start: waypoint,
+    distanceM: 20_000,
+    direction: 'any',
+    surface: 'road',
+    sport: 'ride',
+  },
   planRoute: routeRequest,
   postStory: { activityId, groupIds: [groupId] },
   preparePurchase: { store: 'appStore' },

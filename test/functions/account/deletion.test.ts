@@ -1,10 +1,12 @@
 import { DELETE_MY_DATA, GET_DELETION_STATE } from '@tornante/core/account/accountCallables';
 import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
 import { getAuth } from 'firebase-admin/auth';
+import { TaskQueue } from 'firebase-admin/functions';
 import { doc, setDoc } from 'firebase/firestore';
 
 import { buildNewUser, type LocalUser } from '../../../dev/backend/localUser';
 import { runScheduledFunction } from '../../../dev/backend/scheduledFunctions';
+import { isErasing, requestDeletion } from '../../../functions/src/account/deletion';
 import { firebaseApp } from '../../../functions/src/common/firebaseApp';
 import { runUserTransaction } from '../../../functions/src/common/users';
 import {
@@ -63,6 +65,16 @@ test('refuses a write of work that started before the user deleted and started a
   const staleWork = runUserTransaction(user.profile, () => undefined);
 
   await expect(staleWork).rejects.toMatchObject({ code: 'profileMissing' });
+});
+
+test('the outbox job starts an erase that could not be queued', async () => {
+  const { uid } = await createTestUser();
+  jest.spyOn(TaskQueue.prototype, 'enqueue').mockRejectedValueOnce(new Error('Queue unavailable'));
+  await requestDeletion(uid);
+
+  await runScheduledFunction(testAddresses, 'flushTaskOutbox');
+
+  await waitUntil(async () => expect(await isErasing(uid)).toBe(false));
 });
 
 test('the daily job finishes an erase whose task was lost', async () => {

@@ -7,9 +7,8 @@ import {
 import { doc, updateDoc } from 'firebase/firestore';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
-import { handleNameChange, publishDelayedNames } from '../../../functions/src/account/nameChanges';
+import { handleNameChange } from '../../../functions/src/account/nameChanges';
 import { firestore } from '../../../functions/src/common/firebaseApp';
-import '../../../functions/src/social';
 import { readFriendship, readGroup } from '../../../functions/src/social/access';
 import { getOrCreateFriendCode } from '../../../functions/src/social/accessCodes';
 import { eraseSocialData } from '../../../functions/src/social/accountChanges';
@@ -22,6 +21,7 @@ import {
 import { createFriendship, createTestGroup } from '../../support/socialFixtures';
 import { createTestUser, readAsAdmin } from '../../support/testBackend';
 import { waitUntil } from '../../support/waitUntil';
+import { runFunction } from '../deployedFunctions';
 
 let anna: LocalUser;
 let ben: LocalUser;
@@ -68,13 +68,13 @@ describe('the sixth change of name in a day', () => {
   });
 
   test('reaches the copies with the daily job', async () => {
-    await publishDelayedNames();
+    await runFunction('finishNameChanges');
 
     expect(await readFriendship(ben.uid, anna.uid)).toMatchObject({ friendName: 'Annika' });
   });
 
   test('is no longer due after the daily job', async () => {
-    await publishDelayedNames();
+    await runFunction('finishNameChanges');
 
     expect(await readDelayRecord()).toBeUndefined();
   });

@@ -12,7 +12,7 @@ import type { ActivityVariant } from '../../../dev/standIns/sources/standInAccou
 import { firestore } from '../../../functions/src/common/firebaseApp';
 import { getLinkReferences } from '../../../functions/src/sources/sourceDocuments';
 import { runSync } from '../../../functions/src/sources/sync/runSync';
-import { DUE_IMMEDIATELY } from '../../../functions/src/sources/sync/syncQueue';
+import { DUE_IMMEDIATELY, requestSync } from '../../../functions/src/sources/sync/syncQueue';
 import { importRecording } from '../../support/importRecording';
 import {
   linkAndSyncTestSource,
@@ -141,6 +141,21 @@ describe('interruptions', () => {
     expect(await runTestSync(user, SOURCE_A)).toMatchObject({ pauseReason: 'rateLimited' });
   });
 
+  test('pressing Sync during a download leaves the running task its lease', async () => {
+    const user = await createTestUser();
+    const account = await linkTestSource(user, SOURCE_A, buildDailyRides(1), {
+      holdAfterDownloadCount: 0,
+    });
+    await waitUntil(async () => expect((await account.readCounters()).downloadCount).toBe(1));
+    const expectedLink = await readSourceLink(user, SOURCE_A);
+
+    await requestSync(user.profile, SOURCE_A);
+
+    const link = await readSourceLink(user, SOURCE_A);
+    await account.setFaults({});
+    expect(link).toEqual(expectedLink);
+  });
+
   test('the scheduled job finishes a sync that crashed between storing a batch and recording it', async () => {
     const user = await createTestUser();
     await linkUntilRateLimited(user);
@@ -231,6 +246,18 @@ test('a later sync of a long history lists one page and downloads nothing', asyn
   const { apiRequestCount } = await account.readCounters();
   await runTestSync(user, SOURCE_A);
   expect((await account.readCounters()).apiRequestCount).toBe(apiRequestCount + 1);
+});
+
+test('a sync state in the format of release 1.0 still syncs', async () => {
+  const user = await createTestUser();
+  const account = await linkAndSyncTestSource(user, SOURCE_A, []);
+  const legacyFields = { leaseId: 'crashed-task', syncedThrough: new Date().toISOString() };
+  await getLinkReferences(getKey(user)).state.update(legacyFields);
+  await account.setActivities(buildDailyRides(1));
+
+  await runTestSync(user, SOURCE_A);
+
+  expect(await listExternalIds(user)).toEqual([1]);
 });
 
 describe('an hourly sync that finds nothing new', () => {

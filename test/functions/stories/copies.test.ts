@@ -1,6 +1,4 @@
-import '../../../functions/src';
-
-import { getUserDocumentPath, getUserPath } from '@tornante/core/paths';
+import { getUserDocumentPath, getUserPath, SERVER_COLLECTIONS } from '@tornante/core/paths';
 import { getStoryId } from '@tornante/core/stories/story';
 import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
 
@@ -11,11 +9,13 @@ import { firestore } from '../../../functions/src/common/firebaseApp';
 import { endFriendship } from '../../../functions/src/social/friends';
 import { deleteOwnedGroup } from '../../../functions/src/social/groups';
 import { removeMember } from '../../../functions/src/social/memberships';
+import { getFriendshipPath } from '../../../functions/src/social/socialDocuments';
 import { createStories } from '../../../functions/src/stories/reconcileStories';
 import { createFriendship, createTestGroup } from '../../support/socialFixtures';
 import { storeTestActivity } from '../../support/storeTestRecordings';
 import { createTestUser } from '../../support/testBackend';
 import { waitUntil } from '../../support/waitUntil';
+import { runFunction } from '../deployedFunctions';
 import { listFriendFeed, listGroupFeed, listStories } from './storyFixtures';
 
 let author: LocalUser;
@@ -99,6 +99,17 @@ test('an ex-friend loses the story', async () => {
   await endFriendship(reader.profile, author.uid);
 
   await waitForCounts({ stories: 2, friendFeed: 0, groupFeed: 1 });
+});
+
+test('the outbox job takes the story from an ex-friend after the trigger has failed', async () => {
+  const invalidChange = { kind: 'friendship', uids: ['invalid/uid', 'invalid/uid'] };
+  const record = await firestore.collection(SERVER_COLLECTIONS.socialOutbox).add(invalidChange);
+  await firestore.doc(getFriendshipPath(author.uid, reader.uid)).delete();
+  await record.update({ uids: [author.uid, reader.uid] });
+
+  await runFunction('flushSocialOutbox');
+
+  expect(await listFriendFeed(reader)).toEqual([]);
 });
 
 test('a new friend gets the recent story', async () => {
