@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
+  const [trailingWidth, setTrailingWidth] = useState(MIN_TOUCH_SIZE);
   const isLarge = variant === 'large';
   const align = isLarge ? 'left' : 'center';
   const goBack = onBack ?? (() => navigation?.goBack());
@@ -56,7 +57,14 @@ export function ScreenHeader({
           </AppText>
         )}
       </View>
-      <View style={[styles.actions, !isLarge && styles.side]}>{trailing}</View>
+      <View style={!isLarge && [styles.side, styles.trailingSide, { minWidth: trailingWidth }]}>
+        <View
+          onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {trailing}
+        </View>
+      </View>
     </View>
   );
 }
@@ -71,11 +79,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   largeHeader: { minHeight: 64, paddingHorizontal: SPACING.gutter },
-  // Both sides grow equally, which centers the title whenever it fits.
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
+  // Both sides grow equally from 0, which centers the title whenever it fits.
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
+  trailingSide: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1 },
   largeTitles: { flex: 1 },
   actions: {
+    minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
