@@ -79,11 +79,14 @@ export function GoogleMapView({
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const mapRef = useRef<NativeMapView>(null);
   const [isCreated, setIsCreated] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
+  /** Null once the user has moved the map. */
+  const fittedBounds = useRef<Bounds | null>(null);
   // Android throws if the map is padded before it exists, or fitted before it has a size.
-  const isReady = isCreated && hasSize;
+  const isReady = isCreated && height > 0;
 
   const fitBounds = useCallback(({ south, west, north, east }: Bounds, animated = true) => {
+    fittedBounds.current = { south, west, north, east };
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
     // Android runs a frame's commands before its prop updates, and the fit needs the padding.
     requestAnimationFrame(() =>
@@ -97,11 +100,15 @@ export function GoogleMapView({
     if (isReady) fitBounds({ south, west, north, east }, false);
   }, [isReady, fitBounds, south, west, north, east]);
 
+  useEffect(() => {
+    if (isReady && fittedBounds.current) fitBounds(fittedBounds.current, false);
+  }, [isReady, fitBounds, height]);
+
   return (
     <View
       style={[{ backgroundColor: colors.map.land }, style]}
       pointerEvents={isInteractive ? 'auto' : 'none'}
-      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <NativeMapView
         ref={mapRef}
@@ -120,7 +127,10 @@ export function GoogleMapView({
           if (nativeEvent.action !== 'marker-press')
             onPress?.(toCoordinate(nativeEvent.coordinate));
         }}
-        onRegionChangeComplete={(region) => onViewportChange?.(toBounds(region))}
+        onRegionChangeComplete={(region, { isGesture }) => {
+          if (isGesture) fittedBounds.current = null;
+          onViewportChange?.(toBounds(region));
+        }}
       >
         {polygons.map((polygon) => (
           <GooglePolygon key={polygon.id} polygon={polygon} />
