@@ -82,11 +82,11 @@ export const scenes: Scene[] = [
   }),
   definePlannerScene('route-planner-repeat', async ({ page }) => {
     await clickControl(page, 'Repeat a ride');
-    await waitForText(page, /TSS/);
+    await waitForText(page, /\d km/);
   }),
   definePlannerScene('route-planner-repeated', async ({ page }) => {
     await clickControl(page, 'Repeat a ride');
-    await clickControl(page, /TSS/);
+    await clickControl(page, /\d km/);
     await waitForText(page, 'Surfaces and directions');
   }),
   {

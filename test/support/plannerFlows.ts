@@ -14,11 +14,15 @@ export async function tapPlannerMap(coordinates: Coordinate[]) {
   }
 }
 
+export async function submitRouteName() {
+  const dialog = within(screen.getByLabelText('Name your route'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Save' }));
+}
+
 export async function saveDraftAs(name: string) {
   await pressControl('Save route');
   await fillField('Route name', name);
-  const dialog = within(screen.getByLabelText('Name your route'));
-  await userEvent.press(dialog.getByRole('button', { name: 'Save' }));
+  await submitRouteName();
 }
 
 export async function exportOpenRoute(formatLabel: 'FIT course' | 'GPX track') {

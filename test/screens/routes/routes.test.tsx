@@ -1,14 +1,26 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
+import { getUserDocumentPath } from '@tornante/core/paths';
+import { PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
+import { deleteDoc, doc } from 'firebase/firestore';
+import { AccessibilityInfo } from 'react-native';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
+import { COURSES } from '../../../dev/region/courses';
+import { simulateRecording } from '../../../dev/region/simulateRecording';
 import { getVillageCoordinates } from '../../../dev/region/villageCoordinates';
 import { readCacheEntry } from '../../../src/services/offlineCache';
 import { decodeFitCourse } from '../../support/courseDecoding';
-import { exportOpenRoute, saveDraftAs, tapPlannerMap } from '../../support/plannerFlows';
+import { importRecording } from '../../support/importRecording';
+import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
+import {
+  exportOpenRoute,
+  saveDraftAs,
+  submitRouteName,
+  tapPlannerMap,
+} from '../../support/plannerFlows';
 import { fillField, openScreen, pressControl, pressTab, renderApp } from '../../support/renderApp';
 import { createUserWithRoutes, listRoutes } from '../../support/storedRoutes';
-import { createTestUser } from '../../support/testBackend';
+import { createTestUser, getAdminFirestore } from '../../support/testBackend';
 
 const [VALDORNA, PASS, HOME] = getVillageCoordinates('Valdorna', 'Passo del Falco', 'Borgo Serino');
 const CLIMB_DISTANCE = 'Distance: 6.77 km';
@@ -96,6 +108,17 @@ describe('the planner', () => {
     expect(await screen.findByLabelText(CLIMB_DISTANCE)).toBeOnTheScreen();
   });
 
+  test('keeps the details closed for the plan after a cleared one', async () => {
+    await openPlanner();
+    await tapPlannerMap([VALDORNA, PASS]);
+    await pressControl('Surfaces and directions');
+
+    await pressControl('Clear');
+    await tapPlannerMap([VALDORNA, PASS]);
+
+    expect(await screen.findByText('Surfaces and directions')).toBeOnTheScreen();
+  });
+
   test('asks before it discards a draft', async () => {
     await openPlanner();
     await tapPlannerMap([VALDORNA, PASS]);
@@ -140,6 +163,49 @@ describe('the planner', () => {
     await pressControl(/^(Back|Close)$/);
     await pressControl('Save route');
     expect(await screen.findByDisplayValue('The sixth')).toBeOnTheScreen();
+  });
+});
+
+describe('the planner without map taps', () => {
+  test('plans a round trip of the chosen distance from the user’s location', async () => {
+    const location = { getCurrentCoordinate: async () => HOME };
+    await renderApp({ user: await createTestUser(), adapters: { location } });
+    await openScreen('RoutePlanner');
+
+    await pressControl('Round trip');
+    await pressControl('Shorter than 40 km');
+    await pressControl('Shorter than 35 km');
+    await pressControl('Find a loop');
+
+    expect(await screen.findByLabelText(/^Distance: (2[6-9]|3[0-3])\.\d km$/)).toBeOnTheScreen();
+  });
+
+  test('asks for a start when a round trip has no location', async () => {
+    await openPlanner();
+
+    await pressControl('Round trip');
+    await pressControl('Find a loop');
+
+    expect(await screen.findByText(/tap the map to set a start first/)).toBeOnTheScreen();
+  });
+
+  test('repeats a ride and tells a screen reader its length', async () => {
+    const user = await createTestUser();
+    const startAt = '2026-05-01T08:00:00.000Z';
+    await importRecording(
+      user,
+      simulateRecording({ course: COURSES.hairpinClimb, startAt, seed: 1 }),
+    );
+    await openPlanner(user);
+
+    await pressControl('Repeat a ride');
+    await pressControl(/6\.\d\d km/);
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/^The route is 6\.7\d km long/),
+      ),
+    );
   });
 });
 
@@ -193,6 +259,14 @@ describe('a saved route', () => {
     expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
   });
 
+  test('that was deleted elsewhere says so', async () => {
+    await renderApp({ user: await createTestUser() });
+
+    await openScreen('RouteDetail', { routeId: 'deleted' });
+
+    expect(await screen.findByText('This route has been deleted')).toBeOnTheScreen();
+  });
+
   test('exports after an offline restart without ever having been opened', async () => {
     const user = await createUserWithRoutes(1);
     const { connection } = await renderApp({ user });
@@ -206,5 +280,61 @@ describe('a saved route', () => {
     await exportOpenRoute('FIT course');
 
     expect(decodeFitCourse(sharedFiles[0].bytes).name).toBe('Zigzag 0');
+  });
+});
+
+describe('when the network drops', () => {
+  test('a plan can be requested again', async () => {
+    await openPlanner();
+    dropNextRequest(PLAN_ROUTE);
+    await tapPlannerMap([VALDORNA, PASS]);
+
+    await pressControl('Try again');
+
+    expect(await screen.findByLabelText(CLIMB_DISTANCE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['request', dropNextRequest],
+    ['response', dropNextResponse],
+  ])('the last free route is saved once after a lost %s', async (_lostPart, dropNext) => {
+    const user = await createUserWithRoutes(4);
+    await openPlanner(user);
+    await tapPlannerMap([VALDORNA, PASS]);
+    dropNext(SAVE_ROUTE);
+    await saveDraftAs('The fifth');
+    await screen.findByText(/^We couldn’t reach Tornante/);
+
+    await submitRouteName();
+
+    await screen.findByRole('button', { name: 'Export' });
+    expect((await listRoutes(user)).filter(({ name }) => name === 'The fifth')).toHaveLength(1);
+  });
+
+  test('a refused rename keeps the typed name', async () => {
+    const { setConnected } = await renderApp({ user: await createUserWithRoutes(1) });
+    await openScreen('RouteDetail', { routeId: 'route0' });
+    await pressControl('Route options');
+    await pressControl('Rename');
+    await fillField('Route name', 'Sunday loop');
+    setConnected(false);
+
+    await pressControl('Save');
+
+    await screen.findByText('You’re offline. Connect and try again.');
+    expect(screen.getByDisplayValue('Sunday loop')).toBeOnTheScreen();
+  });
+
+  test('a deletion that has already reached the server succeeds when repeated', async () => {
+    const user = await createUserWithRoutes(1);
+    await renderApp({ user });
+    await openScreen('RouteDetail', { routeId: 'route0' });
+    await pressControl('Route options');
+    await pressControl('Delete');
+    await deleteDoc(doc(getAdminFirestore(), getUserDocumentPath(user.uid, 'routes', 'route0')));
+
+    await pressControl('Delete');
+
+    expect(await screen.findByText('Route deleted')).toBeOnTheScreen();
   });
 });

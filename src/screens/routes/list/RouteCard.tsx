@@ -15,6 +15,8 @@ import { useTheme } from '../../../theme/useTheme';
 import { describeRouteKind } from '../plan/describeRouteKind';
 import { SurfaceBar } from '../plan/SurfaceBar';
 
+export const ROUTE_THUMBNAIL_SIZE = 84;
+
 export function RouteCard({
   route,
   onPress,
@@ -33,7 +35,11 @@ export function RouteCard({
   return (
     <Card padding="none" onPress={onPress} accessibilityLabel={labelParts.join(', ')}>
       <View style={styles.row}>
-        <RouteThumbnail polyline={route.previewPolyline} width={84} strokeWidth={2.5} />
+        <RouteThumbnail
+          polyline={route.previewPolyline}
+          width={ROUTE_THUMBNAIL_SIZE}
+          strokeWidth={2.5}
+        />
         <View style={styles.texts}>
           <AppText variant="rowTitle" numberOfLines={2}>
             {route.name}

@@ -51,8 +51,11 @@ function ActivityTrackList({ sport, onSuggest }: ActivityTrackListProps): ReactE
       data={activities.filter(
         ({ polyline, unrankedReason }) => polyline !== '' && unrankedReason !== 'virtual',
       )}
-      renderItem={({ item }) => (
-        <ActivityRow activity={item} onPress={() => onSuggest(sampleWaypoints(item.polyline))} />
+      renderItem={({ item: { score, tss, ...activity } }) => (
+        <ActivityRow
+          activity={activity}
+          onPress={() => onSuggest(sampleWaypoints(activity.polyline))}
+        />
       )}
       contentContainerStyle={styles.list}
       ListEmptyComponent={

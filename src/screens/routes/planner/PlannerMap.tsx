@@ -34,7 +34,7 @@ interface PlannerMapProps {
   snapWaypoint: (waypoint: Coordinate) => Coordinate;
   /** The waypoint that routing refused. */
   faultIndex: number | null;
-  padding: Pick<MapPadding, 'top' | 'bottom'>;
+  padding: Omit<MapPadding, 'left'>;
 }
 
 export function PlannerMap(props: PlannerMapProps): ReactElement {

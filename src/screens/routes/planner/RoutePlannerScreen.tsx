@@ -32,6 +32,7 @@ import { useSuggestion } from './useSuggestion';
 
 const SURFACE_PICKER_HEIGHT = 60;
 const MAP_CREDIT_HEIGHT = 16;
+const MAP_BUTTON_WIDTH = 44;
 
 export function RoutePlannerScreen({ route }: ScreenProps<'RoutePlanner'>): ReactElement {
   const { t } = useTranslation();
@@ -110,7 +111,11 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
         view={view}
         snapWaypoint={state.snapWaypoint}
         faultIndex={getFaultIndex(state)}
-        padding={{ top: SURFACE_PICKER_HEIGHT, bottom: sheet.height + MAP_CREDIT_HEIGHT }}
+        padding={{
+          top: SURFACE_PICKER_HEIGHT,
+          right: MAP_BUTTON_WIDTH,
+          bottom: sheet.height + MAP_CREDIT_HEIGHT,
+        }}
       />
       <SurfacePicker request={request} dispatch={dispatch} />
       <View style={styles.overlay}>

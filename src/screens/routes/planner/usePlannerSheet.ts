@@ -20,6 +20,8 @@ export function usePlannerSheet(canExpand: boolean, fitMap: () => void): Planner
   const [height, setHeight] = useState(INITIAL_HEIGHT);
   const isFitPending = useRef(false);
   const isExpanded = isOpen && canExpand;
+  // Otherwise the plan after a cleared one would open the sheet over the map.
+  if (isOpen && !canExpand) setIsOpen(false);
 
   const fitMapIfPending = useEffectEvent(() => {
     if (isFitPending.current) fitMap();

@@ -19,42 +19,56 @@ interface WaypointMarkerOptions {
   onMove: (index: number, coordinate: Coordinate) => void;
 }
 
+/** With more waypoints than this, full-size handles would hide the route. */
+const MAX_FULL_SIZE_HANDLE_COUNT = 10;
+
+interface HandleAppearance {
+  fillColor: string;
+  ringColor: string;
+  isSmall?: boolean;
+}
+
 function renderHandle(
   colors: Palette,
   number: number,
-  fillColor: string,
-  ringColor: string,
+  { fillColor, ringColor, isSmall }: HandleAppearance,
 ): ReactElement {
+  const handleColors = { backgroundColor: fillColor, borderColor: ringColor };
   return (
     <View style={styles.target}>
-      <View style={[styles.handle, { backgroundColor: fillColor, borderColor: ringColor }]}>
-        <Text allowFontScaling={false} style={[styles.number, { color: colors.onPrimary }]}>
-          {number}
-        </Text>
+      <View style={[styles.handle, isSmall && styles.smallHandle, handleColors]}>
+        {!isSmall && (
+          <Text allowFontScaling={false} style={[styles.number, { color: colors.onPrimary }]}>
+            {number}
+          </Text>
+        )}
       </View>
     </View>
   );
 }
 
-/** Numbered, draggable handles: green at the start and red at the end. */
+/** Draggable handles: green at the start and red at the end. */
 export function buildWaypointMarkers(options: WaypointMarkerOptions): MapMarker[] {
   const { colors, request, snapWaypoint, highlightedIndex, onPress, onMove } = options;
   const { start, finish, route, markerRing } = colors.map;
   const lastIndex = request.waypoints.length - 1;
 
-  function getHandleColors(index: number): [fill: string, ring: string] {
-    if (index === highlightedIndex) return [colors.medal.gold, colors.onPrimary];
-    if (index === 0) return [start, markerRing];
-    return index === lastIndex ? [finish, markerRing] : [markerRing, route];
+  function getAppearance(index: number): HandleAppearance {
+    if (index === highlightedIndex)
+      return { fillColor: colors.medal.gold, ringColor: colors.onPrimary };
+    if (index === 0) return { fillColor: start, ringColor: markerRing };
+    if (index === lastIndex) return { fillColor: finish, ringColor: markerRing };
+    const isSmall = request.waypoints.length > MAX_FULL_SIZE_HANDLE_COUNT;
+    return { fillColor: markerRing, ringColor: route, isSmall };
   }
 
   const markers = request.waypoints.map((waypoint, index): MapMarker => {
-    const [fillColor, ringColor] = getHandleColors(index);
+    const appearance = getAppearance(index);
     return {
       // A dragged marker keeps its own position, so one that is moved back needs a new id.
-      id: [index, fillColor, ringColor, waypoint.lat, waypoint.lng].join(),
+      id: JSON.stringify([index, appearance, waypoint]),
       coordinate: snapWaypoint(waypoint),
-      view: renderHandle(colors, index + 1, fillColor, ringColor),
+      view: renderHandle(colors, index + 1, appearance),
       accessibilityLabel: i18n.t('routes.planner.point', { number: index + 1 }),
       onPress: () => onPress(index),
       onDragEnd: (droppedAt) => onMove(index, droppedAt),
@@ -79,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 3,
   },
+  smallHandle: { minWidth: 14, height: 14 },
   number: { ...TEXT_VARIANTS.caption, fontSize: 12, fontWeight: '800' },
 });
