@@ -148,7 +148,7 @@ export const scenes: Scene[] = [
     email: rider,
     hasAllStates: true,
     open: openGroupScreen('GroupStories'),
-    prepare: ({ page }) => waitForText(page, 'Ascent'),
+    prepare: ({ page }) => waitForText(page, 'Avg power'),
   },
   {
     name: 'social-group-create',

@@ -1,6 +1,16 @@
+import { UPDATE_ACTIVITY } from '@tornante/core/history/activityCallables';
+import { getUserCollectionPath } from '@tornante/core/paths';
+
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { createActivityOpener } from './activityOpener';
-import { clickControl, openTab, waitForText, type Scene, type SceneContext } from './scene';
+import {
+  clickControl,
+  openScreen,
+  openTab,
+  waitForText,
+  type Scene,
+  type SceneContext,
+} from './scene';
 
 async function openFeed({ page }: SceneContext): Promise<void> {
   await openTab(page, 'Social');
@@ -9,6 +19,14 @@ async function openFeed({ page }: SceneContext): Promise<void> {
 
 function waitForPreview({ page }: SceneContext): Promise<void> {
   return waitForText(page, 'Your friends');
+}
+
+async function openPrivatePreview({ page, demo: { rider } }: SceneContext): Promise<void> {
+  const { firestore } = await import('../../functions/src/common/firebaseApp');
+  const activities = firestore.collection(getUserCollectionPath(rider.uid, 'activities'));
+  const [{ id: activityId }] = (await activities.orderBy('startAt').limit(1).get()).docs;
+  await rider.call(UPDATE_ACTIVITY, { activityId, changes: { isPrivate: true } });
+  await openScreen(page, 'StoryPreview', { activityId });
 }
 
 export const scenes: Scene[] = [
@@ -38,7 +56,7 @@ export const scenes: Scene[] = [
     hasAllStates: true,
     fullHeight: 1900,
     open: openFeed,
-    prepare: ({ page }) => waitForText(page, 'Ascent'),
+    prepare: ({ page }) => waitForText(page, 'Avg power'),
   },
   {
     name: 'story-feed-empty',
@@ -51,5 +69,11 @@ export const scenes: Scene[] = [
     email: DEMO_EMAILS.runner,
     open: openFeed,
     prepare: ({ page }) => clickControl(page, 'Delete story'),
+  },
+  {
+    name: 'story-preview-private',
+    email: DEMO_EMAILS.rider,
+    open: openPrivatePreview,
+    prepare: ({ page }) => waitForText(page, 'This activity is private'),
   },
 ];

@@ -1,8 +1,21 @@
+import { CREATE_GROUP } from '@tornante/core/social/socialCallables';
+
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
 function openTerritories({ page }: SceneContext): Promise<void> {
   return openScreen(page, 'Territories');
+}
+
+/** The runner has no rides, so a ride group of theirs has no tiles. */
+async function openGroupWithoutTiles({ page, demo }: SceneContext): Promise<void> {
+  const { groupId } = await demo.runner.call(CREATE_GROUP, {
+    name: 'Recovery Spins',
+    sport: 'ride',
+    private: true,
+    inviteCode: 'SPNS2468',
+  });
+  await openScreen(page, 'Territories', { groupId });
 }
 
 export const scenes: Scene[] = [
@@ -36,5 +49,11 @@ export const scenes: Scene[] = [
     email: DEMO_EMAILS.newcomer,
     open: openTerritories,
     prepare: ({ page }) => waitForText(page, 'Territories are played in groups'),
+  },
+  {
+    name: 'territories-unclaimed',
+    email: DEMO_EMAILS.runner,
+    open: openGroupWithoutTiles,
+    prepare: ({ page }) => waitForText(page, 'The map is wide open'),
   },
 ];

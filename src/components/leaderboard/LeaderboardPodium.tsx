@@ -69,7 +69,12 @@ function Entrant({ item, onPress }: { item: RankingItem; onPress?: () => void })
             </View>
           )}
         </View>
-        <AppText variant="label" color={item.isOwn ? 'primaryText' : 'text'} numberOfLines={1}>
+        <AppText
+          variant="label"
+          color={item.isOwn ? 'primaryText' : 'text'}
+          align="center"
+          numberOfLines={2}
+        >
           {item.isOwn ? t('common.you') : item.name}
         </AppText>
         <AppText

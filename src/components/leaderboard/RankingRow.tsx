@@ -7,7 +7,6 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
-import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { describeRankingItem, getMedalColor, type RankingItem } from './rankingItem';
 
@@ -47,12 +46,9 @@ export function RankingRow({ item, isUnranked, onPress }: RankingRowProps): Reac
       </View>
       <Avatar name={item.name} colorKey={item.id} color={item.color} size={36} />
       <View style={styles.middle}>
-        <View style={styles.nameLine}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.name}>
-            {item.name}
-          </AppText>
-          {item.isOwn && <Tag label={t('common.you')} style={styles.ownTag} />}
-        </View>
+        <AppText variant="rowTitle" color={item.isOwn ? 'primaryText' : 'text'} numberOfLines={1}>
+          {item.isOwn ? t('common.you') : item.name}
+        </AppText>
         {item.fraction !== undefined && (
           <View style={styles.track}>
             <View
@@ -99,9 +95,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.pill,
   },
   middle: { flex: 1, gap: 6 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
-  ownTag: { paddingVertical: spacing.xxs },
   track: { height: 4, borderRadius: radii.pill, backgroundColor: colors.divider },
   bar: { height: 4, borderRadius: radii.pill, backgroundColor: getTint(colors.primary, 0.45) },
   ownBar: { backgroundColor: colors.primary },

@@ -39,11 +39,12 @@ export const FeedItem = memo(function FeedItem({ story, onDelete }: FeedItemProp
     }
     if (audience !== 'friends' || card.polylines.length === 0) return undefined;
     return {
-      label: t('stories.feed.replayActivity'),
+      label: t('stories.feed.replay', { name: story.authorName }),
       onPress: () => navigation.navigate('FriendReplay', { friendUid, activityId }),
     };
   }
 
+  const posterAction = getPosterAction();
   return (
     <View style={styles.item}>
       <View style={styles.header}>
@@ -66,6 +67,7 @@ export const FeedItem = memo(function FeedItem({ story, onDelete }: FeedItemProp
         <View>
           <Tag label={t(`stories.feed.${story.audience}`)} tone="neutral" icon="people" />
         </View>
+        {!isOwn && posterAction && <IconButton icon="play-circle-outline" {...posterAction} />}
         {isOwn && (
           <IconButton
             icon="trash-outline"
@@ -74,7 +76,7 @@ export const FeedItem = memo(function FeedItem({ story, onDelete }: FeedItemProp
           />
         )}
       </View>
-      <StoryPoster card={story.card} action={getPosterAction()} />
+      <StoryPoster card={story.card} action={posterAction} />
     </View>
   );
 });

@@ -60,7 +60,7 @@ export function StoryPoster({ card, action }: StoryPosterProps): ReactElement {
     unrankedReason === 'virtual' || unrankedReason === 'eBike'
       ? t(`stories.card.${unrankedReason}`)
       : t(`common.sport.${sport}`);
-  const overline = `${kind} · ${formatters.formatDay(card.localDate)}`;
+  const overline = `${kind} · ${formatters.formatDate(card.localDate)}`;
   const { hero, stats } = selectPosterFigures(card, formatters);
   // The last medals are the rarest: the longest efforts, then distance and climbing.
   const medalTexts = [...card.medals].reverse().map((medal) => {

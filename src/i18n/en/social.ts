@@ -5,6 +5,7 @@ export const social = {
   sections: { leaderboards: 'Leaderboards', groups: 'Groups', stories: 'Stories' },
   sport: { ride: 'Cycling', run: 'Running', walk: 'Walking' },
   period: { week: 'Week', month: 'Month', year: 'Year', allTime: 'All time' },
+  currentPeriod: { week: 'This week', month: 'This month', year: 'This year', allTime: 'All time' },
   activityCount: {
     ride_zero: 'No rides',
     ride_one: '1 ride',
@@ -36,7 +37,7 @@ export const social = {
     paused: 'Paused',
     periodEnd_zero: 'Ends today',
     periodEnd_one: 'Ends tomorrow',
-    periodEnd_other: 'Ends {{date}}, in {{count}} days',
+    periodEnd_other: '{{count}} days left',
     pointCount_one: '1 point',
     pointCount_other: '{{count}} points',
     standing: {
@@ -50,7 +51,7 @@ export const social = {
       distance:
         'Weeks start on Monday. Private, virtual, e-bike, manual and implausibly fast activities don’t count.',
       elevation:
-        'Total height gained. Private, virtual, e-bike, manual and implausibly fast activities don’t count.',
+        'Total elevation gain. Private, virtual, e-bike, manual and implausibly fast activities don’t count.',
       power:
         'Best 20 minutes of measured power in the period. Private and e-bike rides don’t count.',
       fitness: 'Highest fitness in the period, from every sport. Private activities don’t count.',
@@ -113,25 +114,25 @@ export const social = {
   },
   groups: {
     emptyTitle: 'No groups yet',
-    emptyDescription_ride: 'Ride with a group for its own leaderboards, Gauntlets and territories.',
-    emptyDescription_run: 'Run with a group for its own leaderboards, Gauntlets and territories.',
+    emptyDescription_ride: 'Ride with a group to share leaderboards, Gauntlets and territories.',
+    emptyDescription_run: 'Run with a group to share leaderboards, Gauntlets and territories.',
     memberCount_one: '1 member',
     memberCount_other: '{{count}}\u00a0members',
     private: 'Private',
-    privateHint: 'Only people with the invite code',
+    privateHint: 'Only with the invite code',
     public: 'Public',
     publicHint: 'Anyone can find it and join',
     sharing:
       'Members see each other’s name, totals, bests, medals, Gauntlet times and territories. Only friends see your activities.',
     find: 'Find a group',
-    findHint: 'Search public groups by name',
+    findHint: 'Search public groups',
     searchPlaceholder: 'Type the start of its name',
     largest: 'Largest groups',
     noResultsTitle: 'No groups found',
     noResultsDescription:
       'Search looks at the start of a name, and only at public groups. A private group needs its invite code.',
     joinWithCode: 'Join with a code',
-    joinWithCodeHint: 'Enter a code or paste an invite link',
+    joinWithCodeHint: 'Or paste an invite link',
     invitationTitle: 'Group invite',
     join: 'Join group',
     member: 'Joined',
@@ -141,7 +142,7 @@ export const social = {
     open: 'Open group',
     openNamed: 'Open {{name}}',
     create: 'Create a group',
-    createHint: 'For your club, team or colleagues',
+    createHint: 'For your club or team',
     createTitle: 'New group',
     createSubmit: 'Create group',
     name: 'Group name',
@@ -158,8 +159,6 @@ export const social = {
     invite: 'Invite',
     weeklyBoard: 'Distance this week',
     allBoards: 'All boards',
-    territoriesHint: 'See who holds the map',
-    storiesHint: 'What members have posted here',
     goneTitle: 'You’re not in this group',
     goneDescription: 'You left it, its owner removed you, or it has been deleted.',
     leave: {
@@ -207,7 +206,6 @@ export const social = {
     ownHint: 'This is what your friends see. Private activities aren’t counted.',
     activities: { ride: 'Rides', run: 'Runs', walk: 'Walks' },
     movingTime: 'Moving time',
-    distanceIn: { week: 'This week', month: 'This month', year: 'This year', allTime: 'All time' },
     trend: 'Last {{weekCount}} weeks',
     longestWeek: 'Best week {{distance}}',
     latestMedals: 'Latest medals',
@@ -215,6 +213,7 @@ export const social = {
     friendsOnly: 'Only friends of {{name}} can see their activities.',
     noActivities: 'Nothing shared yet.',
     replayHint: 'Tap an activity to replay it. Starts and finishes are hidden.',
+    replayOffer: 'With Premium, you can replay these. Starts and finishes are hidden.',
   },
 } as const;
 

@@ -3,7 +3,7 @@ import type { StoriesErrorCode } from '@tornante/core/stories/errorCodes';
 export const stories = {
   card: {
     time: 'Time',
-    ascent: 'Ascent',
+    ascent: 'Elevation',
     avgPower: 'Avg power',
     avgSpeed: 'Avg speed',
     pace: 'Pace',
@@ -14,8 +14,8 @@ export const stories = {
   feed: {
     label: 'Story feed',
     scopeTitle: 'Stories from',
-    openActivity: 'Opens the activity',
-    replayActivity: 'Replays the activity',
+    openActivity: 'Open the activity',
+    replay: 'Replay {{name}}’s activity',
     friends: 'Friends',
     group: 'Group',
     openProfile: 'Open {{name}}’s profile',
@@ -41,6 +41,7 @@ export const stories = {
     posted: 'Posted {{time}}',
     backToActivity: 'Back to the activity',
     post: 'Post story',
+    postedEverywhere: 'Already posted',
     postToFriends: 'Post to your friends',
     postToGroups_one: 'Post to 1 group',
     postToGroups_other: 'Post to {{count}} groups',

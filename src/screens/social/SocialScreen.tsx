@@ -48,7 +48,7 @@ export function SocialScreen(): ReactElement {
       {section === 'stories' && (
         <StoryFeed
           groupId={scope.selectedGroup?.groupId}
-          header={<ScopePicker title={t('stories.feed.scopeTitle')} scope={scope} />}
+          header={<ScopePicker label={t('stories.feed.scopeTitle')} scope={scope} />}
         />
       )}
     </Screen>

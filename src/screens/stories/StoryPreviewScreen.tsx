@@ -83,6 +83,7 @@ export function StoryPreviewScreen({ route }: ScreenProps<'StoryPreview'>): Reac
   }
 
   const groupIds = audiences.filter(({ isSelected }) => isSelected).map(({ groupId }) => groupId);
+  const isPostedEverywhere = audiences.every(({ story }) => story);
 
   async function postAndClose(): Promise<void> {
     if ((await post.run(activityId, groupIds)) && navigation.isFocused()) navigation.goBack();
@@ -93,7 +94,9 @@ export function StoryPreviewScreen({ route }: ScreenProps<'StoryPreview'>): Reac
       header={header}
       bottomBar={
         <Button
-          label={getPostLabel(groupIds)}
+          label={
+            isPostedEverywhere ? t('stories.preview.postedEverywhere') : getPostLabel(groupIds)
+          }
           icon="paper-plane"
           isLoading={post.isPending}
           isDisabled={isOffline || groupIds.length === 0}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
@@ -15,6 +16,7 @@ import { getWordingContext } from '../../i18n/sportWording';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { joinedGroupsStore } from '../../stores/groupStore';
 import { useUser } from '../../stores/sessionStore';
+import { SPACING } from '../../theme/tokens';
 import { GroupTerritory } from './GroupTerritory';
 import { RulesSheet } from './RulesSheet';
 import { TerritorySkeleton } from './TerritorySkeleton';
@@ -73,16 +75,18 @@ export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactE
       }
     >
       {groups.length > 1 && (
-        <ChipRow>
-          {groups.map(({ groupId, name }) => (
-            <Chip
-              key={groupId}
-              label={name}
-              isSelected={groupId === group?.groupId}
-              onPress={() => setSelectedGroupId(groupId)}
-            />
-          ))}
-        </ChipRow>
+        <View style={styles.groups}>
+          <ChipRow>
+            {groups.map(({ groupId, name }) => (
+              <Chip
+                key={groupId}
+                label={name}
+                isSelected={groupId === group?.groupId}
+                onPress={() => setSelectedGroupId(groupId)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       {renderContent()}
       <RulesSheet
@@ -93,3 +97,5 @@ export function TerritoriesScreen({ route }: ScreenProps<'Territories'>): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ groups: { paddingBottom: SPACING.sm } });

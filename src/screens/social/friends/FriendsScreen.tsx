@@ -39,7 +39,7 @@ export function FriendsScreen(): ReactElement {
         keyExtractor={({ friendId }) => friendId}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={LIST_CONTENT_STYLE}
-        ListHeaderComponent={FriendCodeCard}
+        ListHeaderComponent={friendships.status === 'error' ? null : FriendCodeCard}
         renderSectionHeader={({ section: { key, data } }) => (
           <SectionTitle
             variant="overline"

@@ -1,7 +1,7 @@
 import type { JoinedGroup } from '@tornante/core/social/group';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { getTint, selectStableColor } from '../../../theme/colorUtils';
@@ -26,11 +26,7 @@ export function GroupCover({ group }: { group: JoinedGroup }): ReactElement {
   return (
     <View aria-hidden>
       <LinearGradient colors={[getTint(color, 0.45), getTint(color, 0.15)]} style={styles.cover}>
-        <Svg
-          viewBox={VIEW_BOX}
-          preserveAspectRatio="xMaxYMax slice"
-          style={StyleSheet.absoluteFill}
-        >
+        <Svg viewBox={VIEW_BOX} preserveAspectRatio="xMaxYMax slice" width="100%" height="100%">
           <Path d={FAR_RIDGE_PATH} fill={getTint(color, 0.45)} />
           <Path d={NEAR_RIDGE_PATH} fill={color} />
           <Path

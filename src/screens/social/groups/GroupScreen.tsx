@@ -1,13 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { JoinedGroup } from '@tornante/core/social/group';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
-import { ListGroup } from '../../../components/common/ListGroup';
-import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { Skeleton, SkeletonBlock, SkeletonLine } from '../../../components/common/Skeleton';
@@ -20,6 +16,7 @@ import { RADII, SPACING } from '../../../theme/tokens';
 import { describeGroup } from './describeGroup';
 import { COVER_HEIGHT, GroupCover } from './GroupCover';
 import { GroupMenu } from './GroupMenu';
+import { GroupShortcuts } from './GroupShortcuts';
 import { InviteSheet } from './InviteSheet';
 import { MembershipGate } from './MembershipGate';
 import { WeeklyBoard } from './WeeklyBoard';
@@ -39,7 +36,6 @@ export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
 
 function GroupOverview({ group }: { group: JoinedGroup }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { groupId } = group;
   const details = useResource(groupStore, groupId);
   const [isInviting, setIsInviting] = useState(false);
@@ -60,40 +56,10 @@ function GroupOverview({ group }: { group: JoinedGroup }): ReactElement {
             {describeGroup(details.status === 'ready' && details.data ? details.data : group)}
           </AppText>
         </View>
-        <View style={styles.actions}>
-          <Button
-            size="small"
-            icon="person-add"
-            label={t('social.group.invite')}
-            onPress={() => setIsInviting(true)}
-            style={styles.action}
-          />
-          <Button
-            size="small"
-            variant="secondary"
-            icon="people"
-            label={t('social.members.title')}
-            onPress={() => navigation.navigate('GroupMembers', { groupId })}
-            style={styles.action}
-          />
-        </View>
+        <GroupShortcuts groupId={groupId} onInvite={() => setIsInviting(true)} />
       </View>
       <WeeklyBoard group={group} />
       <GroupGauntlets groupId={groupId} isOwner={group.role === 'owner'} />
-      <ListGroup>
-        <ListRow
-          icon="map"
-          title={t('common.drawer.territories')}
-          description={t('social.group.territoriesHint')}
-          onPress={() => navigation.navigate('Territories', { groupId })}
-        />
-        <ListRow
-          icon="images"
-          title={t('social.sections.stories')}
-          description={t('social.group.storiesHint')}
-          onPress={() => navigation.navigate('GroupStories', { groupId })}
-        />
-      </ListGroup>
       <InviteSheet group={group} isVisible={isInviting} onClose={() => setIsInviting(false)} />
     </Screen>
   );
@@ -115,7 +81,5 @@ function GroupSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: SPACING.xxl },
   identity: { gap: SPACING.sm },
-  actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
-  action: { flex: 1 },
   skeleton: { marginBottom: SPACING.xxl },
 });

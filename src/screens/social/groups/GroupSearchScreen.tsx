@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAX_GROUP_NAME_LENGTH, type Group } from '@tornante/core/social/group';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,28 +11,19 @@ import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { SectionTitle } from '../../../components/common/SectionTitle';
 import { TextField } from '../../../components/common/TextField';
-import { useResource } from '../../../hooks/useResource';
-import { groupSearchStore } from '../../../stores/groupStore';
 import { SPACING } from '../../../theme/tokens';
 import { GroupCard } from './GroupCard';
 import { JoinSheet } from './JoinSheet';
+import { useGroupSearch } from './useGroupSearch';
 import { useIsMember } from './useIsMember';
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 export function GroupSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [inputText, setInputText] = useState('');
-  const [searchText, setSearchText] = useState('');
   const [previewedGroup, setPreviewedGroup] = useState<Group | null>(null);
-  const results = useResource(groupSearchStore, searchText);
+  const results = useGroupSearch(inputText);
   const groups = results.status === 'ready' ? results.data : [];
-
-  useEffect(() => {
-    const timer = setTimeout(() => setSearchText(inputText.trim()), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [inputText]);
 
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t('social.groups.find')} />}>
@@ -57,7 +48,7 @@ export function GroupSearchScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          searchText === '' && groups.length > 0 ? (
+          results.searchText === '' && groups.length > 0 ? (
             <SectionTitle variant="overline" title={t('social.groups.largest')} />
           ) : null
         }

@@ -1,8 +1,5 @@
 import { listMetrics, type LeaderboardMetric } from '@tornante/core/social/leaderboard';
-import {
-  LEADERBOARD_PERIODS,
-  type LeaderboardPeriod,
-} from '@tornante/core/social/leaderboardPeriod';
+import type { LeaderboardPeriod } from '@tornante/core/social/leaderboardPeriod';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +9,6 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { LIST_CONTENT_STYLE } from '../../../components/common/Screen';
-import { SegmentedControl } from '../../../components/common/SegmentedControl';
 import { useBottomInset } from '../../../components/common/useBottomInset';
 import { LeaderboardPodium } from '../../../components/leaderboard/LeaderboardPodium';
 import { OwnRankBanner } from '../../../components/leaderboard/OwnRankBanner';
@@ -22,6 +18,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { SPACING } from '../../../theme/tokens';
 import { useOpenProfile } from '../useOpenProfile';
 import { MetricChips } from './MetricChips';
+import { PeriodPicker } from './PeriodPicker';
 import { PeriodStatus } from './PeriodStatus';
 import { useLeaderboard, type LeaderboardOptions } from './useLeaderboard';
 
@@ -76,17 +73,10 @@ export function LeaderboardView({
               )}
               {leaderboard && (
                 <Card padding="none" style={styles.podiumCard}>
-                  <SegmentedControl
-                    variant="tabs"
-                    label={t('social.board.periodLabel')}
-                    options={LEADERBOARD_PERIODS.map((value) => ({
-                      value,
-                      label: t(`social.period.${value}`),
-                    }))}
-                    value={period}
-                    onChange={setPeriod}
-                  />
-                  <PeriodStatus range={leaderboard.range} />
+                  <View style={styles.period}>
+                    <PeriodPicker period={period} onChange={setPeriod} />
+                    <PeriodStatus range={leaderboard.range} />
+                  </View>
                   <LeaderboardPodium items={leaderboard.podiumItems} onPressItem={openProfile} />
                 </Card>
               )}
@@ -120,7 +110,14 @@ export function LeaderboardView({
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
   content: { ...LIST_CONTENT_STYLE, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   header: { gap: spacing.sm, marginBottom: spacing.sm },
-  podiumCard: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  podiumCard: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  period: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xs,
+  },
   rules: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   ownRank: {
     paddingHorizontal: spacing.gutter,

@@ -19,7 +19,7 @@ export function LeaderboardsTab({ scope }: { scope: Scope }): ReactElement {
     <LeaderboardView
       groupId={group?.groupId ?? null}
       sport={group?.sport ?? ownSport}
-      header={<ScopePicker title={t('social.board.scopeTitle')} scope={scope} />}
+      header={<ScopePicker label={t('social.board.scopeTitle')} scope={scope} />}
       emptyState={
         !group && (
           <EmptyState

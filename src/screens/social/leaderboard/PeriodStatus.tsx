@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useNow';
 import { useIsOffline } from '../../../stores/networkStore';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
@@ -14,7 +13,6 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 export function PeriodStatus({ range }: { range: PeriodRange }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
   const isOffline = useIsOffline();
   const remainingDayCount = countDaysBetween(useToday(), range.endDate);
   return (
@@ -23,16 +21,15 @@ export function PeriodStatus({ range }: { range: PeriodRange }): ReactElement {
       <AppText variant="label" color={isOffline ? 'textSecondary' : 'success'}>
         {t(isOffline ? 'social.board.paused' : 'social.board.live')}
       </AppText>
-      <AppText variant="detail" color="textSecondary" align="right" style={styles.end}>
-        {t('social.board.periodEnd', { count: remainingDayCount, date: formatDate(range.endDate) })}
+      <AppText variant="detail" color="textSecondary">
+        {`· ${t('social.board.periodEnd', { count: remainingDayCount })}`}
       </AppText>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.success },
   offlineDot: { backgroundColor: colors.textTertiary },
-  end: { flex: 1 },
 }));

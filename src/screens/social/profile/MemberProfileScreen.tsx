@@ -3,7 +3,6 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
@@ -14,6 +13,7 @@ import {
   SkeletonCircle,
   SkeletonLine,
 } from '../../../components/common/Skeleton';
+import { UnavailableState } from '../../../components/common/UnavailableState';
 import { useResource } from '../../../hooks/useResource';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { memberProfileStore } from '../../../stores/friendStore';
@@ -53,9 +53,8 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
       {profile.status === 'loading' && <ProfileSkeleton />}
       {profile.status === 'error' &&
         (hasErrorCode(profile.error, 'forbidden') ? (
-          <EmptyState
+          <UnavailableState
             icon="lock-closed-outline"
-            tone="neutral"
             title={t('social.profile.hiddenTitle')}
             description={t('social.profile.hiddenDescription')}
           />
@@ -84,7 +83,10 @@ export function MemberProfileScreen({ route }: ScreenProps<'MemberProfile'>): Re
 function ProfileSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <SkeletonCircle size={PROFILE_AVATAR_SIZE} />
+      <View style={styles.skeletonIdentity}>
+        <SkeletonCircle size={PROFILE_AVATAR_SIZE} />
+        <SkeletonBlock height={44} width="65%" />
+      </View>
       <SkeletonBlock height={26} width="55%" />
       <SkeletonLine width="40%" />
       <SkeletonBlock height={44} radius={RADII.pill} />
@@ -96,4 +98,5 @@ function ProfileSkeleton(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: SPACING.xxl },
   header: { gap: SPACING.lg },
+  skeletonIdentity: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { MemberProfile, SharedActivity } from '@tornante/core/social/memberProfile';
+import { isPremium } from '@tornante/core/users/user';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { ActivityRow } from '../../../components/activities/ActivityRow';
 import { ListGroup } from '../../../components/common/ListGroup';
 import { Notice } from '../../../components/common/Notice';
 import { SectionTitle } from '../../../components/common/SectionTitle';
+import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
 
 interface RecentActivitiesProps {
@@ -19,6 +21,8 @@ export function RecentActivities({ profile, isOwn }: RecentActivitiesProps): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { uid, displayName: name, recentActivities } = profile;
+  const canReplay = isPremium(useUser(), new Date());
+  const replayHint = t(canReplay ? 'social.profile.replayHint' : 'social.profile.replayOffer');
 
   function getPressHandler({
     id: activityId,
@@ -43,7 +47,7 @@ export function RecentActivities({ profile, isOwn }: RecentActivitiesProps): Rea
         <Notice tone="neutral" message={t('social.profile.noActivities')} />
       )}
       {recentActivities !== null && recentActivities.length > 0 && (
-        <ListGroup footer={isOwn ? undefined : t('social.profile.replayHint')}>
+        <ListGroup footer={isOwn ? undefined : replayHint}>
           {recentActivities.map((activity) => (
             <ActivityRow
               key={activity.id}

@@ -53,7 +53,7 @@ export function TotalsCard({ summaries }: { summaries: SportSummary[] }): ReactE
           value={period}
           onChange={setPeriod}
         />
-        <HeroFigure value={value} unit={unit} label={t(`social.profile.distanceIn.${period}`)} />
+        <HeroFigure value={value} unit={unit} label={t(`social.currentPeriod.${period}`)} />
         <StatGrid
           stats={[
             {

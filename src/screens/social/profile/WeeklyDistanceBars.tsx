@@ -49,7 +49,7 @@ export function WeeklyDistanceBars({
           {formatDate(weeks[0].startDate)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {t('social.profile.distanceIn.week')}
+          {t('social.currentPeriod.week')}
         </AppText>
       </View>
     </View>
