@@ -41,6 +41,8 @@ async function resetApp(page: Page, email: string | null): Promise<void> {
   await page.evaluate(() => window.previewControls.signOut());
   if (email === null) return;
   await page.waitForFunction(() => !window.previewControls.isNavigationReady());
+  // In a browser, the navigator would reopen the invite link that the last scene left in the URL.
+  await page.evaluate(() => history.replaceState(null, '', '/'));
   await page.evaluate((login) => window.previewControls.signIn(login.email, login.password), {
     email,
     password: LOCAL_PASSWORD,
