@@ -1,6 +1,7 @@
 import type { Activity } from '@tornante/core/history/activity';
 import { getUserCollectionPath } from '@tornante/core/paths';
 
+import { firestore } from '../../functions/src/common/firebaseApp';
 import { openScreen, type Scene } from './scene';
 
 export type ActivityPredicate = (activity: Activity) => boolean;
@@ -13,7 +14,6 @@ export function createActivityOpener(
   params: object = {},
 ): Scene['open'] {
   return async ({ page, demo }) => {
-    const { firestore } = await import('../../functions/src/common/firebaseApp');
     const snapshot = await firestore
       .collection(getUserCollectionPath(demo[athlete].uid, 'activities'))
       .orderBy('startAt', 'desc')

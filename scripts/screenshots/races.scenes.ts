@@ -5,20 +5,17 @@ import type { Page } from 'playwright-core';
 
 import type { LocalUser } from '../../dev/backend/localUser';
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
-import { buildSteadyRecording } from '../../dev/recordings/buildSteadyRecording';
-import { importRecording } from '../../test/support/importRecording';
+import { findClubRide } from '../../dev/demo/seedRaces';
+import { firestore } from '../../functions/src/common/firebaseApp';
+import { storeTestActivity } from '../../test/support/storeTestRecordings';
 import { createActivityOpener } from './activityOpener';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
-// Server code may load only once the backend runs, so these import it when they are called.
-
 async function findClubRideId(user: LocalUser): Promise<string> {
-  const { findClubRide } = await import('../../dev/demo/seedRaces');
   return (await findClubRide(user)).id;
 }
 
 async function findGauntlet(groupId: string, status: GauntletStatus) {
-  const { firestore } = await import('../../functions/src/common/firebaseApp');
   const gauntlets = firestore.collection(getGroupCollectionPath(groupId, 'gauntlets'));
   const { docs } = await gauntlets.orderBy('endsAt', 'desc').get();
   return docs.filter((document) => document.get('status') === status)[0];
@@ -70,13 +67,12 @@ async function openClimbRace({ page, demo }: SceneContext): Promise<void> {
 
 /** The run is older than the demo history, which keeps it out of the other scenes. */
 async function openUncontestedClimb({ page, demo }: SceneContext): Promise<void> {
-  const run = buildSteadyRecording({
+  const { id: activityId } = await storeTestActivity(demo.runner, {
     sport: 'run',
     startAt: subDays(new Date(), 400).toISOString(),
     durationSec: 600,
     gradePct: (distanceM) => 4 + distanceM / 200,
   });
-  const { activityId } = await importRecording(demo.runner, run);
   await openScreen(page, 'ClimbRace', { activityId, climbIndex: 0 });
 }
 

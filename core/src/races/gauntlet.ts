@@ -64,6 +64,11 @@ export interface Gauntlet extends Segment, GauntletWindow {
   formerLeaderUids: string[];
 }
 
+/** False once a Gauntlet's creator has been erased. Nothing can then be timed or mapped on it. */
+export function hasSegment({ segmentPolyline }: Segment): boolean {
+  return segmentPolyline !== '';
+}
+
 export function getGauntletStatus({ startsAt, endsAt }: GauntletWindow, now: Date): GauntletStatus {
   if (now.getTime() < Date.parse(startsAt)) return 'upcoming';
   return now.getTime() < Date.parse(endsAt) ? 'open' : 'closed';

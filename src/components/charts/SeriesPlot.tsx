@@ -52,7 +52,7 @@ export const SeriesPlot = memo(function SeriesPlot({
         const y = getPlotY(axis, tick, height);
         return <Line key={tick} x1={0} x2={width} y1={y} y2={y} stroke={colors.divider} />;
       })}
-      <Path d={areaPath} fill={gradient} fillOpacity={bandColors ? 0.6 : 1} />
+      <Path d={areaPath} fill={gradient} fillOpacity={bandColors ? 0.8 : 1} />
       <Path
         d={linePath}
         fill="none"

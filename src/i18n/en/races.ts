@@ -146,7 +146,7 @@ export const races = {
       segment_ride:
         'Ride the whole segment while it’s open. Your best time counts, stops included.',
       segment_run: 'Run the whole segment while it’s open. Your best time counts, stops included.',
-      upload: 'Upload within {{hours}} hours of the close. There’s nothing to sign up for.',
+      upload: 'Upload within {{hours}} hours of the close. You’re entered automatically.',
       privacy:
         'Start and stop recording at least {{distance}} from the segment. The area around both stays private.',
     },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { decodePolyline } from '@tornante/core/geometry/polyline';
+import { hasSegment } from '@tornante/core/races/gauntlet';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -81,7 +82,7 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
         )
       }
     >
-      {coordinates.length > 0 ? (
+      {hasSegment(gauntlet) ? (
         <TrackMap coordinates={coordinates} accessibilityLabel={t('races.gauntlet.map')} />
       ) : (
         <Notice icon="map-outline" message={t('races.gauntlet.courseErased')} />
@@ -113,7 +114,7 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
       )}
       <Standings gauntlet={gauntlet} standings={standings} status={status} />
       <SegmentCard segment={gauntlet} />
-      {coordinates.length > 0 && <RulesCard gauntlet={gauntlet} />}
+      {hasSegment(gauntlet) && <RulesCard gauntlet={gauntlet} status={status} />}
     </Screen>
   );
 }

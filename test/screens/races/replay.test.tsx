@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getUserPath } from '@tornante/core/paths';
+import { OPEN_CLIMB_RACE } from '@tornante/core/races/raceCallables';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { LocalUser } from '../../../dev/backend/localUser';
 import { buildSteadyRecording } from '../../../dev/recordings/buildSteadyRecording';
 import { importRecording } from '../../support/importRecording';
+import { dropNextRequest } from '../../support/networkFaults';
 import { getInstant } from '../../support/raceFixtures';
 import { buildHairpinRide } from '../../support/raceTracks';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
@@ -70,6 +72,16 @@ test('replays an indoor ride on its charts', async () => {
   expect(await screen.findByRole('button', { name: 'Play' })).toBeVisible();
   expect(screen.getByRole('img', { name: /^Power/ })).toBeVisible();
   expect(screen.queryByLabelText('Map of the replay')).not.toBeOnTheScreen();
+});
+
+test('a climb race whose request is lost opens on a retry', async () => {
+  await renderApp({ user: rider });
+  dropNextRequest(OPEN_CLIMB_RACE);
+  await openScreen('ClimbRace', { activityId, climbIndex: 0 });
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('No rivals here yet')).toBeVisible();
 });
 
 test('a subscriber replays a friend’s trimmed ride', async () => {

@@ -1,5 +1,10 @@
 import { MAX_HIDDEN_DISTANCE_M } from '@tornante/core/privacy/privacyZones';
-import { UPLOAD_GRACE_HOURS, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
+import {
+  UPLOAD_GRACE_HOURS,
+  type Gauntlet,
+  type GauntletKey,
+  type GauntletStatus,
+} from '@tornante/core/races/gauntlet';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +21,13 @@ import { gauntletAttemptsStore } from '../../../stores/gauntletStore';
 import { SPACING } from '../../../theme/tokens';
 import { AttemptList } from './AttemptList';
 
+interface RulesCardProps {
+  gauntlet: Gauntlet;
+  status: GauntletStatus;
+}
+
 /** The rules, and a sheet with the viewer's attempts. */
-export function RulesCard({ gauntlet }: { gauntlet: Gauntlet }): ReactElement {
+export function RulesCard({ gauntlet, status }: RulesCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -40,11 +50,13 @@ export function RulesCard({ gauntlet }: { gauntlet: Gauntlet }): ReactElement {
           </AppText>
         </View>
       ))}
-      <Button
-        label={t('races.gauntlet.checkAttempts', { context })}
-        variant="secondary"
-        onPress={() => setIsSheetVisible(true)}
-      />
+      {status !== 'upcoming' && (
+        <Button
+          label={t('races.gauntlet.checkAttempts', { context })}
+          variant="secondary"
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
       <BottomSheet
         isVisible={isSheetVisible}
         title={t('races.gauntlet.attemptsTitle')}

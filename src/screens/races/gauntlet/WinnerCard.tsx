@@ -1,4 +1,4 @@
-import { getUploadDeadline, isAcceptingUploads } from '@tornante/core/races/gauntlet';
+import { getUploadDeadline, hasSegment, isAcceptingUploads } from '@tornante/core/races/gauntlet';
 import { formatClock } from '@tornante/core/units/numberFormat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ export function WinnerCard({ gauntlet, standings }: GauntletWithStandings): Reac
           )}
         </View>
       </View>
-      {isAcceptingUploads(gauntlet, now) && (
+      {hasSegment(gauntlet) && isAcceptingUploads(gauntlet, now) && (
         <AppText variant="detail" color="textSecondary">
           {t('races.gauntlet.uploadsOpen', {
             deadline: formatDateTime(getUploadDeadline(gauntlet).toISOString()),

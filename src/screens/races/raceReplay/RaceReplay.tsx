@@ -12,11 +12,11 @@ import { SPACING } from '../../../theme/tokens';
 import { FullMapLayout } from '../FullMapLayout';
 import { PlaybackControls } from '../playback/PlaybackControls';
 import { usePlayback } from '../playback/usePlayback';
+import { DecidingStretchCard } from './DecidingStretchCard';
 import { GapChart } from './GapChart';
 import { GhostPicker } from './GhostPicker';
 import { RaceOrder } from './RaceOrder';
 import { RacePosition } from './RacePosition';
-import { RaceVerdict } from './RaceVerdict';
 import { StartModeButton } from './StartModeButton';
 import { useRaceLineup, type RaceField } from './useRaceLineup';
 import { useRaceMap } from './useRaceMap';
@@ -89,7 +89,7 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
       {rival && (
         <>
           <GapChart segment={segment} lineup={lineup} stretch={markedStretch} {...chartProps} />
-          <RaceVerdict
+          <DecidingStretchCard
             reference={reference}
             rival={rival}
             stretch={stretch}

@@ -1,4 +1,5 @@
 import { computeBounds, type Coordinate } from '@tornante/core/geometry/coordinate';
+import { hasSegment } from '@tornante/core/races/gauntlet';
 import type { DecidingStretch } from '@tornante/core/replay/decidingStretch';
 import { getRacerDistanceM, type RaceTimeline } from '@tornante/core/replay/raceTimeline';
 import {
@@ -41,10 +42,7 @@ export function useRaceMap(
 ): FullMap | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const line = useMemo(
-    () => (segment.segmentPolyline === '' ? null : measureSegmentLine(segment)),
-    [segment],
-  );
+  const line = useMemo(() => (hasSegment(segment) ? measureSegmentLine(segment) : null), [segment]);
   // One for the reference and one for each of the four ghosts, since hooks cannot run in a loop.
   const positions = [
     useRacerPosition(timeline, line, timeSec, 0),

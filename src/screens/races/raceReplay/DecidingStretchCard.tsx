@@ -11,7 +11,7 @@ import { RADII, SPACING } from '../../../theme/tokens';
 import { describeStretch } from './describeStretch';
 import type { ColoredRacer, Racer } from './racer';
 
-interface RaceVerdictProps {
+interface DecidingStretchCardProps {
   reference: Racer;
   rival: ColoredRacer;
   /** Null if both took the same time. */
@@ -20,17 +20,17 @@ interface RaceVerdictProps {
 }
 
 /** "Where it was won or lost", in the color that marks that stretch on the chart and the map. */
-export function RaceVerdict({
+export function DecidingStretchCard({
   reference,
   rival,
   stretch,
   onPlayFrom,
-}: RaceVerdictProps): ReactElement {
+}: DecidingStretchCardProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const outcome = stretch && (stretch.gainSec > 0 ? 'won' : 'lost');
   return (
-    <View style={[styles.verdict, { backgroundColor: getTint(rival.color, 0.14) }]}>
+    <View style={[styles.card, { backgroundColor: getTint(rival.color, 0.14) }]}>
       <View style={styles.texts}>
         <AppText role="heading" variant="caption" color="textSecondary">
           {t(`races.analysis.${outcome ?? 'tied'}`, { name: rival.label })}
@@ -54,7 +54,7 @@ export function RaceVerdict({
 }
 
 const styles = StyleSheet.create({
-  verdict: {
+  card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
