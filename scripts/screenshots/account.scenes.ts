@@ -4,8 +4,9 @@ import type { Page } from 'playwright-core';
 
 import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
+import { runWithFailingBackend } from './backendFaults';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
-import { signInAsNewUser } from './sceneSetup';
+import { signIn, signInAsNewUser } from './sceneSetup';
 
 async function signUp(page: Page): Promise<void> {
   await clickControl(page, /Create an account/);
@@ -73,6 +74,25 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => submitNumbers(page, '2300'),
   },
   {
+    name: 'account-onboarding-runner',
+    email: null,
+    open: ({ page }) => signUp(page),
+    async prepare({ page }: SceneContext): Promise<void> {
+      await clickControl(page, 'Run', 'radio');
+      await clickControl(page, 'Miles', 'radio');
+      await clickControl(page, 'Continue');
+    },
+  },
+  {
+    name: 'account-profile-error',
+    email: null,
+    prepare: (context) =>
+      runWithFailingBackend(context, async () => {
+        await signIn(context.page, DEMO_EMAILS.rider);
+        await waitForText(context.page, 'We couldn’t load your profile');
+      }),
+  },
+  {
     name: 'account-onboarding-sources',
     email: null,
     open: ({ page }) => submitNumbers(page, '230'),
@@ -91,6 +111,15 @@ export const scenes: Scene[] = [
     email: DEMO_EMAILS.rider,
     open: ({ page }) => openScreen(page, 'Settings'),
     prepare: ({ page }) => clickControl(page, 'Delete my data'),
+  },
+  {
+    name: 'settings-sign-out-offline',
+    email: DEMO_EMAILS.rider,
+    open: ({ page }) => openScreen(page, 'Settings'),
+    async prepare({ page }: SceneContext): Promise<void> {
+      await page.evaluate(() => window.previewControls.setDeviceConnected(false));
+      await clickControl(page, 'Sign out');
+    },
   },
   {
     name: 'settings-thresholds',

@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
     email: DEMO_EMAILS.subscriber,
     open: openCoach,
     async prepare({ page }: SceneContext): Promise<void> {
-      // The height that is left above a keyboard.
+      // The stand-in's answer must be taller than the list.
       await page.setViewportSize({ width: 390, height: 520 });
       await askQuestion(page, 'How is my fitness trending?', /^26 of 30/);
     },

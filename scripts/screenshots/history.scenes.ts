@@ -16,14 +16,14 @@ import {
 } from './scene';
 import { signInAsNewUser } from './sceneSetup';
 
-/** A new user who has climbed the pass on each of the last `dayCount` days. */
+/** A new user who has climbed the pass once for each of `agesDays`. */
 async function signInWithRides(
   context: SceneContext,
-  dayCount: number,
+  agesDays: number[],
   overrides: Partial<NewUser>,
 ): Promise<void> {
   const user = await signInAsNewUser(context, overrides);
-  const items = Array.from({ length: dayCount }, (_, ageDays) => ({
+  const items = agesDays.map((ageDays) => ({
     recording: simulateRecording({
       course: COURSES.hairpinOutAndBack,
       startAt: subDays(new Date(), ageDays).toISOString(),
@@ -70,13 +70,13 @@ export const scenes: Scene[] = [
   {
     name: 'home-first-week',
     email: null,
-    open: (context) => signInWithRides(context, 5, { ftpW: 200 }),
+    open: (context) => signInWithRides(context, [0, 1, 2, 3, 4], { ftpW: 200 }),
     prepare: ({ page }) => waitForText(page, 'Time to rest'),
   },
   {
     name: 'home-no-load',
     email: null,
-    open: (context) => signInWithRides(context, 1, { ftpW: null, maxHr: null }),
+    open: (context) => signInWithRides(context, [0], { ftpW: null, maxHr: null }),
     prepare: ({ page }) => waitForText(page, 'No training load yet'),
   },
   {
@@ -96,7 +96,7 @@ export const scenes: Scene[] = [
     name: 'power-bests-ftp-offer',
     email: null,
     async open(context: SceneContext): Promise<void> {
-      await signInWithRides(context, 1, { ftpW: 170 });
+      await signInWithRides(context, [0, 120, 200], { ftpW: 170 });
       await openScreen(context.page, 'PowerBests');
     },
     prepare: ({ page }) => waitForText(page, 'Time to raise your FTP?'),

@@ -13,6 +13,13 @@ import {
 } from '../../dev/backend/localUser';
 import type { SceneContext } from './scene';
 
+export function signIn(page: Page, email: string): Promise<void> {
+  return page.evaluate((login) => window.previewControls.signIn(login.email, login.password), {
+    email,
+    password: LOCAL_PASSWORD,
+  });
+}
+
 /** For a scene that changes its account, and so must leave the demo accounts alone. */
 export async function signInAsNewUser(
   { page, addresses }: SceneContext,
@@ -24,10 +31,7 @@ export async function signInAsNewUser(
     ...overrides,
   });
   await closeLocalConnection(connection);
-  await page.evaluate((login) => window.previewControls.signIn(login.email, login.password), {
-    email,
-    password: LOCAL_PASSWORD,
-  });
+  await signIn(page, email);
   await page.waitForFunction(() => window.previewControls.isNavigationReady());
   return profile;
 }

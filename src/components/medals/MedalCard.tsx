@@ -98,7 +98,7 @@ export function MedalCard({
         <MedalBadge kind={group.medals[0].kind} size={44} />
         <View style={styles.label}>
           <AppText variant="heading">{title}</AppText>
-          <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          <AppText variant="detail" color="textSecondary">
             {subtitle}
           </AppText>
         </View>

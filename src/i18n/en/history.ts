@@ -40,11 +40,11 @@ export const history = {
   },
   advice: { push: 'Time to push', hold: 'Hold steady', rest: 'Time to rest' },
   form: {
-    detraining: 'You’re fully rested and fitness is slipping, so get some work in.',
-    fresh: 'You’re fresh, so it’s a good day to go hard.',
-    neutral: 'Training and recovery are in balance, so carry on as you are.',
-    productive: 'You’re tired in a way that builds fitness, so don’t add more.',
-    overloaded: 'Fatigue is far ahead of your fitness, so take an easy day or two.',
+    detraining: 'You’re fully rested, and your fitness is slipping.',
+    fresh: 'You’re fresh. It’s a good day to go hard.',
+    neutral: 'Training and recovery are in balance. Carry on.',
+    productive: 'You’re tired but getting fitter. Don’t add more.',
+    overloaded: 'Fatigue is far above fitness. Take an easy day or two.',
   },
   week: {
     title: 'This week',

@@ -4,6 +4,7 @@ export const settings = {
   notSet: 'Not set',
   profile: 'Profile',
   name: 'Name',
+  changeName: 'Change your name',
   training: 'Training',
   zones: 'Zones',
   zonesDescription_ride: 'Power and heart rate',

@@ -49,7 +49,7 @@ export function CoachScreen(): ReactElement {
 
   /** Only above an empty draft, which leaves room for the thread while the user types. */
   function renderComposerHint(): ReactNode {
-    if (form.draft !== '' || form.isSending) return null;
+    if (form.draft !== '') return null;
     if (quota?.remainingCount === 0) return <QuotaNotice quota={quota} />;
     if (!hasMessages) return null;
     return (

@@ -41,7 +41,6 @@ export function useQuestionForm(): QuestionForm {
   function handleFailure(question: CoachQuestion, error: unknown): void {
     if (hasErrorCode(error, 'coachQuotaReached')) {
       editQuestion(question);
-      Keyboard.dismiss();
       navigation.navigate('Premium', { reason: 'coach' });
     } else if (hasErrorCode(error, 'coachDailyCapReached')) {
       editQuestion(question);
@@ -54,6 +53,7 @@ export function useQuestionForm(): QuestionForm {
 
   // While offline the action is refused before this runs, so the draft stays.
   const send = useAction(async (question: CoachQuestion, remainingDraft: string) => {
+    Keyboard.dismiss();
     setDraft(remainingDraft);
     setSentQuestion(question);
     try {

@@ -21,6 +21,7 @@ import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
 const DISC_SIZE = 40;
+const NO_BREAK_SPACE = '\u00A0';
 
 function ActivityResultRow({
   fileName,
@@ -56,7 +57,7 @@ function ActivityResultRow({
           {title}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {facts.join(' · ')}
+          {facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
         </AppText>
         <View style={styles.outcome}>
           <Tag label={outcomeLabel} tone={tone} />

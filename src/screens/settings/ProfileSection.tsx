@@ -40,7 +40,7 @@ export function ProfileSection(): ReactElement {
       </ListGroup>
       <PromptDialog
         isVisible={editedField === 'displayName'}
-        title={t('settings.name')}
+        title={t('settings.changeName')}
         message={t('account.fields.displayNameHint')}
         label={t('account.fields.displayName')}
         initialValue={user.displayName}

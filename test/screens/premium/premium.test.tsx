@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getUserPath } from '@tornante/core/paths';
 import { PREPARE_PURCHASE, VALIDATE_RECEIPT } from '@tornante/core/premium/premiumCallables';
 import { randomUUID } from 'node:crypto';
+import { Linking } from 'react-native';
 
 import { createFakeBilling, type FakeBillingOptions } from '../../../dev/adapters/fakeBilling';
 import type { LocalUser } from '../../../dev/backend/localUser';
@@ -91,6 +92,17 @@ test('a payment that cleared while the app was closed unlocks premium at the sta
   await openPremium(billing, user);
 
   expect(await screen.findByText('You’re Premium')).toBeOnTheScreen();
+});
+
+test('a subscriber can open the store’s subscriptions page', async () => {
+  const user = await createTestUser();
+  await mergeAsAdmin(getUserPath(user.uid), { premiumUntil: '2999-01-01T00:00:00.000Z' });
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
+  await openPremium(createBilling(), user);
+
+  await pressControl('Manage subscription');
+
+  expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
 
 test('an expired subscription shows when it ended', async () => {
