@@ -7,6 +7,7 @@ const imperial = createUnitFormatters('imperial');
 test.each([
   ['formatDistance', 42_195, '42.2 km', '26.2 mi'],
   ['formatDistance', 5000, '5.00 km', '3.11 mi'],
+  ['formatDistance', 9998, '10.0 km', '6.21 mi'],
   ['formatDistance', 2_000_000, '2,000 km', '1,243 mi'],
   ['formatLength', 250, '250 m', '820 ft'],
   ['formatLength', 6800, '6.8 km', '4.2 mi'],

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../numeric/statistics';
 import type { UnitSystem } from '../users/user';
 import {
   convertSpeedToPace,
@@ -49,8 +50,8 @@ export function formatGrade(gradePct: number): string {
 }
 
 function getDistanceFractionDigits(distance: number): number {
-  if (distance === 0 || distance >= 1000) return 0;
-  return distance < 10 ? 2 : 1;
+  if (distance === 0 || roundToDecimals(distance, 1) >= 1000) return 0;
+  return roundToDecimals(distance, 2) < 10 ? 2 : 1;
 }
 
 export function createUnitFormatters(units: UnitSystem): UnitFormatters {
