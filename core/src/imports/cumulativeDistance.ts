@@ -18,15 +18,33 @@ export interface DistanceSources {
   speedMPerSec: Float64Array;
 }
 
+/** Distance that arrives at once after a tunnel was covered during the samples `from` to `to`. */
+function spreadStep(
+  stepsM: Float64Array,
+  tSec: Float64Array,
+  from: number,
+  to: number,
+  stepM: number,
+): void {
+  for (let index = from + 1; index <= to; index++) {
+    stepsM[index] = stepM * ((tSec[index] - tSec[index - 1]) / (tSec[to] - tSec[from]));
+  }
+}
+
 function computeOdometerSteps({ tSec, odometerM }: DistanceSources): Float64Array {
   const stepsM = new Float64Array(tSec.length);
   const indexes = listPresentIndexes(odometerM);
   let referenceIndex = indexes[0];
-  for (const index of indexes) {
+  for (let position = 1; position < indexes.length; position++) {
+    const previousIndex = indexes[position - 1];
+    const index = indexes[position];
     const stepM = odometerM[index] - odometerM[referenceIndex];
     const isJump = isDistanceJump(stepM, tSec[index] - tSec[referenceIndex]);
     const isRestart = stepM < -MAX_ODOMETER_JITTER_M;
-    if (stepM > 0 && !isJump) stepsM[index] = stepM;
+    if (stepM > 0 && !isJump) {
+      const wasStalled = isDistanceJump(stepM, tSec[index] - tSec[previousIndex]);
+      spreadStep(stepsM, tSec, wasStalled ? referenceIndex : previousIndex, index, stepM);
+    }
     if (stepM > 0 || isRestart) referenceIndex = index;
   }
   return stepsM;
@@ -41,7 +59,9 @@ function computePositionSteps({ tSec, lat, lng }: DistanceSources): Float64Array
     const to = indexes[position];
     const stepM = computeHaversineM(lat[from], lng[from], lat[to], lng[to]);
     const isAfterGap = tSec[to] - tSec[to - 1] > maxIntervalSec;
-    if (!isAfterGap && !isDistanceJump(stepM, tSec[to] - tSec[from])) stepsM[to] = stepM;
+    if (!isAfterGap && !isDistanceJump(stepM, tSec[to] - tSec[from])) {
+      spreadStep(stepsM, tSec, from, to, stepM);
+    }
   }
   return stepsM;
 }

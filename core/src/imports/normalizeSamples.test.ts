@@ -134,6 +134,19 @@ describe('distance', () => {
     expect(getTotalM(buildSamples(5, (index) => ({ distanceM: odometerM[index] })))).toBe(20);
   });
 
+  test.each([
+    ['is missing', null],
+    ['stands still', 200],
+  ])('the distance of a tunnel in which the odometer %s is spread over its time', (_, tunnelM) => {
+    const { stream } = normalizeSamples(
+      buildSamples(100, (index) => ({
+        distanceM: index > 20 && index < 80 ? tunnelM : 10 * index,
+      })),
+    );
+
+    expect(stream.distanceM?.[50]).toBe(500);
+  });
+
   test('positions give the distance without an odometer', () => {
     // 0.001° of latitude is 111.2 m.
     expect(getTotalM(buildSamples(11, (index) => ({ lat: 46 + index / 10_000, lng: 10 })))).toBe(
