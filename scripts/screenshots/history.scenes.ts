@@ -74,6 +74,12 @@ export const scenes: Scene[] = [
     prepare: ({ page }) => waitForText(page, 'Time to rest'),
   },
   {
+    name: 'home-long-break',
+    email: null,
+    open: (context) => signInWithRides(context, [400], {}),
+    prepare: ({ page }) => waitForText(page, 'Ease back in'),
+  },
+  {
     name: 'home-no-load',
     email: null,
     open: (context) => signInWithRides(context, [0], { ftpW: null, maxHr: null }),
@@ -100,6 +106,15 @@ export const scenes: Scene[] = [
       await openScreen(context.page, 'PowerBests');
     },
     prepare: ({ page }) => waitForText(page, 'Time to raise your FTP?'),
+  },
+  {
+    name: 'power-bests-long-break',
+    email: null,
+    async open(context: SceneContext): Promise<void> {
+      await signInWithRides(context, [400], {});
+      await openScreen(context.page, 'PowerBests');
+    },
+    prepare: ({ page }) => waitForText(page, 'Best efforts'),
   },
   {
     name: 'power-bests-empty',

@@ -17,6 +17,7 @@ import type { SummaryInput } from './summaryInput';
 const RAMP_WEEK_COUNT = 4;
 
 const BAND_DESCRIPTIONS: Record<FormBand, string> = {
+  inactive: 'without recent training load, so training should restart gently',
   detraining: 'so rested that fitness is being lost',
   fresh: 'fresh and ready for a hard session',
   neutral: 'balanced, with load matching fitness',

@@ -19,3 +19,7 @@ test.each([
 ])('at TSB 2 and ATL %d, the advice is %s', (atl, expectedAdvice) => {
   expect(assessFitnessDay({ atl, tsb: 2 }).advice).toBe(expectedAdvice);
 });
+
+test('a day without fatigue is inactive, not neutral', () => {
+  expect(assessFitnessDay({ atl: 0, tsb: 0 }).band).toBe('inactive');
+});

@@ -1,7 +1,8 @@
 import type { FitnessDay } from './fitness';
 
 export type TrainingAdvice = 'push' | 'hold' | 'rest';
-export type FormBand = 'detraining' | 'fresh' | 'neutral' | 'productive' | 'overloaded';
+export type FormBand =
+  'inactive' | 'detraining' | 'fresh' | 'neutral' | 'productive' | 'overloaded';
 
 export interface FormAssessment {
   band: FormBand;
@@ -23,5 +24,5 @@ export function assessForm(tsb: number): FormAssessment {
 
 /** Like `assessForm`, except after a long break: TSB returns to zero as CTL and ATL both fade. */
 export function assessFitnessDay({ atl, tsb }: Pick<FitnessDay, 'atl' | 'tsb'>): FormAssessment {
-  return Math.round(atl) === 0 ? { band: 'detraining', advice: 'push' } : assessForm(tsb);
+  return Math.round(atl) === 0 ? { band: 'inactive', advice: 'push' } : assessForm(tsb);
 }

@@ -38,8 +38,14 @@ export const history = {
     noLoad_run: 'The curve needs runs with heart rate, and your maximum heart rate.',
     editThresholds: 'Check your numbers',
   },
-  advice: { push: 'Time to push', hold: 'Hold steady', rest: 'Time to rest' },
+  advice: {
+    push: 'Time to push',
+    hold: 'Hold steady',
+    rest: 'Time to rest',
+    restart: 'Ease back in',
+  },
   form: {
+    inactive: 'You have no recent training load. Start easy.',
     detraining: 'You’re fully rested, and your fitness is slipping.',
     fresh: 'You’re fresh. It’s a good day to go hard.',
     neutral: 'Training and recovery are in balance. Carry on.',
@@ -69,7 +75,7 @@ export const history = {
     bestsHint: 'Tap a best to open its ride.',
     bestLabel: '{{period}}, {{duration}}: {{value}} on {{date}}',
     missingLabel: '{{period}}, {{duration}}: none yet',
-    notYet: 'Not yet',
+    missing: { allTime: 'Not yet', recent: 'None' },
     pointValue: '{{duration}}: all time {{allTime}}, last 90 days {{recent}}',
     emptyTitle: 'No power bests yet',
     emptyDescription:

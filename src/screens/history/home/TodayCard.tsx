@@ -18,7 +18,7 @@ export function TodayCard({ day }: { day: FitnessDay }): ReactElement {
   const styles = useStyles();
   const { band, advice } = assessFitnessDay(day);
   const texts = {
-    advice: t(`history.advice.${advice}`),
+    advice: t(`history.advice.${band === 'inactive' ? 'restart' : advice}`),
     reason: t(`history.form.${band}`),
     form: formatSignedNumber(day.tsb),
   };

@@ -31,6 +31,7 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
     selectRowsBetween(rows, startDate, addLocalDays(startDate, daysInWeek - 1));
   const thisWeekRows = selectWeek(weekStart);
   const lastWeekRows = selectWeek(addLocalDays(weekStart, -daysInWeek));
+  const chartRows = [...lastWeekRows, ...thisWeekRows];
 
   const stats: { label: string; formatTotal: (totals: ActivityTotals) => string }[] = [
     {
@@ -85,7 +86,7 @@ export function WeekCard({ rows, today }: WeekCardProps): ReactElement {
           );
         })}
       </View>
-      <WeekBars rows={[...lastWeekRows, ...thisWeekRows]} weekStart={weekStart} today={today} />
+      {chartRows.length > 0 && <WeekBars rows={chartRows} weekStart={weekStart} today={today} />}
     </Card>
   );
 }

@@ -45,7 +45,7 @@ function BestTile({ period, durationSec, best, unit }: BestTileProps): ReactElem
       >
         <Icon name="lock-closed" size={13} color={colors.textTertiary} />
         <AppText variant="caption" color="textTertiary">
-          {t('history.powerBests.notYet')}
+          {t(`history.powerBests.missing.${period}`)}
         </AppText>
       </View>
     );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IndexedChartFrame } from '../../../components/charts/IndexedChartFrame';
 import { TwoLinePlot } from '../../../components/charts/TwoLinePlot';
 import { Card } from '../../../components/common/Card';
+import type { Stat } from '../../../components/common/StatBlock';
 import { StatGrid } from '../../../components/common/StatGrid';
 import { Tag } from '../../../components/common/Tag';
 import { useTheme } from '../../../theme/useTheme';
@@ -30,18 +31,27 @@ export function PowerCurveCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [selectedSec, setSelectedSec] = useState(FTP_TEST_DURATION_SEC);
+  const hasRecentCurve = recentCurve.length > 0;
+  const primaryCurve = hasRecentCurve ? recentCurve : allTimeCurve;
   const lines = useMemo(
     () => ({
-      primary: { values: recentCurve.map((point) => point[unit]), color: colors.metric.power },
+      primary: { values: primaryCurve.map((point) => point[unit]), color: colors.metric.power },
       secondary: { values: allTimeCurve.map((point) => point[unit]), color: colors.textSecondary },
     }),
-    [allTimeCurve, recentCurve, unit, colors],
+    [allTimeCurve, primaryCurve, unit, colors],
   );
 
   const selectedIndex = allTimeCurve.filter((point) => point.durationSec <= selectedSec).length - 1;
   const duration = formatEffortDuration(allTimeCurve[selectedIndex].durationSec);
   const allTime = formatPowerIn(unit, allTimeCurve[selectedIndex]);
   const recent = formatPowerIn(unit, recentCurve.at(selectedIndex));
+  const allTimeStat: Stat = { label: t('history.powerBests.allTime'), ...allTime };
+  const recentStat: Stat = {
+    label: t('history.powerBests.recent'),
+    ...(selectedIndex < recentCurve.length
+      ? { ...recent, color: colors.metric.power }
+      : { value: recent.value, color: colors.textTertiary }),
+  };
   const xLabels = allTimeCurve.flatMap(({ durationSec }, index) =>
     LABELED_DURATIONS_SEC.includes(durationSec)
       ? [{ index, text: formatEffortDuration(durationSec) }]
@@ -56,10 +66,7 @@ export function PowerCurveCard({
       <StatGrid
         columnCount={2}
         size="large"
-        stats={[
-          { label: t('history.powerBests.allTime'), ...allTime },
-          { label: t('history.powerBests.recent'), ...recent, color: colors.metric.power },
-        ]}
+        stats={hasRecentCurve ? [allTimeStat, recentStat] : [allTimeStat]}
       />
       <IndexedChartFrame
         pointCount={allTimeCurve.length}
