@@ -1,4 +1,3 @@
-import { UPDATE_ACTIVITY } from '@tornante/core/history/activityCallables';
 import { getUserCollectionPath } from '@tornante/core/paths';
 
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
@@ -23,9 +22,10 @@ function waitForPreview({ page }: SceneContext): Promise<void> {
 
 async function openPrivatePreview({ page, demo: { rider } }: SceneContext): Promise<void> {
   const { firestore } = await import('../../functions/src/common/firebaseApp');
+  const { editActivity } = await import('../../functions/src/activities/activityEdits');
   const activities = firestore.collection(getUserCollectionPath(rider.uid, 'activities'));
   const [{ id: activityId }] = (await activities.orderBy('startAt').limit(1).get()).docs;
-  await rider.call(UPDATE_ACTIVITY, { activityId, changes: { isPrivate: true } });
+  await editActivity(rider.profile, activityId, { isPrivate: true });
   await openScreen(page, 'StoryPreview', { activityId });
 }
 

@@ -1,5 +1,3 @@
-import { CREATE_GROUP } from '@tornante/core/social/socialCallables';
-
 import { DEMO_EMAILS } from '../../dev/demo/demoLogins';
 import { clickControl, openScreen, waitForText, type Scene, type SceneContext } from './scene';
 
@@ -9,7 +7,8 @@ function openTerritories({ page }: SceneContext): Promise<void> {
 
 /** The runner has no rides, so a ride group of theirs has no tiles. */
 async function openGroupWithoutTiles({ page, demo }: SceneContext): Promise<void> {
-  const { groupId } = await demo.runner.call(CREATE_GROUP, {
+  const { createOwnedGroup } = await import('../../functions/src/social/groups');
+  const groupId = await createOwnedGroup(demo.runner.profile, {
     name: 'Recovery Spins',
     sport: 'ride',
     private: true,

@@ -49,7 +49,7 @@ export const social = {
     },
     rules: {
       distance:
-        'Weeks start on Monday. Private, virtual, e-bike, manual and implausibly fast activities don’t count.',
+        'Private, virtual, e-bike, manual and implausibly fast activities don’t count. Weeks start on Monday.',
       elevation:
         'Total elevation gain. Private, virtual, e-bike, manual and implausibly fast activities don’t count.',
       power:

@@ -15,35 +15,51 @@ function importRide(user: LocalUser) {
   return importRecording(user, buildSteadyRecording({ startAt, durationSec: 600 }));
 }
 
-test('a member’s new tiles appear live, and a tile says what it takes to win it', async () => {
-  const [user, rival] = await Promise.all([
+let user: LocalUser;
+let rival: LocalUser;
+
+beforeEach(async () => {
+  [user, rival] = await Promise.all([
     createTestUser(),
     createTestUser({ displayName: 'Ines Riva' }),
   ]);
-  await createTestGroup(user, [rival]);
+});
+
+async function createGroupWithRivalTiles() {
+  const { id: groupId } = await createTestGroup(rival, [user], { name: 'Valley Club' });
+  await importRide(rival);
+  await waitUntil(async () => expect(await readAsAdmin(getOverviewPath(groupId))).toBeDefined());
+}
+
+async function openTerritories() {
   await renderApp({ user });
   await openScreen('Territories');
+}
+
+test('a member’s new tiles appear live', async () => {
+  await createTestGroup(user, [rival]);
+  await openTerritories();
   await screen.findByText('The map is wide open');
 
   await importRide(rival);
-  const [polygon] = await screen.findAllByTestId('map-polygon');
-  await userEvent.press(polygon);
 
-  expect(await screen.findByText('Ines Riva holds this tile')).toBeOnTheScreen();
+  expect((await screen.findAllByTestId('map-polygon'))[0]).toBeOnTheScreen();
+});
+
+test('a rival’s tile says what it takes to win it', async () => {
+  await createGroupWithRivalTiles();
+  await openTerritories();
+
+  await userEvent.press((await screen.findAllByTestId('map-polygon'))[0]);
+
+  await screen.findByText('Ines Riva holds this tile');
   expect(screen.getByText('2 more rides through here take it.')).toBeOnTheScreen();
 });
 
 test('switching the group shows that group’s ranking', async () => {
-  const [user, rival] = await Promise.all([
-    createTestUser(),
-    createTestUser({ displayName: 'Ines Riva' }),
-  ]);
   await createTestGroup(user, [], { name: 'Empty Club' });
-  const { id: groupId } = await createTestGroup(rival, [user], { name: 'Valley Club' });
-  await importRide(rival);
-  await waitUntil(async () => expect(await readAsAdmin(getOverviewPath(groupId))).toBeDefined());
-  await renderApp({ user });
-  await openScreen('Territories');
+  await createGroupWithRivalTiles();
+  await openTerritories();
 
   await pressControl('Valley Club');
   await pressControl('Ranking');

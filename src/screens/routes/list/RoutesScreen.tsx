@@ -7,7 +7,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { PullToRefresh } from '../../../components/common/PullToRefresh';
 import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
@@ -18,6 +17,7 @@ import { useUser } from '../../../stores/sessionStore';
 import { SPACING } from '../../../theme/tokens';
 import { FreeRouteUsage } from './FreeRouteUsage';
 import { RouteCard } from './RouteCard';
+import { RouteListSkeleton } from './RouteListSkeleton';
 
 export function RoutesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function RoutesScreen(): ReactElement {
   const openPlanner = (): void => navigation.navigate('RoutePlanner');
 
   function renderEmptyList(): ReactElement {
-    if (routeList.status === 'loading') return <ListSkeleton rowCount={4} />;
+    if (routeList.status === 'loading') return <RouteListSkeleton />;
     if (routeList.status === 'error') {
       return <ErrorState error={routeList.error} onRetry={routeList.refresh} />;
     }

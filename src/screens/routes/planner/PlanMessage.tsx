@@ -27,7 +27,7 @@ function PlanMessage({ icon, tone, title, description, action }: PlanMessageProp
   return (
     <View style={styles.message}>
       <IconDisc icon={icon} tone={tone} size={44} />
-      <View aria-live="polite" style={styles.texts}>
+      <View style={styles.texts}>
         <AppText variant="heading">{title}</AppText>
         <AppText variant="detail" color="textSecondary">
           {description}

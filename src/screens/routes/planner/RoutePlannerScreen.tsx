@@ -68,7 +68,7 @@ function RoutePlanner({ savedRoute }: { savedRoute: Route | null }): ReactElemen
   const isEditing = savedRoute !== null;
   const hasChanges = isEditing ? draft.undoStack.length > 0 : isRoutable(request);
 
-  usePlanAnnouncement(state.plan);
+  usePlanAnnouncement(state);
 
   // A suggested route can lie anywhere, and its plan changes the sheet's height.
   const isSuggestionPlanned = suggestion.isUnedited && state.status === 'ready';
