@@ -1,40 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Browser, Page } from 'playwright-core';
-
-import { LOCAL_PASSWORD } from '../../dev/backend/localUser';
 import { encodeFitActivity } from '../../dev/recordings/encodeFitActivity';
 import { COURSES } from '../../dev/region/courses';
 import { simulateRecording } from '../../dev/region/simulateRecording';
-import { launchChromium, openPreviewPage } from '../../scripts/browser/chromium';
 import { clickControl, openTab, waitForText } from '../../scripts/screenshots/scene';
+import {
+  isTextVisible,
+  page,
+  signUpNewUser,
+  submitCredentials,
+  submitProfile,
+} from '../support/browserFlows';
 import { createUserWithRoutes } from '../support/storedRoutes';
-import { createTestEmail, createTestUser, testAddresses } from '../support/testBackend';
-
-let browser: Browser;
-let page: Page;
-let pageErrors: string[];
-
-function isTextVisible(text: string | RegExp) {
-  return waitForText(page, text).then(() => true);
-}
-
-async function submitCredentials(email: string, buttonName: string) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(LOCAL_PASSWORD);
-  await clickControl(page, buttonName);
-}
-
-async function signUpAndOnboard() {
-  await clickControl(page, /Create an account/);
-  await submitCredentials(createTestEmail(), 'Create account');
-  await page.getByLabel('Your name').fill('Browser Rider');
-  await clickControl(page, 'Continue');
-  await page.getByLabel('Weight').fill('70');
-  await page.getByLabel('FTP').fill('250');
-  await clickControl(page, 'Continue');
-  await clickControl(page, 'Skip');
-}
+import { createTestUser } from '../support/testBackend';
 
 async function importHairpinRide() {
   const recording = simulateRecording({
@@ -55,26 +33,10 @@ async function importHairpinRide() {
   await waitForText(page, 'Import finished');
 }
 
-beforeAll(async () => {
-  browser = await launchChromium();
-});
-beforeEach(async () => {
-  page = await openPreviewPage(browser, testAddresses);
-  pageErrors = [];
-  page.on('pageerror', (error) => pageErrors.push(error.message));
-  page.on(
-    'console',
-    (message) => message.text().startsWith('Crash report') && pageErrors.push(message.text()),
-  );
-});
-afterEach(async () => {
-  await page.close();
-  expect(pageErrors).toEqual([]);
-});
-afterAll(() => browser.close());
-
 test('a new user imports a ride and sees its map, numbers, zones and climb', async () => {
-  await signUpAndOnboard();
+  await signUpNewUser();
+  await submitProfile();
+  await clickControl(page, 'Skip');
   await importHairpinRide();
 
   await clickControl(page, /(Morning|Lunch|Afternoon|Evening|Night) ride/);
