@@ -137,6 +137,7 @@ export const scenes: Scene[] = [
   {
     name: 'settings-zones-invalid',
     email: DEMO_EMAILS.runner,
+    fullHeight: 1400,
     open: ({ page }) => openScreen(page, 'EditZones'),
     prepare: ({ page }) => page.getByLabel('end of zone 3').fill('65'),
   },

@@ -58,5 +58,11 @@ export const settings = {
     invalid: 'Enter a whole number from {{min}} to {{max}}, above the zone before.',
     reset: 'Use defaults',
   },
+  paceZones: {
+    title: 'Pace zones',
+    description: 'These follow your threshold pace of {{pace}}.',
+    slowest: '{{pace}} and slower',
+    fastest: '{{pace}} and faster',
+  },
   discardTitle: 'Discard your changes?',
 } as const;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../hooks/toasts';
 import { useUser } from '../../stores/sessionStore';
+import { PaceZonesCard } from './PaceZonesCard';
 import { ThresholdEditor } from './ThresholdEditor';
 import { ZoneBoundsCard } from './ZoneBoundsCard';
 import { parseZoneBounds, type ZoneField } from './zoneForm';
@@ -44,6 +45,7 @@ export function EditZonesScreen(): ReactElement {
           onChange={(texts) => setTextsByField({ ...textsByField, [field]: texts })}
         />
       ))}
+      <PaceZonesCard />
     </ThresholdEditor>
   );
 }

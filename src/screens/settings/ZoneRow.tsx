@@ -63,7 +63,7 @@ interface ZoneRowProps {
   rangeText?: string;
   error?: string;
   /** The input of the zone's upper bound. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ZoneRow({

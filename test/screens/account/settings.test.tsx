@@ -69,6 +69,14 @@ test('a zone bound below the previous one shows an error', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/from 30 to 99, above the zone before/);
 });
 
+test('a threshold pace lists the pace zones', async () => {
+  await renderApp({ user: await createTestUser({ sport: 'run', thresholdPaceSecPerKm: 300 }) });
+
+  await openScreen('EditZones');
+
+  expect(await screen.findByText('4:58–5:18 /km')).toBeOnTheScreen();
+});
+
 test('choosing miles shows the weight in pounds', async () => {
   await openSettings();
 
