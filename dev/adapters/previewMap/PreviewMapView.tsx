@@ -1,7 +1,9 @@
+import type { Bounds } from '@tornante/core/geometry/coordinate';
 import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useRef,
   useState,
   type MouseEvent,
   type ReactElement,
@@ -51,15 +53,17 @@ export function PreviewMapView({
   const { colors } = useTheme();
   const [size, setSize] = useState<Size | null>(null);
   const [camera, setCamera] = useState<Camera | null>(null);
+  const fittedBounds = useRef(bounds);
 
-  const fitBounds = (newBounds = bounds): void =>
+  function fitBounds(newBounds: Bounds): void {
+    fittedBounds.current = newBounds;
     setCamera(size && fitCamera(newBounds, size, { ...NO_MAP_PADDING, ...padding }));
+  }
   useImperativeHandle(ref, () => ({ fitBounds }));
-  const fitCurrentBounds = useEffectEvent(fitBounds);
-  useEffect(
-    () => fitCurrentBounds(),
-    [bounds.south, bounds.west, bounds.north, bounds.east, size?.width, size?.height],
-  );
+  const fitInEffect = useEffectEvent(fitBounds);
+  const { south, west, north, east } = bounds;
+  useEffect(() => fitInEffect({ south, west, north, east }), [south, west, north, east]);
+  useEffect(() => fitInEffect(fittedBounds.current), [size?.width, size?.height]);
 
   const reportViewport = useEffectEvent(
     () => camera && size && onViewportChange?.(getViewport(camera, size)),

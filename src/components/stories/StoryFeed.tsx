@@ -23,7 +23,7 @@ interface StoryFeedProps {
   header?: ReactElement;
 }
 
-function FeedSkeleton(): ReactElement {
+export function FeedSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.skeleton}>
       <View style={styles.skeletonAuthor}>

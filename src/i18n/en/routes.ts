@@ -67,7 +67,7 @@ export const routes = {
     point: 'Point {{number}}',
     removePoint: 'Remove point',
     insertPoint: 'Add a point after this one',
-    insertHint: 'Tap the map to add a point after point {{number}}',
+    insertHint: 'Tap where to go after point {{number}}',
     maxPoints: 'A route can have up to {{maxCount}} points.',
     firstPointTitle: 'Tap the map to set your start',
     firstPointHint: 'Or have a route made for you.',

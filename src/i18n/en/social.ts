@@ -202,7 +202,7 @@ export const social = {
   profile: {
     title: 'Profile',
     hiddenTitle: 'This profile isn’t shared with you',
-    hiddenDescription: 'Only friends and fellow group members can see it.',
+    hiddenDescription: 'Only their friends and the members of their groups can see it.',
     ownHint: 'This is what your friends see. Private activities aren’t counted.',
     activities: { ride: 'Rides', run: 'Runs', walk: 'Walks' },
     movingTime: 'Moving time',

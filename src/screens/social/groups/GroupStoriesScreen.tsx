@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
-import { StoryFeed } from '../../../components/stories/StoryFeed';
+import { FeedSkeleton, StoryFeed } from '../../../components/stories/StoryFeed';
 import type { ScreenProps } from '../../../navigation/paramLists';
 import { MembershipGate } from './MembershipGate';
 
@@ -12,7 +11,7 @@ export function GroupStoriesScreen({ route }: ScreenProps<'GroupStories'>): Reac
   const { t } = useTranslation();
   const title = t('social.sections.stories');
   return (
-    <MembershipGate groupId={route.params.groupId} title={title} skeleton={<ListSkeleton />}>
+    <MembershipGate groupId={route.params.groupId} title={title} skeleton={<FeedSkeleton />}>
       {({ groupId, name }) => (
         <Screen isScrollable={false} header={<ScreenHeader title={title} subtitle={name} />}>
           <StoryFeed groupId={groupId} />

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { JoinedGroup } from '@tornante/core/social/group';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
+import { UnavailableState } from '../../../components/common/UnavailableState';
 import { useResource } from '../../../hooks/useResource';
 import { joinedGroupStore } from '../../../stores/groupStore';
 
@@ -26,7 +25,6 @@ export function MembershipGate({
   children,
 }: MembershipGateProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const membership = useResource(joinedGroupStore, groupId);
   if (membership.status === 'ready' && membership.data) return children(membership.data);
   return (
@@ -36,12 +34,10 @@ export function MembershipGate({
         <ErrorState error={membership.error} onRetry={membership.refresh} />
       )}
       {membership.status === 'ready' && (
-        <EmptyState
+        <UnavailableState
           icon="exit-outline"
-          tone="neutral"
           title={t('social.group.goneTitle')}
           description={t('social.group.goneDescription')}
-          action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>
