@@ -4,6 +4,7 @@ import { selectDefaultGhosts, type ClimbRace } from '@tornante/core/races/climbR
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { useResource, type ResourceView } from '../../hooks/useResource';
 import { formatDate } from '../../i18n/dateFormat';
@@ -63,6 +64,7 @@ function ClimbReplay({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const field = useClimbField(race);
+  const isSearching = race.isMatching || search.status === 'loading';
 
   function renderNotice(): ReactNode {
     if (search.status === 'error') {
@@ -72,17 +74,12 @@ function ClimbReplay({
       return <Notice tone="warning" message={t('races.race.searchFailed')} action={action} />;
     }
     if (race.ghosts.length > 0) return null;
-    if (race.isMatching || search.status === 'loading')
-      return <Notice icon="search" message={t('races.race.searching')} />;
+    if (isSearching) return <Notice icon="search" message={t('races.race.searching')} />;
     return (
       <Notice
         icon="people"
         title={t('races.race.noGhostsTitle')}
         message={t('races.race.noGhosts', { context: getWordingContext(race.sport) })}
-        action={{
-          label: t('races.race.findFriends'),
-          onPress: () => navigation.navigate('Friends'),
-        }}
       />
     );
   }
@@ -93,6 +90,17 @@ function ClimbReplay({
       field={field}
       othersTitle={t('races.race.pickerFriends')}
       notice={renderNotice()}
+      emptyAction={
+        !isSearching && (
+          <Button
+            label={t('races.race.findFriends')}
+            icon="person-add"
+            variant="secondary"
+            size="small"
+            onPress={() => navigation.navigate('Friends')}
+          />
+        )
+      }
     />
   );
 }

@@ -61,7 +61,7 @@ function SharedReplay({ replay }: { replay: FriendReplay }): ReactElement {
       isOnFoot={isFootSport(replay.sport)}
       stream={stream}
       polylines={replay.polylines}
-      isTrimmed
+      isShared
     />
   );
 }

@@ -42,7 +42,7 @@ export function GauntletScreen({ route }: ScreenProps<'Gauntlet'>): ReactElement
           <SkeletonBlock height={TRACK_MAP_HEIGHT} radius={RADII.card} />
           <SkeletonBlock height={28} width="65%" />
           <SkeletonLine width="45%" />
-          <SkeletonBlock height={100} radius={RADII.card} />
+          <SkeletonBlock height={68} radius={RADII.card} />
           <SkeletonBlock height={220} radius={RADII.card} />
         </Skeleton>
       )}

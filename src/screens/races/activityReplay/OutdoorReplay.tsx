@@ -28,8 +28,8 @@ export interface OutdoorReplayProps {
   isOnFoot: boolean;
   /** The track, or the visible pieces of a friend's. Memoize it. */
   polylines: string[];
-  /** Says that the track's ends are hidden. */
-  isTrimmed?: boolean;
+  /** True for a friend's activity, whose track has its ends hidden. */
+  isShared?: boolean;
   timeline: ActivityTimeline & PositionTimeline;
 }
 
@@ -39,7 +39,7 @@ export function OutdoorReplay({
   athleteName,
   isOnFoot,
   polylines,
-  isTrimmed,
+  isShared,
   timeline,
 }: OutdoorReplayProps): ReactElement {
   const { t } = useTranslation();
@@ -62,13 +62,13 @@ export function OutdoorReplay({
       lines: pieces.flatMap((piece, index) =>
         buildRouteLines(colors, piece).map((line) => ({ ...line, id: `${line.id}${index}` })),
       ),
-      markers: isTrimmed ? [] : buildEndpointMarkers(colors, pieces.flat()),
+      markers: isShared ? [] : buildEndpointMarkers(colors, pieces.flat()),
     };
-  }, [polylines, isTrimmed, colors]);
+  }, [polylines, isShared, colors]);
   const marker = {
     id: 'athlete',
     position,
-    view: <RacerMarker name={athleteName} color={colors.primary} />,
+    view: <RacerMarker name={athleteName} color={isShared ? colors.ghosts[0] : colors.primary} />,
   };
 
   return (
@@ -89,7 +89,7 @@ export function OutdoorReplay({
           onScrub={(scrubM) => playback.seekTo(interpolateSeries(distanceM, replaySec, scrubM))}
         />
       )}
-      {isTrimmed && (
+      {isShared && (
         <AppText variant="caption" color="textTertiary" align="center">
           {t('races.replay.trimmed')}
         </AppText>

@@ -47,7 +47,7 @@ export function RaceOrder({ lineup, playback }: RaceOrderProps): ReactElement {
       racer,
       isWide,
       name: isWide ? racer.label : getShortLabel(racer, isReference),
-      rank: 1 + gapsSec.filter((otherSec) => otherSec < gapSec).length,
+      rank: rival ? 1 + gapsSec.filter((otherSec) => otherSec < gapSec).length : null,
     };
     if (isReference) {
       const runningSec = Math.max(0, readoutSec - timeline.racerTimesSec[0][0]);

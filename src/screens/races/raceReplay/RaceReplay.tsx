@@ -31,10 +31,18 @@ interface RaceReplayProps {
   othersTitle: string;
   /** Shown below the chart, such as when there is nobody to race. */
   notice: ReactNode;
+  /** In place of the picker while there is nobody to pick. */
+  emptyAction?: ReactNode;
 }
 
 /** The replay of a climb race or a Gauntlet. */
-export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProps): ReactElement {
+export function RaceReplay({
+  title,
+  field,
+  othersTitle,
+  notice,
+  emptyAction,
+}: RaceReplayProps): ReactElement {
   const { t } = useTranslation();
   const { segment, reference } = field;
   const summary = useSegmentSummary(segment);
@@ -80,8 +88,10 @@ export function RaceReplay({ title, field, othersTitle, notice }: RaceReplayProp
         <View style={styles.titleRow}>
           <RacePosition segment={segment} timeline={timeline} playback={playback} />
           {startMode && <StartModeButton startMode={startMode} onChange={lineup.setStartMode} />}
-          {field.candidates.length > 0 && (
+          {field.candidates.length > 0 ? (
             <GhostPicker othersTitle={othersTitle} candidates={field.candidates} lineup={lineup} />
+          ) : (
+            emptyAction
           )}
         </View>
         <RaceOrder lineup={lineup} playback={playback} />

@@ -15,7 +15,8 @@ const MAX_NARROW_FONT_SCALE = 1.1;
 interface RacerTileProps {
   racer: ColoredRacer;
   name: string;
-  rank: number;
+  /** Null for a racer without rivals. */
+  rank: number | null;
   valueText: string;
   accessibilityLabel: string;
   /** Sets the avatar beside the texts instead of above them. */
@@ -59,11 +60,13 @@ export function RacerTile({
     >
       <View>
         <Avatar name={racer.displayName} color={racer.color} size={isWide ? 36 : 28} />
-        <View style={styles.rank}>
-          <AppText maxFontSizeMultiplier={1} style={styles.rankText}>
-            {rank}
-          </AppText>
-        </View>
+        {rank !== null && (
+          <View style={styles.rank}>
+            <AppText maxFontSizeMultiplier={1} style={styles.rankText}>
+              {rank}
+            </AppText>
+          </View>
+        )}
       </View>
       <View style={isWide ? styles.wideTexts : styles.texts}>
         <AppText variant="caption" color="textSecondary" {...textProps}>
