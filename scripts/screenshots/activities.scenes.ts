@@ -88,7 +88,7 @@ export const scenes: Scene[] = [
   {
     name: 'activity-run',
     email: DEMO_EMAILS.runner,
-    fullHeight: 2600,
+    fullHeight: 2700,
     open: createActivityOpener('runner', (activity) => activity.sport === 'run'),
     prepare: waitForCharts,
   },

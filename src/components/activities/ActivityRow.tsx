@@ -15,8 +15,8 @@ import { RouteThumbnail } from './RouteThumbnail';
 import { ScoreBadge } from './ScoreBadge';
 import { SPORT_ICONS } from './sportIcons';
 
-/** At normal text size, a narrower window fits only two figures on a line. */
-const MIN_WIDTH_FOR_THIRD_FIGURE = 360;
+/** At normal text size, a narrower window fits only two figures, and no TSS beside a date. */
+const MIN_FULL_ROW_WIDTH = 360;
 
 export type ActivityRowData = TitledActivity &
   Pick<Activity, 'localDate' | 'distanceM' | 'movingSec' | 'elevGainM'> &
@@ -35,7 +35,7 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
   const { colors } = useTheme();
   const formatters = useFormatters();
   const { width, fontScale } = useWindowDimensions();
-  const figureCount = width / fontScale < MIN_WIDTH_FOR_THIRD_FIGURE ? 2 : 3;
+  const isNarrow = width / fontScale < MIN_FULL_ROW_WIDTH;
   const { sport, distanceM, movingSec, score, tss = null } = activity;
 
   const title = getActivityTitle(activity);
@@ -43,7 +43,9 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
     hasDate
       ? formatters.formatDay(activity.localDate)
       : formatters.formatTime(activity.startAt, activity.utcOffsetMin),
-    ...(tss === null ? [] : [t('activities.tssValue', { tss: formatters.formatNumber(tss) })]),
+    ...(tss === null || (isNarrow && hasDate)
+      ? []
+      : [t('activities.tssValue', { tss: formatters.formatNumber(tss) })]),
   ].join(' · ');
   const duration = formatters.formatDuration(movingSec);
   const sportFigure = isFootSport(sport)
@@ -77,7 +79,7 @@ export function ActivityRow({ activity, onPress, hasDate = true }: ActivityRowPr
           {activity.isPrivate && <Icon name="lock-closed" size={12} color={colors.textSecondary} />}
         </View>
         <View style={styles.figures}>
-          {figures.slice(0, figureCount).map((figure, index) => (
+          {figures.slice(0, isNarrow ? 2 : 3).map((figure, index) => (
             <Fragment key={index}>
               {index > 0 && <View style={[styles.divider, { backgroundColor: colors.border }]} />}
               <AppText variant="figureSmall" style={styles.figure}>

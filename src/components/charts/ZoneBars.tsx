@@ -36,9 +36,9 @@ export function ZoneBars({ zones }: { zones: ZoneTime[] }): ReactElement {
                 {t('components.zoneNumber', { number })}
               </AppText>
             </View>
-            <View style={styles.body}>
-              <View style={styles.texts}>
-                <AppText variant="label" numberOfLines={1} style={styles.name}>
+            <View style={styles.fill}>
+              <View style={styles.line}>
+                <AppText variant="label" style={styles.fill}>
                   {name}
                   <AppText variant="caption" color="textTertiary">{`  ${range}`}</AppText>
                 </AppText>
@@ -46,11 +46,25 @@ export function ZoneBars({ zones }: { zones: ZoneTime[] }): ReactElement {
                   {duration}
                 </AppText>
               </View>
-              <ProgressBar progress={durationSec / maxSec} label={name} color={color} isCompact />
+              <View style={styles.line}>
+                <View style={styles.fill}>
+                  <ProgressBar
+                    progress={durationSec / maxSec}
+                    label={name}
+                    color={color}
+                    isCompact
+                  />
+                </View>
+                <AppText
+                  variant="caption"
+                  color="textSecondary"
+                  align="right"
+                  style={styles.percent}
+                >
+                  {`${percent}%`}
+                </AppText>
+              </View>
             </View>
-            <AppText variant="label" color="textSecondary" align="right" style={styles.percent}>
-              {`${percent}%`}
-            </AppText>
           </View>
         );
       })}
@@ -59,13 +73,12 @@ export function ZoneBars({ zones }: { zones: ZoneTime[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ spacing, radii }) => ({
-  list: { gap: spacing.md },
+  list: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   badge: { minWidth: 28, alignItems: 'center', paddingVertical: 6, borderRadius: radii.tag },
   badgeText: { fontWeight: '800' },
-  body: { flex: 1, gap: spacing.xs },
-  texts: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   figure: { fontVariant: ['tabular-nums'] },
   percent: { minWidth: 34, fontVariant: ['tabular-nums'] },
 }));

@@ -20,6 +20,7 @@ import { MIN_ELEVATION_SPAN_M } from './ElevationProfile';
 
 /** A stop would stretch the pace axis without limit, so slower paces are drawn at this bound. */
 const MIN_SHARE_OF_MEDIAN_SPEED = 0.6;
+const MAX_BAROMETER_DRIFT_M = 20;
 
 /** One measurement of a stream, ready for `SeriesChart`. */
 export interface ChartChannel {
@@ -38,6 +39,13 @@ export interface ChartChannel {
 
 function findRangeMaximum(values: Float64Array, { startIdx, endIdx }: IndexRange): number {
   return findMaximum(values.subarray(startIdx, endIdx + 1));
+}
+
+/** A device on a trainer records no position, and a nearly constant altitude. */
+function isBarometerDrift({ lat, altM }: Stream): boolean {
+  if (lat || !altM) return false;
+  const firstAltM = altM.find(Number.isFinite) ?? 0;
+  return !altM.some((value) => Math.abs(value - firstAltM) > MAX_BAROMETER_DRIFT_M);
 }
 
 function buildPaceChannel(speedsMps: EvenSeries, formatters: Formatters): ChartChannel {
@@ -70,7 +78,7 @@ export function buildChartChannels(
   const speedsMps = computeSpeedSeries(stream);
   const channels: ChartChannel[] = [];
 
-  if (stream.altM) {
+  if (stream.altM && !isBarometerDrift(stream)) {
     channels.push({
       name: 'elevation',
       metric: 'elevation',

@@ -5,7 +5,9 @@ const getLabels = (ticks: XTick[]) => ticks.map(({ label }) => label);
 test.each([
   [39_400, 'metric', ['0', '10 km', '20 km', '30 km']],
   [39_400, 'imperial', ['0', '10 mi', '20 mi']],
-  [750, 'metric', ['0', '0.2 km', '0.4 km', '0.6 km']],
+  [750, 'metric', ['0', '200 m', '400 m', '600 m']],
+  [250, 'imperial', ['0', '200 ft', '400 ft', '600 ft', '800 ft']],
+  [1600, 'metric', ['0', '0.5 km', '1.0 km', '1.5 km']],
   [0, 'metric', ['0']],
 ] as const)('%d m in %s units has the ticks %p', (endX, units, expectedLabels) => {
   expect(getLabels(buildDistanceTicks({ startX: 0, endX }, units))).toEqual(expectedLabels);

@@ -1,4 +1,4 @@
-import { getDistanceUnitM } from '@tornante/core/units/conversion';
+import { getDistanceUnitM, toDisplayHeight, UNIT_LABELS } from '@tornante/core/units/conversion';
 import { formatClock } from '@tornante/core/units/numberFormat';
 import { createUnitFormatters } from '@tornante/core/units/unitFormatters';
 import type { UnitSystem } from '@tornante/core/users/user';
@@ -22,12 +22,17 @@ function buildTicks(range: ChartRange, step: number, formatX: (x: number) => str
   }));
 }
 
-/** Ticks at round kilometres or miles. `range` is in metres. */
+/** Ticks at round values of the unit that `formatLength` gives the range. `range` is in metres. */
 export function buildDistanceTicks(range: ChartRange, units: UnitSystem): XTick[] {
+  const { formatDistance, formatHeight, formatLength } = createUnitFormatters(units);
+  const lengthM = range.endX - range.startX;
+  const minStepM = Math.max(1, lengthM / MAX_INTERVAL_COUNT);
+  if (formatLength(lengthM).unit === UNIT_LABELS[units].height) {
+    const stepM = getTickStep(toDisplayHeight(minStepM, units)) / toDisplayHeight(1, units);
+    return buildTicks(range, stepM, (x) => formatHeight(x).text);
+  }
   const unitM = getDistanceUnitM(units);
-  const minStep = (range.endX - range.startX) / unitM / MAX_INTERVAL_COUNT;
-  const step = getTickStep(Math.max(0.1, minStep));
-  const { formatDistance } = createUnitFormatters(units);
+  const step = getTickStep(Math.max(0.1, minStepM / unitM));
   return buildTicks(range, step * unitM, (x) => formatDistance(x, step < 1 ? 1 : 0).text);
 }
 

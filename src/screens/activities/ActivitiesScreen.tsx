@@ -68,7 +68,7 @@ export function ActivitiesScreen(): ReactElement {
         description={t('activities.list.emptyDescription', {
           context: getWordingContext(user.sport),
         })}
-        action={{ ...importAction, icon: 'document-attach-outline' }}
+        action={{ ...importAction, icon: 'folder-open' }}
       />
     );
   }

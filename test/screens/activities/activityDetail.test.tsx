@@ -63,6 +63,25 @@ describe('reading an activity', () => {
     );
   });
 
+  test('of many climbs, the three hardest show first, in ride order', async () => {
+    const { user, activityId } = await showImportedActivity(SHORT_RIDE);
+
+    await mergeAsAdmin(getUserDocumentPath(user.uid, 'activities', activityId), {
+      climbs: [100, 300, 200, 500, 400].map((climbScore, startIdx) => ({
+        ...CLIMB,
+        climbScore,
+        startIdx,
+      })),
+    });
+
+    const scores = await screen.findAllByLabelText(/^Score: /);
+    expect(scores.map(({ props }) => props['aria-label'])).toEqual([
+      'Score: 300',
+      'Score: 500',
+      'Score: 400',
+    ]);
+  });
+
   test('peak power shows in watts and in watts per kilogram', async () => {
     await showImportedActivity(SHORT_RIDE, { weightKg: 80 });
 

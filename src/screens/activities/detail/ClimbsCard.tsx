@@ -111,28 +111,32 @@ export function ClimbsCard({ activity, stream }: ClimbsCardProps): ReactElement 
 
   const openRace = (climbIndex: number): void =>
     navigation.navigate('ClimbRace', { activityId: activity.id, climbIndex });
+  const rows = activity.climbs.map((climb, index) => {
+    const canRace = activity.unrankedReason === null && climb.startCell !== null;
+    return (
+      <ClimbRow
+        key={climb.startIdx}
+        climb={climb}
+        stream={stream}
+        number={index + 1}
+        onOpenRace={canRace ? () => openRace(index) : undefined}
+      />
+    );
+  });
+  const hardestClimbs = [...activity.climbs]
+    .sort((first, second) => second.climbScore - first.climbScore)
+    .slice(0, COLLAPSED_CLIMB_COUNT);
   return (
     <Card
       padding="compact"
       title={t('activities.climbs.title')}
       trailing={<MetricInfo metric="climbScore" />}
     >
-      <CollapsedRows
-        collapsedCount={COLLAPSED_CLIMB_COUNT}
-        rows={activity.climbs.map((climb, index) => {
-          const canRace = activity.unrankedReason === null && climb.startCell !== null;
-          return (
-            <ClimbRow
-              key={climb.startIdx}
-              climb={climb}
-              stream={stream}
-              number={index + 1}
-              onOpenRace={canRace ? () => openRace(index) : undefined}
-            />
-          );
-        })}
-      />
       {stream && <GradeLegend />}
+      <CollapsedRows
+        rows={rows}
+        previewRows={rows.filter((_, index) => hardestClimbs.includes(activity.climbs[index]))}
+      />
     </Card>
   );
 }

@@ -5,18 +5,19 @@ import { Button } from '../../../components/common/Button';
 
 interface CollapsedRowsProps {
   rows: ReactElement[];
-  collapsedCount: number;
+  /** Those of `rows` that show at first. */
+  previewRows: ReactElement[];
 }
 
-/** The first `collapsedCount` rows, and a button that shows the rest. */
-export function CollapsedRows({ rows, collapsedCount }: CollapsedRowsProps): ReactElement {
+/** A few rows, and a button that shows them all. */
+export function CollapsedRows({ rows, previewRows }: CollapsedRowsProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   // The button would take the space of a single hidden row.
-  if (isExpanded || rows.length <= collapsedCount + 1) return <>{rows}</>;
+  if (isExpanded || rows.length <= previewRows.length + 1) return <>{rows}</>;
   return (
     <>
-      {rows.slice(0, collapsedCount)}
+      {previewRows}
       <Button
         variant="text"
         size="small"

@@ -13,8 +13,8 @@ const COLLAPSED_ROW_COUNT = 10;
 export interface IntervalColumn {
   heading: string;
   formatCell: (interval: RangeSummary, index: number) => string;
-  /** Draws a bar behind the cell, from 0 to 1 of its width. A full bar is emphasized. */
-  getBarFraction?: (interval: RangeSummary) => number;
+  /** Per row, a bar behind the cell, from 0 to 1 of its width. A full bar is emphasized. */
+  barFractions?: number[];
 }
 
 interface IntervalTableProps {
@@ -29,12 +29,12 @@ export function IntervalTable({ title, intervals, columns }: IntervalTableProps)
   const styles = useStyles();
   const getCellStyle = (columnIndex: number) => {
     if (columnIndex === 0) return styles.firstCell;
-    return columns[columnIndex].getBarFraction ? styles.barCell : styles.cell;
+    return columns[columnIndex].barFractions ? styles.barCell : styles.cell;
   };
 
   function renderCell(interval: RangeSummary, rowIndex: number, columnIndex: number): ReactElement {
-    const { heading, formatCell, getBarFraction } = columns[columnIndex];
-    const fraction = getBarFraction?.(interval);
+    const { heading, formatCell, barFractions } = columns[columnIndex];
+    const fraction = barFractions?.[rowIndex];
     const isBest = fraction === 1;
     return (
       <View key={heading} style={getCellStyle(columnIndex)}>
@@ -78,7 +78,7 @@ export function IntervalTable({ title, intervals, columns }: IntervalTableProps)
             </View>
           ))}
         </View>
-        <CollapsedRows rows={rows} collapsedCount={COLLAPSED_ROW_COUNT} />
+        <CollapsedRows rows={rows} previewRows={rows.slice(0, COLLAPSED_ROW_COUNT)} />
       </View>
     </Card>
   );
