@@ -17,7 +17,6 @@ import { watchInviteLinks } from './navigation/inviteLinks';
 import { SessionSwitch } from './navigation/SessionSwitch';
 import { setConnection, type FirebaseConnection } from './services/firebaseConnection';
 import { appearanceStore } from './stores/appearanceStore';
-import { useIsOffline } from './stores/networkStore';
 import { startSession, useSession } from './stores/sessionStore';
 import type { ColorScheme } from './theme/theme';
 import { ThemeProvider } from './theme/ThemeProvider';
@@ -35,7 +34,6 @@ function usePreferredColorScheme(): ColorScheme {
 
 export function App({ connection, adapters }: AppProps): ReactElement {
   const colorScheme = usePreferredColorScheme();
-  const isOffline = useIsOffline();
   const session = useSession();
   useFonts(Ionicons.font);
 
@@ -55,7 +53,7 @@ export function App({ connection, adapters }: AppProps): ReactElement {
           <ErrorBoundary>
             {/* The key closes open sheets together with the screens that they belong to. */}
             <ModalHost key={session.status}>
-              <OfflineBanner isVisible={isOffline} />
+              <OfflineBanner />
               <SessionSwitch session={session} />
             </ModalHost>
           </ErrorBoundary>

@@ -4,6 +4,8 @@ import type { SceneContext } from './scene';
 
 /** Firestore answers a path with such an id with INVALID_ARGUMENT. */
 export const RESERVED_ID = '__reserved__';
+/** The URL-encoded start of any path except that of the profile, which every screen needs. */
+const DOCUMENT_ROOT = /%2Fdocuments(?!%2Fusers%2F\w+%22%5D)/g;
 
 async function runWithRouteHandler(
   { page, addresses }: SceneContext,
@@ -49,10 +51,9 @@ export function runWithFailingBackend(
     if (request.url().startsWith(context.addresses.functionsUrl)) {
       return route.fulfill({ status: 500, json: { error: { status: 'INTERNAL' } } });
     }
-    const invalidRoot = `/documents/${RESERVED_ID}/${RESERVED_ID}`;
     const postData = request
       .postData()
-      ?.replaceAll(encodeURIComponent('/documents'), encodeURIComponent(invalidRoot));
+      ?.replaceAll(DOCUMENT_ROOT, `$&%2F${RESERVED_ID}%2F${RESERVED_ID}`);
     return route.continue({ postData });
   }
   return runWithRouteHandler(context, failRequest, task);

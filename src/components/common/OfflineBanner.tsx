@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { networkStore, useIsOffline } from '../../stores/networkStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -19,12 +20,14 @@ export const OFFLINE_BANNER_OFFSET = BANNER_HEIGHT + 2 * SPACING.xs;
  * Render it as the sibling before the navigator. It moves the screens down by its own height and
  * overlaps only their top safe-area padding, so it never covers a header.
  */
-export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactElement | null {
+export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  if (!isVisible) return null;
+  const isOffline = useIsOffline();
+  const isDeviceConnected = networkStore((state) => state.isDeviceConnected);
+  if (!isOffline) return null;
   return (
     <View style={[styles.container, { paddingTop: top, marginBottom: -top }]}>
       <View accessible role="alert" aria-live="polite" style={styles.banner}>
@@ -33,10 +36,11 @@ export function OfflineBanner({ isVisible }: { isVisible: boolean }): ReactEleme
           variant="caption"
           color="onStatus"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.text}
         >
-          {t('components.offlineBanner')}
+          {t(isDeviceConnected ? 'components.unreachableBanner' : 'components.offlineBanner')}
         </AppText>
       </View>
     </View>

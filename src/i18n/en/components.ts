@@ -5,6 +5,7 @@ export const components = {
   errorTitle: 'This didn’t load',
   offlineTitle: 'No connection',
   offlineBanner: 'You’re offline. Saved data only.',
+  unreachableBanner: 'Can’t reach Tornante. Working offline.',
   requiredField: 'This can’t be empty.',
   today: 'Today',
   yesterday: 'Yesterday',
