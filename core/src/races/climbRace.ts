@@ -1,11 +1,7 @@
-import { roundToDecimals } from '../numeric/statistics';
 import { MAX_GHOST_COUNT } from '../replay/raceTimeline';
 import { compareEfforts } from '../segments/matchSegment';
 import { areConcurrent, type Effort, type Segment } from '../segments/segment';
 import type { Sport } from '../users/user';
-
-/** A larger difference between two timings of one climb is a stop, and not GPS error. */
-const MAX_TIMING_ERROR_SEC = 20;
 
 export interface ClimbKey {
   activityId: string;
@@ -41,15 +37,6 @@ export function getClimbRaceId({ activityId, climbIndex }: ClimbKey): string {
 
 export function getActivityKey(uid: string, activityId: string): string {
   return `${uid}_${activityId}`;
-}
-
-/** The viewer's matched effort, scaled to `elapsedSec`: the time that their activity shows. */
-export function alignOwnEffort(effort: Effort, elapsedSec: number): Effort {
-  if (Math.abs(elapsedSec - effort.elapsedSec) > MAX_TIMING_ERROR_SEC) return effort;
-  const checkpointTimesSec = effort.checkpointTimesSec.map((timeSec) =>
-    roundToDecimals((timeSec * elapsedSec) / effort.elapsedSec, 1),
-  );
-  return { ...effort, elapsedSec, checkpointTimesSec };
 }
 
 /** The ghosts that rode with the reference if there are any, else those nearest to its time. */

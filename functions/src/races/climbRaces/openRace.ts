@@ -1,12 +1,7 @@
 import { AppError } from '@tornante/core/api/AppError';
 import { extractTrack } from '@tornante/core/geometry/track';
 import { getUserDocumentPath } from '@tornante/core/paths';
-import {
-  alignOwnEffort,
-  getClimbRaceId,
-  type ClimbKey,
-  type ClimbRace,
-} from '@tornante/core/races/climbRace';
+import { getClimbRaceId, type ClimbKey, type ClimbRace } from '@tornante/core/races/climbRace';
 import { findOwnEfforts } from '@tornante/core/segments/activityEfforts';
 import { MIN_SEGMENT_LENGTH_M } from '@tornante/core/segments/matchSegment';
 import { areConcurrent, buildSegment } from '@tornante/core/segments/segment';
@@ -52,7 +47,7 @@ function buildClimbRace({ activity, stream }: ActivityWithStream, climbIndex: nu
     ...key,
     ...segment,
     sport: activity.sport,
-    ownEffort: alignOwnEffort(ownEffort, climb.elapsedSec),
+    ownEffort,
     ghosts: [],
     isMatching: true,
     racerUids: [],
