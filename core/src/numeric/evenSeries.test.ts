@@ -1,4 +1,4 @@
-import { computeSeriesSlopes, getSeriesValue, resampleSeries } from './evenSeries';
+import { getSeriesValue, resampleSeries } from './evenSeries';
 
 describe('resampleSeries', () => {
   test('averages the samples nearest to each point', () => {
@@ -30,10 +30,4 @@ describe('getSeriesValue', () => {
   test('clamps to the last point', () => {
     expect(getSeriesValue(series, 900)).toBe(40);
   });
-});
-
-test('computeSeriesSlopes uses one neighbour at the ends and two elsewhere', () => {
-  expect(computeSeriesSlopes({ startX: 0, endX: 200, values: [0, 10, 40] })).toEqual([
-    0.1, 0.2, 0.3,
-  ]);
 });

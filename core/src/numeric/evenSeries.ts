@@ -53,13 +53,3 @@ export function getSeriesValue(series: EvenSeries, x: number): number {
   const index = Math.min(values.length - 2, Math.floor(position));
   return values[index] + (values[index + 1] - values[index]) * (position - index);
 }
-
-/** The change of value per unit of x at each point, from its two neighbours. */
-export function computeSeriesSlopes({ startX, endX, values }: EvenSeries): number[] {
-  const lastIndex = values.length - 1;
-  const stepX = (endX - startX) / lastIndex;
-  return values.map((_, index) => {
-    const [before, after] = [Math.max(0, index - 1), Math.min(lastIndex, index + 1)];
-    return (values[after] - values[before]) / ((after - before) * stepX);
-  });
-}

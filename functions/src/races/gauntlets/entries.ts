@@ -1,6 +1,11 @@
 import type { Activity } from '@tornante/core/history/activity';
 import type { PrivacyOffset } from '@tornante/core/privacy/privacyZones';
-import { isAcceptingUploads, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
+import {
+  hasSegment,
+  isAcceptingUploads,
+  type Gauntlet,
+  type GauntletKey,
+} from '@tornante/core/races/gauntlet';
 import { evaluateActivity, overlapsWindow } from '@tornante/core/races/gauntletRules';
 import { passesSegmentStart } from '@tornante/core/segments/matchSegment';
 import { getEndMs } from '@tornante/core/segments/segment';
@@ -18,7 +23,6 @@ import { readMembership } from '../../social/access';
 import {
   getAttemptReference,
   getGauntletKey,
-  hasSegment,
   readGauntlet,
   readMemberAttempts,
   type AttemptKey,

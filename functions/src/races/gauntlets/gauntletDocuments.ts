@@ -4,7 +4,12 @@ import {
   getGroupCollectionPath,
   getGroupDocumentPath,
 } from '@tornante/core/paths';
-import { UPLOAD_GRACE_MS, type Gauntlet, type GauntletKey } from '@tornante/core/races/gauntlet';
+import {
+  hasSegment,
+  UPLOAD_GRACE_MS,
+  type Gauntlet,
+  type GauntletKey,
+} from '@tornante/core/races/gauntlet';
 import { areConcurrent, type Effort, type TimeSpan } from '@tornante/core/segments/segment';
 import type {
   CollectionReference,
@@ -84,11 +89,6 @@ export async function requireGauntlet(key: GauntletKey): Promise<Gauntlet> {
   const gauntlet = await readGauntlet(key);
   if (!gauntlet) throw new AppError('notFound', `Gauntlet ${key.gauntletId} does not exist`);
   return gauntlet;
-}
-
-/** False once its creator has been erased. Nothing can then be timed on the Gauntlet. */
-export function hasSegment({ segmentPolyline }: Gauntlet): boolean {
-  return segmentPolyline !== '';
 }
 
 export async function readGauntletsAcceptingUploads(
