@@ -11,6 +11,7 @@ export interface MapLine {
 }
 
 export interface MapPolygon {
+  /** iOS ignores new `coordinates` of the same length, so change `id` when they change. */
   id: string;
   coordinates: Coordinate[];
   fillColor: string;
@@ -50,7 +51,7 @@ export interface MapViewHandle {
   fitBounds(bounds: Bounds): void;
 }
 
-/** Within each list, later items are drawn above earlier ones. */
+/** Later lines and markers are drawn above earlier ones, and a new polygon above existing ones. */
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   /** The map fits these bounds at first, and again whenever their values change. */

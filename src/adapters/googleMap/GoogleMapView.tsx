@@ -1,6 +1,5 @@
 import type { Bounds } from '@tornante/core/geometry/coordinate';
 import {
-  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -10,18 +9,12 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import NativeMapView, { Polygon, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
+import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { useTheme } from '../../theme/useTheme';
-import {
-  MAP_FIT_MARGIN,
-  NO_MAP_PADDING,
-  type MapLine,
-  type MapPolygon,
-  type MapViewProps,
-} from '../mapView';
+import { MAP_FIT_MARGIN, NO_MAP_PADDING, type MapViewProps } from '../mapView';
 import { buildMapStyle } from './googleMapStyle';
-import { GoogleMarker, MovingGoogleMarker } from './GoogleMarkers';
+import { GoogleOverlays } from './GoogleOverlays';
 import { toBounds, toCoordinate, toLatLng, toRegion } from './latLng';
 
 const FIT_PADDING = {
@@ -31,59 +24,31 @@ const FIT_PADDING = {
   left: MAP_FIT_MARGIN,
 };
 
-function GoogleLine({ line, zIndex }: { line: MapLine; zIndex: number }): ReactElement {
-  const coordinates = useMemo(() => line.coordinates.map(toLatLng), [line.coordinates]);
-  return (
-    <Polyline
-      coordinates={coordinates}
-      strokeColor={line.color}
-      strokeWidth={line.width}
-      lineCap="round"
-      lineJoin="round"
-      zIndex={zIndex}
-    />
-  );
-}
-
-// A territory has hundreds of these, and its screen renders whenever a sheet opens.
-const GooglePolygon = memo(function GooglePolygon({
-  polygon,
-}: {
-  polygon: MapPolygon;
-}): ReactElement {
-  const { id, coordinates, ...polygonProps } = polygon;
-  return (
-    <Polygon
-      coordinates={coordinates.map(toLatLng)}
-      tappable={polygon.onPress !== undefined}
-      {...polygonProps}
-    />
-  );
-});
-
 export function GoogleMapView({
   ref,
   bounds,
   padding,
-  lines = [],
-  polygons = [],
-  markers = [],
-  movingMarkers = [],
   isInteractive,
   onPress,
   onViewportChange,
   accessibilityLabel,
   style,
+  ...overlays
 }: MapViewProps): ReactElement {
   const { colors } = useTheme();
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
   const mapRef = useRef<NativeMapView>(null);
+  const [mapKey, setMapKey] = useState(0);
   const [isCreated, setIsCreated] = useState(false);
   const [height, setHeight] = useState(0);
   /** Null once the user has moved the map. */
   const fittedBounds = useRef<Bounds | null>(null);
+  const viewport = useRef<Bounds | null>(null);
+  const mapPadding = { ...NO_MAP_PADDING, ...padding };
   // Android throws if the map is padded before it exists, or fitted before it has a size.
   const isReady = isCreated && height > 0;
+  // The keyboard can shrink the map to less than its padding.
+  const canFit = isReady && height > mapPadding.top + mapPadding.bottom + 2 * MAP_FIT_MARGIN;
 
   const fitBounds = useCallback(({ south, west, north, east }: Bounds, animated = true) => {
     fittedBounds.current = { south, west, north, east };
@@ -97,57 +62,68 @@ export function GoogleMapView({
 
   const { south, west, north, east } = bounds;
   useEffect(() => {
-    if (isReady) fitBounds({ south, west, north, east }, false);
-  }, [isReady, fitBounds, south, west, north, east]);
+    fittedBounds.current = { south, west, north, east };
+  }, [south, west, north, east]);
 
   useEffect(() => {
-    if (isReady && fittedBounds.current) fitBounds(fittedBounds.current, false);
-  }, [isReady, fitBounds, height]);
+    if (canFit && fittedBounds.current) fitBounds(fittedBounds.current, false);
+  }, [canFit, fitBounds, height, south, west, north, east]);
+
+  /**
+   * Android reports the map as ready again when the user returns to its screen. It has then restored
+   * each line and polygon with the props of its first render, so the map is replaced.
+   */
+  function handleMapReady(): void {
+    if (!isCreated) return setIsCreated(true);
+    fittedBounds.current ??= viewport.current;
+    setIsCreated(false);
+    setMapKey(mapKey + 1);
+  }
+
+  // Google's markers get no label, so a screen reader presses them through actions of the map.
+  const pressableMarkers = overlays.markers?.filter((marker) => marker.onPress) ?? [];
 
   return (
     <View
+      accessible
+      aria-label={accessibilityLabel}
+      accessibilityActions={pressableMarkers.map((marker, index) => ({
+        name: String(index),
+        label: marker.accessibilityLabel,
+      }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        pressableMarkers[Number(nativeEvent.actionName)]?.onPress?.()
+      }
       style={[{ backgroundColor: colors.map.land }, style]}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <NativeMapView
+        key={mapKey}
         ref={mapRef}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
-        accessibilityLabel={accessibilityLabel}
         customMapStyle={mapStyle}
         initialRegion={toRegion(bounds)}
-        mapPadding={isReady ? { ...NO_MAP_PADDING, ...padding } : undefined}
+        mapPadding={isReady ? mapPadding : undefined}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
-        onMapReady={() => setIsCreated(true)}
+        onMapReady={handleMapReady}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== 'marker-press')
             onPress?.(toCoordinate(nativeEvent.coordinate));
         }}
+        // A tap on the label of a park or a peak arrives here instead of in `onPress`.
+        onPoiClick={({ nativeEvent }) => onPress?.(toCoordinate(nativeEvent.coordinate))}
         onRegionChangeComplete={(region, { isGesture }) => {
           if (isGesture) fittedBounds.current = null;
-          onViewportChange?.(toBounds(region));
+          viewport.current = toBounds(region);
+          onViewportChange?.(viewport.current);
         }}
       >
-        {polygons.map((polygon) => (
-          <GooglePolygon key={polygon.id} polygon={polygon} />
-        ))}
-        {lines.map((line, index) => (
-          <GoogleLine key={line.id} line={line} zIndex={index + 1} />
-        ))}
-        {markers.map((marker, index) => (
-          <GoogleMarker key={marker.id} marker={marker} zIndex={lines.length + index + 1} />
-        ))}
-        {movingMarkers.map((marker, index) => (
-          <MovingGoogleMarker
-            key={marker.id}
-            marker={marker}
-            zIndex={lines.length + markers.length + index + 1}
-          />
-        ))}
+        <GoogleOverlays {...overlays} />
       </NativeMapView>
     </View>
   );

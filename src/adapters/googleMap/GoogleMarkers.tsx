@@ -1,6 +1,7 @@
 import type { Coordinate } from '@tornante/core/geometry/coordinate';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
+import { useEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { Marker, type MapMarkerProps, type MapMarker as NativeMarker } from 'react-native-maps';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -9,16 +10,25 @@ import { toCoordinate, toLatLng } from './latLng';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const VIEW_TRACKING_DURATION_MS = 600;
+const HIDDEN_PROPS = { coordinate: { latitude: 0, longitude: 0 }, opacity: 0 };
 
-/** Google draws a marker's view into a bitmap on every frame while it tracks changes. */
-function useTracksViewChanges(isVisible: boolean): boolean {
+function ViewMarker({
+  children,
+  ...markerProps
+}: MapMarkerProps & { ref?: Ref<NativeMarker> }): ReactElement {
+  // Google draws a marker's view into a bitmap on every frame while it tracks changes.
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
-    setIsTracking(true);
     const timer = setTimeout(() => setIsTracking(false), VIEW_TRACKING_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [isVisible]);
-  return isTracking;
+  }, []);
+
+  return (
+    <Marker anchor={CENTER_ANCHOR} tracksViewChanges={isTracking} {...markerProps}>
+      {/* The bitmap has the size of the first native child, which flattening would remove. */}
+      <View collapsable={false}>{children}</View>
+    </Marker>
+  );
 }
 
 export function GoogleMarker({
@@ -28,44 +38,37 @@ export function GoogleMarker({
   marker: MapMarker;
   zIndex: number;
 }): ReactElement {
-  const { coordinate, view, accessibilityLabel, onPress, onDragEnd } = marker;
+  const { coordinate, view, onPress, onDragEnd } = marker;
   return (
-    <Marker
+    <ViewMarker
       coordinate={toLatLng(coordinate)}
-      anchor={CENTER_ANCHOR}
       zIndex={zIndex}
-      tracksViewChanges={useTracksViewChanges(true)}
-      accessibilityLabel={accessibilityLabel}
       stopPropagation
       onPress={onPress}
       draggable={onDragEnd !== undefined}
       onDragEnd={({ nativeEvent }) => onDragEnd?.(toCoordinate(nativeEvent.coordinate))}
     >
       {view}
-    </Marker>
+    </ViewMarker>
   );
 }
 
-/** Renders only when it appears or disappears; in between, its native prop is set directly. */
+/** Moves and hides through its native props, so it neither renders nor mounts again. */
 export function MovingGoogleMarker({
   marker,
   zIndex,
 }: {
   marker: MovingMapMarker;
   zIndex: number;
-}): ReactElement | null {
-  const { position, view, accessibilityLabel } = marker;
+}): ReactElement {
+  const { position, view } = marker;
   const markerRef = useRef<NativeMarker>(null);
-  const [firstCoordinate, setFirstCoordinate] = useState<Coordinate | null>(null);
-  const tracksViewChanges = useTracksViewChanges(firstCoordinate !== null);
 
   function moveMarker(coordinate: Coordinate | null): void {
-    if (coordinate && markerRef.current) {
-      // Google's marker on iOS does not implement the `setCoordinates` command.
-      markerRef.current.setNativeProps({ coordinate: toLatLng(coordinate) });
-    } else {
-      setFirstCoordinate(coordinate);
-    }
+    // Google's marker on iOS does not implement the `setCoordinates` command.
+    markerRef.current?.setNativeProps(
+      coordinate ? { coordinate: toLatLng(coordinate), opacity: 1 } : HIDDEN_PROPS,
+    );
   }
   useAnimatedReaction(
     () => position.get(),
@@ -73,17 +76,8 @@ export function MovingGoogleMarker({
   );
 
   return (
-    firstCoordinate && (
-      <Marker
-        ref={markerRef}
-        coordinate={toLatLng(firstCoordinate)}
-        anchor={CENTER_ANCHOR}
-        zIndex={zIndex}
-        tracksViewChanges={tracksViewChanges}
-        accessibilityLabel={accessibilityLabel}
-      >
-        {view}
-      </Marker>
-    )
+    <ViewMarker ref={markerRef} zIndex={zIndex} {...HIDDEN_PROPS}>
+      {view}
+    </ViewMarker>
   );
 }

@@ -36,6 +36,11 @@ export function buildCellPolygons(
   });
   const selectionOutlines = polygons
     .filter(({ id }) => id === selectedHexId)
-    .map((polygon) => ({ ...polygon, id: 'selection', strokeColor: colors.text, strokeWidth: 3 }));
+    .map((polygon) => ({
+      ...polygon,
+      id: `selection${polygon.id}`,
+      strokeColor: colors.text,
+      strokeWidth: 3,
+    }));
   return [...polygons, ...selectionOutlines];
 }
