@@ -38,7 +38,7 @@ export function ScreenHeader({
       {isLarge ? (
         leading
       ) : (
-        <View style={styles.side}>
+        <View style={[styles.side, styles.leadingSide, { flexBasis: trailingWidth }]}>
           {leading ?? <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
         </View>
       )}
@@ -57,7 +57,7 @@ export function ScreenHeader({
           </AppText>
         )}
       </View>
-      <View style={!isLarge && [styles.side, styles.trailingSide, { minWidth: trailingWidth }]}>
+      <View style={!isLarge && [styles.side, styles.trailingSide, { flexBasis: trailingWidth }]}>
         <View
           onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
           style={styles.actions}
@@ -79,8 +79,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   largeHeader: { minHeight: 64, paddingHorizontal: SPACING.gutter },
-  // Both sides grow equally from 0, which centers the title whenever it fits.
-  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: MIN_TOUCH_SIZE },
+  // Both sides grow equally from the same width, which centers the title whenever it fits.
+  side: { flexGrow: 1, flexDirection: 'row' },
+  leadingSide: { flexShrink: 1, minWidth: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: 'flex-end' },
   titles: { flexShrink: 1 },
   largeTitles: { flex: 1 },
