@@ -48,12 +48,7 @@ export function ZoneBars({ zones }: { zones: ZoneTime[] }): ReactElement {
               </View>
               <View style={styles.line}>
                 <View style={styles.fill}>
-                  <ProgressBar
-                    progress={durationSec / maxSec}
-                    label={name}
-                    color={color}
-                    isCompact
-                  />
+                  <ProgressBar progress={durationSec / maxSec} color={color} isCompact />
                 </View>
                 <AppText
                   variant="caption"

@@ -7,8 +7,8 @@ import { useTheme } from '../../theme/useTheme';
 interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
-  /** Read by screen readers. */
-  label: string;
+  /** Read by screen readers. Omit it inside a labelled row, where TalkBack would stop on the bar. */
+  label?: string;
   /** Defaults to orange, and to green when complete. */
   color?: string;
   isCompact?: boolean;
@@ -22,6 +22,7 @@ export function ProgressBar({ progress, label, color, isCompact }: ProgressBarPr
   return (
     <View
       accessible
+      aria-hidden={label === undefined}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

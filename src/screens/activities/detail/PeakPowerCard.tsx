@@ -48,7 +48,6 @@ export function PeakPowerCard({ activity }: { activity: Activity }): ReactElemen
             </View>
             <ProgressBar
               isCompact
-              label={duration}
               progress={powerW / peaks[0].powerW}
               color={colors.metric.power}
             />

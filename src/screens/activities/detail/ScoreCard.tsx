@@ -46,12 +46,7 @@ export function ScoreCard({ activity }: { activity: Activity }): ReactElement {
                       <AppText variant="caption" color="textTertiary">{` / ${max}`}</AppText>
                     </AppText>
                   </View>
-                  <ProgressBar
-                    isCompact
-                    label={label}
-                    progress={points / max}
-                    color={colors.primary}
-                  />
+                  <ProgressBar isCompact progress={points / max} color={colors.primary} />
                 </View>
               );
             })
