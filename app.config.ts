@@ -25,6 +25,12 @@ const config: ExpoConfig = {
     },
     // The offline cache holds tracks, which must not outlive a sign-out in a cloud backup.
     allowBackup: false,
+    // Expo's template requests these. Files come from the system picker and stay in the cache.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',

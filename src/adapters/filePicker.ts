@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 export interface PickedFile {
   name: string;
@@ -19,7 +19,7 @@ function openDeviceFile(uri: string, name: string): PickedFile {
     name,
     byteCount: file.size,
     async readBytes(offset, length) {
-      const handle = file.open();
+      const handle = file.open(FileMode.ReadOnly);
       try {
         handle.offset = offset;
         return handle.readBytes(Math.min(length, file.size - offset));
