@@ -1,3 +1,4 @@
+import { getInitials } from '@tornante/core/users/nameParts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar as PaperAvatar } from 'react-native-paper';
@@ -16,15 +17,6 @@ interface AvatarProps {
   size?: number;
   shape?: 'circle' | 'rounded';
   ringColor?: string;
-}
-
-function getInitials(name: string): string {
-  const [firstWord, ...otherWords] = name.trim().split(/\s+/);
-  // Spreading splits by code point, which keeps an emoji whole.
-  return [firstWord, ...otherWords.slice(-1)]
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
 }
 
 export function Avatar({

@@ -1,4 +1,5 @@
 import { sumValues } from '@tornante/core/numeric/statistics';
+import { getFirstName } from '@tornante/core/users/nameParts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
@@ -65,7 +66,7 @@ export function StandingsPanel({
                   numberOfLines={1}
                   style={styles.name}
                 >
-                  {isOwn ? t('common.you') : displayName.split(' ')[0]}
+                  {isOwn ? t('common.you') : getFirstName(displayName)}
                 </AppText>
               </View>
             ))}

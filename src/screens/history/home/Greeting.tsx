@@ -1,3 +1,4 @@
+import { getFirstName } from '@tornante/core/users/nameParts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ function getDayPart(hour: number): 'morning' | 'afternoon' | 'evening' {
 
 export function Greeting(): ReactElement {
   const { t } = useTranslation();
-  const [name] = useUser().displayName.split(' ');
+  const name = getFirstName(useUser().displayName);
   const dayPart = getDayPart(useNow().getHours());
   return (
     <AppText role="heading" variant="title" numberOfLines={2}>

@@ -1,5 +1,6 @@
 import { getGapSec } from '@tornante/core/replay/raceTimeline';
 import { formatClock } from '@tornante/core/units/numberFormat';
+import { getFirstName } from '@tornante/core/users/nameParts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
@@ -25,7 +26,7 @@ function describeGap(name: string, gapSec: number): string {
 
 /** A first name, or the date of one of the viewer's earlier efforts. */
 function getShortLabel({ label, isViewer, startAt }: Racer, isReference: boolean): string {
-  return isViewer && !isReference ? formatDate(startAt) : label.split(' ')[0];
+  return isViewer && !isReference ? formatDate(startAt) : getFirstName(label);
 }
 
 interface RaceOrderProps {
