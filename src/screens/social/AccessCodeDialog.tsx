@@ -1,4 +1,10 @@
-import { accessCodeSchema, normalizeAccessCode } from '@tornante/core/social/accessCode';
+import { useNavigation } from '@react-navigation/native';
+import {
+  accessCodeSchema,
+  findLinkKind,
+  normalizeAccessCode,
+  type AccessCodeKind,
+} from '@tornante/core/social/accessCode';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,18 +13,29 @@ import { PromptDialog } from '../../components/common/PromptDialog';
 interface AccessCodeDialogProps {
   isVisible: boolean;
   title: string;
-  /** Receives a well-formed code, after `onClose`. */
-  onSubmit: (code: string) => void;
+  /** How a bare code is read. A pasted link names its own kind. */
+  codeKind: AccessCodeKind;
   onClose: () => void;
 }
 
+/** Asks for a code or link, and opens its invitation. */
 export function AccessCodeDialog({
   isVisible,
   title,
-  onSubmit,
+  codeKind,
   onClose,
 }: AccessCodeDialogProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openInvitation(text: string): void {
+    const code = normalizeAccessCode(text);
+    const kind = findLinkKind(text) ?? codeKind;
+    onClose();
+    if (kind === 'friend') navigation.navigate('AddFriend', { friendCode: code });
+    else navigation.navigate('JoinGroup', { inviteCode: code });
+  }
+
   return (
     <PromptDialog
       isVisible={isVisible}
@@ -31,10 +48,7 @@ export function AccessCodeDialog({
       validate={(text) =>
         accessCodeSchema.safeParse(text).success ? undefined : t('social.code.malformed')
       }
-      onSubmit={(text) => {
-        onClose();
-        onSubmit(normalizeAccessCode(text));
-      }}
+      onSubmit={openInvitation}
       onCancel={onClose}
     />
   );

@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@tornante/core/api/AppError';
+import type { AccessCodeKind } from '@tornante/core/social/accessCode';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ interface InvitationScreenProps<Preview> {
   title: string;
   preview: ResourceView<Preview>;
   describeInvitation: (preview: Preview) => Invitation;
-  onChangeCode: (code: string) => void;
+  codeKind: AccessCodeKind;
 }
 
 /** Where a friend or invite code leads. Opening a link shares nothing until the user confirms. */
@@ -37,7 +38,7 @@ export function InvitationScreen<Preview>({
   title,
   preview,
   describeInvitation,
-  onChangeCode,
+  codeKind,
 }: InvitationScreenProps<Preview>): ReactElement {
   const invitation = preview.status === 'ready' ? describeInvitation(preview.data) : null;
   return (
@@ -50,7 +51,7 @@ export function InvitationScreen<Preview>({
         </Skeleton>
       )}
       {preview.status === 'error' && (
-        <CodeError error={preview.error} onRetry={preview.refresh} onChangeCode={onChangeCode} />
+        <CodeError error={preview.error} onRetry={preview.refresh} codeKind={codeKind} />
       )}
       {invitation && (
         <View style={styles.invitation}>
@@ -77,10 +78,10 @@ export function InvitationScreen<Preview>({
 interface CodeErrorProps {
   error: unknown;
   onRetry: () => void;
-  onChangeCode: (code: string) => void;
+  codeKind: AccessCodeKind;
 }
 
-function CodeError({ error, onRetry, onChangeCode }: CodeErrorProps): ReactElement {
+function CodeError({ error, onRetry, codeKind }: CodeErrorProps): ReactElement {
   const { t } = useTranslation();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const isMalformed = hasErrorCode(error, 'invalidRequest');
@@ -98,7 +99,7 @@ function CodeError({ error, onRetry, onChangeCode }: CodeErrorProps): ReactEleme
       <AccessCodeDialog
         isVisible={isEnteringCode}
         title={t('social.code.enterAnother')}
-        onSubmit={onChangeCode}
+        codeKind={codeKind}
         onClose={() => setIsEnteringCode(false)}
       />
     </>

@@ -106,6 +106,18 @@ describe('friends', () => {
     expect(await screen.findByText(/Your request is waiting for Ben/)).toBeOnTheScreen();
   });
 
+  test('a friend link pasted as a group code opens the friend invitation', async () => {
+    const { friendCode } = await ben.call(GET_FRIEND_CODE, {});
+    await renderApp({ user: anna });
+    await openScreen('JoinGroup', { inviteCode: friendCode });
+
+    await pressControl('Enter another code');
+    await fillField('Code or link', `tornante://friend/${friendCode}`);
+    await pressControl('Continue');
+
+    expect(await screen.findByRole('button', { name: 'Add friend' })).toBeOnTheScreen();
+  });
+
   test("accepting on a fellow member's profile reveals their activities", async () => {
     await createTestGroup(ben, [anna]);
     await createFriendship(ben, anna, 'pending');

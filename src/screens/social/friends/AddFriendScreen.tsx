@@ -22,7 +22,7 @@ export function AddFriendScreen({ route }: ScreenProps<'AddFriend'>): ReactEleme
     <InvitationScreen
       title={t('social.friends.addTitle')}
       preview={preview}
-      onChangeCode={(code) => navigation.navigate('AddFriend', { friendCode: code })}
+      codeKind="friend"
       describeInvitation={({ uid, displayName: name }) => ({
         avatar: <Avatar name={name} colorKey={uid} size={INVITATION_AVATAR_SIZE} />,
         name,

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { buildFriendInviteLink } from '@tornante/core/appLinks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +14,6 @@ import { AccessCodePanel } from '../AccessCodePanel';
 
 export function FriendCodeCard(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const ownCode = useResource(ownFriendCodeStore);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   return (
@@ -39,7 +37,7 @@ export function FriendCodeCard(): ReactElement {
       <AccessCodeDialog
         isVisible={isEnteringCode}
         title={t('social.friends.enterCode')}
-        onSubmit={(friendCode) => navigation.navigate('AddFriend', { friendCode })}
+        codeKind="friend"
         onClose={() => setIsEnteringCode(false)}
       />
     </Card>

@@ -92,7 +92,7 @@ function GroupActions(): ReactElement {
       <AccessCodeDialog
         isVisible={isEnteringCode}
         title={t('social.groups.joinWithCode')}
-        onSubmit={(inviteCode) => navigation.navigate('JoinGroup', { inviteCode })}
+        codeKind="group"
         onClose={() => setIsEnteringCode(false)}
       />
     </>

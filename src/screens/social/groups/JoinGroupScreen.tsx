@@ -19,7 +19,7 @@ export function JoinGroupScreen({ route }: ScreenProps<'JoinGroup'>): ReactEleme
     <InvitationScreen
       title={t('social.groups.invitationTitle')}
       preview={preview}
-      onChangeCode={(code) => navigation.navigate('JoinGroup', { inviteCode: code })}
+      codeKind="group"
       describeInvitation={(group) => ({
         avatar: <GroupAvatar groupId={group.id} name={group.name} size={INVITATION_AVATAR_SIZE} />,
         name: group.name,
