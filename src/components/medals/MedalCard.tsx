@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getWordingContext } from '../../i18n/sportWording';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../common/AppText';
@@ -83,7 +82,7 @@ export function MedalCard({
   const rows = group.medals.map((medal) => ({ medal, ...describeMedal(medal, formatters) }));
   const title = t('history.medal.count', { count: rows.length });
   const subtitle = t('history.medal.activity', {
-    context: getWordingContext(group.sport),
+    sport: t(`common.sport.${group.sport}`),
     day: formatters.formatDay(group.localDate),
   });
   const summary = rows.map(({ label, value }) => `${label} ${value}`).join(', ');

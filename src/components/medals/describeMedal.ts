@@ -2,7 +2,6 @@ import type { Medal } from '@tornante/core/history/medal';
 
 import type { Formatters } from '../../hooks/useFormatters';
 import { i18n } from '../../i18n';
-import { getWordingContext } from '../../i18n/sportWording';
 
 export interface MedalDescription {
   label: string;
@@ -32,7 +31,7 @@ export function describeMedal(medal: Medal, formatters: Formatters): MedalDescri
       };
     case 'distanceBest':
       return {
-        label: i18n.t('history.medal.distanceBest', { context: getWordingContext(medal.sport) }),
+        label: i18n.t(`history.medal.distanceBest.${medal.sport}`),
         value: formatters.formatDistance(medal.value).text,
         improvement: margin === null ? null : `+${formatters.formatLength(margin).text}`,
       };

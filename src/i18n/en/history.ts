@@ -107,11 +107,9 @@ export const history = {
   medal: {
     count_one: '{{count}} medal',
     count_other: '{{count}} medals',
-    activity_ride: 'Ride · {{day}}',
-    activity_run: 'Run · {{day}}',
+    activity: '{{sport}} · {{day}}',
     powerBest: '{{duration}} power',
-    distanceBest_ride: 'Longest ride',
-    distanceBest_run: 'Longest run',
+    distanceBest: { ride: 'Longest ride', run: 'Longest run', walk: 'Longest walk' },
     climbBest: 'Hardest climb',
     climbPoints: '{{score}} pts',
     gauntletWin: 'Won {{name}}',

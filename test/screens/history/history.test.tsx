@@ -14,7 +14,7 @@ import { importRecording } from '../../support/importRecording';
 import { openScreen, pressControl, renderApp } from '../../support/renderApp';
 import { createTestUser, readAsAdmin } from '../../support/testBackend';
 
-async function importRide(user: LocalUser, ageDays: number, options: SteadyRecordingOptions) {
+async function importActivity(user: LocalUser, ageDays: number, options: SteadyRecordingOptions) {
   const startAt = `${addLocalDays(getDeviceDate(new Date()), -ageDays)}T08:00:00.000Z`;
   const { activityId } = await importRecording(user, buildSteadyRecording({ startAt, ...options }));
   await readSettledState(user.uid);
@@ -26,7 +26,7 @@ describe('Home, after a first ride of 100 TSS today', () => {
 
   beforeAll(async () => {
     user = await createTestUser({ ftpW: 250 });
-    await importRide(user, 0, { powerW: 250, distanceM: 30_000 });
+    await importActivity(user, 0, { powerW: 250, distanceM: 30_000 });
   });
 
   test('shows fitness, fatigue and negative form with the advice', async () => {
@@ -66,7 +66,7 @@ describe('Home, after a first ride of 100 TSS today', () => {
 
 test('Home follows a deletion on another device', async () => {
   const user = await createTestUser();
-  const activityId = await importRide(user, 1, { durationSec: 60 });
+  const activityId = await importActivity(user, 1, { durationSec: 60 });
   await renderApp({ user });
   await screen.findByText('No training load yet');
 
@@ -81,8 +81,8 @@ describe('after 20 min at 350 W long ago and at 280 W yesterday, over a longer d
 
   beforeAll(async () => {
     user = await createTestUser({ ftpW: 250, weightKg: 70 });
-    await importRide(user, 90, { durationSec: 1200, powerW: 350, distanceM: 10_000 });
-    recentActivityId = await importRide(user, 1, {
+    await importActivity(user, 90, { durationSec: 1200, powerW: 350, distanceM: 10_000 });
+    recentActivityId = await importActivity(user, 1, {
       durationSec: 1200,
       powerW: 280,
       distanceM: 11_000,
@@ -134,4 +134,14 @@ describe('after 20 min at 350 W long ago and at 280 W yesterday, over a longer d
     expect(screen.getByText('Longest ride')).toBeOnTheScreen();
     expect(screen.queryByText('20 min power')).not.toBeOnTheScreen();
   });
+});
+
+test('a walk’s distance medal is not called the longest run', async () => {
+  const user = await createTestUser({ sport: 'run' });
+  await importActivity(user, 2, { sport: 'walk', distanceM: 3000 });
+  await importActivity(user, 1, { sport: 'walk', distanceM: 4000 });
+
+  await renderApp({ user });
+
+  expect(await screen.findByText(/^Longest walk/)).toBeOnTheScreen();
 });
