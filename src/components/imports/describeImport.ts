@@ -1,3 +1,5 @@
+import { hasErrorCode } from '@tornante/core/api/AppError';
+
 import { i18n } from '../../i18n';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import type { ImportState } from '../../stores/importStore';
@@ -15,7 +17,11 @@ export function describeImport(state: ImportState): ImportDescription {
   const { queue, finishedFileCount, pauseError, droppedFileCount, results } = state;
   if (pauseError) {
     const title = i18n.t('imports.progress.paused');
-    return { icon: 'pause', tone: 'warning', title, detail: getErrorMessage(pauseError) };
+    // The pause outlasts the outage, so its text must not claim that the device is still offline.
+    const detail = hasErrorCode(pauseError, 'offline')
+      ? i18n.t('imports.progress.connectionLost')
+      : getErrorMessage(pauseError);
+    return { icon: 'pause', tone: 'warning', title, detail };
   }
   if (queue.length > 0) {
     const title = i18n.t('imports.progress.running', {

@@ -28,6 +28,7 @@ export const imports = {
     running: 'Importing {{number, number}} of {{total, number}}',
     keepOpen: 'You can look around, but keep the app open.',
     paused: 'Import paused',
+    connectionLost: 'The connection dropped. Resume once you’re online.',
     remaining_one: '{{fileName}} is waiting.',
     remaining_other: '{{count, number}} files are waiting, starting with {{fileName}}.',
     finished: 'Import finished',

@@ -86,6 +86,12 @@ describe('an import that loses the network', () => {
     expect(await listAsAdmin(getUserCollectionPath(user.uid, 'activities'))).toHaveLength(1);
   });
 
+  test('does not say “offline” after the connection returns', async () => {
+    await startImportAndDisconnect();
+
+    expect(screen.queryByText(/offline/)).not.toBeOnTheScreen();
+  });
+
   test('can be stopped', async () => {
     await startImportAndDisconnect();
 
