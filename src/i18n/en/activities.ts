@@ -170,7 +170,7 @@ export const activities = {
     ignorePowerDescription: 'For a faulty power meter',
     usePower: 'Use power again',
     makePrivate: 'Make private',
-    makePrivateDescription: 'Hide it from friends, boards and races',
+    makePrivateDescription: 'Hide it from friends, boards and races, and delete its stories',
     makeVisible: 'Make visible again',
     delete_ride: 'Delete ride',
     delete_run: 'Delete run',

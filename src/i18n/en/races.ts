@@ -27,7 +27,7 @@ export const races = {
     emptyDescription: 'This activity has totals only, with no second-by-second recording.',
     friendSubtitle: '{{name}} · {{date}}',
     trimmed: 'The start and finish are hidden for privacy.',
-    premiumTitle: 'Watch every metre with Premium',
+    premiumTitle: 'Watch it all with Premium',
     premiumDescription:
       'Replaying a friend’s whole activity is part of Premium. Racing them on climbs and in Gauntlets is always free.',
     premiumAction: 'See Premium',

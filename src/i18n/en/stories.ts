@@ -49,7 +49,8 @@ export const stories = {
     postToBoth_other: 'Post to friends and {{count}} groups',
     postedToast: 'Story posted',
     privateTitle: 'This activity is private',
-    privateDescription: 'Only you can see it. Turn off “Private” on the activity to share it.',
+    privateDescription:
+      'Only you can see it. To share it, choose “Make visible again” in the activity’s menu.',
   },
   deletion: {
     label: 'Delete story',
