@@ -25,6 +25,23 @@ export function GroupSearchScreen(): ReactElement {
   const results = useGroupSearch(inputText);
   const groups = results.status === 'ready' ? results.data : [];
 
+  function renderPlaceholder(): ReactElement {
+    if (results.status === 'loading') return <ListSkeleton rowCount={4} />;
+    if (results.status === 'error')
+      return <ErrorState error={results.error} onRetry={results.refresh} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('social.groups.noResultsTitle')}
+        description={t('social.groups.noResultsDescription')}
+        action={{
+          label: t('social.groups.create'),
+          onPress: () => navigation.navigate('CreateGroup'),
+        }}
+      />
+    );
+  }
+
   return (
     <Screen isScrollable={false} header={<ScreenHeader title={t('social.groups.find')} />}>
       <TextField
@@ -52,25 +69,7 @@ export function GroupSearchScreen(): ReactElement {
             <SectionTitle variant="overline" title={t('social.groups.largest')} />
           ) : null
         }
-        ListEmptyComponent={
-          <>
-            {results.status === 'loading' && <ListSkeleton rowCount={4} />}
-            {results.status === 'error' && (
-              <ErrorState error={results.error} onRetry={results.refresh} />
-            )}
-            {results.status === 'ready' && (
-              <EmptyState
-                icon="search-outline"
-                title={t('social.groups.noResultsTitle')}
-                description={t('social.groups.noResultsDescription')}
-                action={{
-                  label: t('social.groups.create'),
-                  onPress: () => navigation.navigate('CreateGroup'),
-                }}
-              />
-            )}
-          </>
-        }
+        ListEmptyComponent={renderPlaceholder()}
       />
       {previewedGroup && (
         <JoinSheet group={previewedGroup} onClose={() => setPreviewedGroup(null)} />

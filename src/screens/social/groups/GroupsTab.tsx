@@ -21,27 +21,27 @@ export function GroupsTab(): ReactElement {
   const { t } = useTranslation();
   const context = useSportWording();
   const groups = useResource(joinedGroupsStore);
+
+  function renderPlaceholder(): ReactElement {
+    if (groups.status === 'loading') return <ListSkeleton rowCount={2} />;
+    if (groups.status === 'error')
+      return <ErrorState error={groups.error} onRetry={groups.refresh} />;
+    return (
+      <EmptyState
+        icon="flag-outline"
+        title={t('social.groups.emptyTitle')}
+        description={t('social.groups.emptyDescription', { context })}
+      />
+    );
+  }
+
   return (
     <FlatList
       data={groups.status === 'ready' ? groups.data : []}
       keyExtractor={({ groupId }) => groupId}
       renderItem={({ item }) => <JoinedGroupCard joinedGroup={item} />}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={
-        <>
-          {groups.status === 'loading' && <ListSkeleton rowCount={2} />}
-          {groups.status === 'error' && (
-            <ErrorState error={groups.error} onRetry={groups.refresh} />
-          )}
-          {groups.status === 'ready' && (
-            <EmptyState
-              icon="flag-outline"
-              title={t('social.groups.emptyTitle')}
-              description={t('social.groups.emptyDescription', { context })}
-            />
-          )}
-        </>
-      }
+      ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={GroupActions}
       ListFooterComponentStyle={styles.footer}
     />

@@ -26,7 +26,7 @@ interface LeaderboardViewProps extends Pick<LeaderboardOptions, 'groupId' | 'spo
   /** Above the filters. */
   header?: ReactNode;
   /** Replaces a board on which the user has no opponent. */
-  emptyState?: ReactNode;
+  emptyState?: ReactElement;
 }
 
 /** A live board that fills its parent, with the user's own rank pinned below it. */
@@ -47,6 +47,12 @@ export function LeaderboardView({
 
   const isEmpty = board.status === 'ready' && board.data.entrantCount <= 1 && Boolean(emptyState);
   const leaderboard = board.status === 'ready' && !isEmpty ? board.data : null;
+
+  function renderPlaceholder(): ReactElement | undefined {
+    if (board.status === 'loading') return <RankingSkeleton />;
+    if (board.status === 'error') return <ErrorState error={board.error} onRetry={board.refresh} />;
+    return isEmpty ? emptyState : undefined;
+  }
 
   return (
     <>
@@ -83,13 +89,7 @@ export function LeaderboardView({
             </View>
           </>
         }
-        ListEmptyComponent={
-          <>
-            {board.status === 'loading' && <RankingSkeleton />}
-            {board.status === 'error' && <ErrorState error={board.error} onRetry={board.refresh} />}
-            {isEmpty && emptyState}
-          </>
-        }
+        ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={
           leaderboard && (
             <AppText variant="detail" color="textTertiary" align="center" style={styles.rules}>

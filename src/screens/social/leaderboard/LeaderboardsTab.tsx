@@ -21,7 +21,7 @@ export function LeaderboardsTab({ scope }: { scope: Scope }): ReactElement {
       sport={group?.sport ?? ownSport}
       header={<ScopePicker label={t('social.board.scopeTitle')} scope={scope} />}
       emptyState={
-        !group && (
+        group ? undefined : (
           <EmptyState
             icon="podium-outline"
             title={t('social.board.emptyTitle')}
