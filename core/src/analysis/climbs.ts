@@ -47,6 +47,10 @@ function isClimb(profileM: Float64Array, stretch: Stretch): boolean {
   );
 }
 
+function isEndingDip(dipM: number, gainM: number): boolean {
+  return dipM > MIN_DIP_M && dipM > Math.min(MAX_DIP_M, DIP_GAIN_SHARE * gainM);
+}
+
 /** The stretches within `bounds` from a minimum to a maximum of altitude − grade × distance. */
 function scanStretches(profileM: Float64Array, bounds: Stretch, gradePct: number): Stretch[] {
   const stepRiseM = (gradePct / 100) * PROFILE_STEP_M;
@@ -58,8 +62,7 @@ function scanStretches(profileM: Float64Array, bounds: Stretch, gradePct: number
     const excessM = getExcessM(step);
     if (excessM >= getExcessM(end)) end = step;
     const gainM = profileM[end] - profileM[start];
-    const maxDipM = Math.min(MAX_DIP_M, Math.max(MIN_DIP_M, DIP_GAIN_SHARE * gainM));
-    const isClosed = excessM <= getExcessM(start) || getExcessM(end) - excessM > maxDipM;
+    const isClosed = excessM <= getExcessM(start) || isEndingDip(getExcessM(end) - excessM, gainM);
     if (!isClosed && step < bounds.end) continue;
     if (gainM >= MIN_CLIMB_GAIN_M) {
       stretches.push({ start, end });

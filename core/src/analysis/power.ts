@@ -1,7 +1,7 @@
 import { findFloorIndex } from '../numeric/sortedSearch';
 import { findMaximum, sumValues } from '../numeric/statistics';
 import { POWER_CURVE_DURATIONS_SEC } from './activityAnalysis';
-import { getPowerHoldSec } from './sampleDurations';
+import { computePowerHoldsSec } from './sampleDurations';
 
 const NORMALIZED_POWER_WINDOW_SEC = 30;
 
@@ -41,12 +41,8 @@ interface PoweredSeconds {
 }
 
 function listPoweredSeconds(tSec: Float64Array, powerW: Float64Array): PoweredSeconds {
-  const holdsSec = new Uint8Array(powerW.length);
-  let secondCount = 0;
-  for (let index = 0; index < powerW.length; index++) {
-    if (powerW[index] > 0) holdsSec[index] = getPowerHoldSec(tSec, index);
-    secondCount += holdsSec[index];
-  }
+  const holdsSec = computePowerHoldsSec(tSec, powerW);
+  const secondCount = sumValues(holdsSec);
   const seconds = new Int32Array(secondCount);
   const workSumsJ = new Float64Array(secondCount + 1);
   for (let index = 0, length = 0; index < powerW.length; index++) {

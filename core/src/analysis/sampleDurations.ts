@@ -22,11 +22,19 @@ export function computeSampleDurationsSec({ tSec, pauses }: Stream): Float64Arra
   return durationsSec;
 }
 
-/** The clock time for which the power sample at `index` holds. */
-export function getPowerHoldSec(tSec: Float64Array, index: number): number {
+function getPowerHoldSec(tSec: Float64Array, index: number): number {
   if (index + 1 >= tSec.length) return 1;
   const intervalSec = tSec[index + 1] - tSec[index];
   return intervalSec <= MAX_POWER_HOLD_SEC ? intervalSec : 1;
+}
+
+/** The clock time for which each sample's power holds; 0 without power. */
+export function computePowerHoldsSec(tSec: Float64Array, powerW: Float64Array): Uint8Array {
+  const holdsSec = new Uint8Array(powerW.length);
+  for (let index = 0; index < powerW.length; index++) {
+    if (powerW[index] > 0) holdsSec[index] = getPowerHoldSec(tSec, index);
+  }
+  return holdsSec;
 }
 
 /** The part of each sample's timer time for which its power is known. */

@@ -20,6 +20,7 @@ const SPEED_LIMITS: Record<Sport, SpeedLimit[]> = {
 };
 const KM_PER_HOUR_PER_M_PER_SEC = 3.6;
 const DOWNHILL_GRADE = -0.02;
+const WINDOW_STEP_SEC = 5;
 
 const CLASSIFICATION_WINDOW_SEC = 60;
 const CLASSIFICATION_PERCENTILE = 85;
@@ -27,13 +28,15 @@ const MIN_MOVING_KM_PER_HOUR = 1.8;
 const MIN_RIDE_KM_PER_HOUR = 17;
 const MIN_RUN_KM_PER_HOUR = 6.5;
 
-/** Visits the shortest window of at least `windowSec` that starts at each sample. */
+/** Visits the shortest window of at least `windowSec` from one sample in each `WINDOW_STEP_SEC`. */
 function forEachWindow(
   { timerSec, distanceM }: Movement,
   windowSec: number,
   visitWindow: (kmPerHour: number, startIdx: number, endIdx: number) => void,
 ): void {
-  for (let start = 0, end = 0; start < timerSec.length; start++) {
+  for (let start = 0, end = 0, nextStartSec = 0; start < timerSec.length; start++) {
+    if (timerSec[start] < nextStartSec) continue;
+    nextStartSec = timerSec[start] + WINDOW_STEP_SEC;
     while (end < timerSec.length && timerSec[end] - timerSec[start] < windowSec) end++;
     if (end === timerSec.length) return;
     const speedMPerSec = (distanceM[end] - distanceM[start]) / (timerSec[end] - timerSec[start]);

@@ -5,7 +5,7 @@ import { METERS_PER_DEGREE, RADIANS_PER_DEGREE, type Coordinate } from './coordi
 
 const MAX_TRACK_POINT_COUNT = 800;
 /** Simplification is quadratic at worst, so a longer track is thinned first. */
-const MAX_INPUT_POINT_COUNT = 6000;
+const MAX_INPUT_POINT_COUNT = 4000;
 
 /** Google's encoded polyline format at precision 5 (about 1 m). */
 export function encodePolyline(coordinates: Coordinate[]): string {

@@ -20,14 +20,11 @@ interface Run {
   end: number;
 }
 
-/** The runs into which `items` divide wherever `isBreak` holds for two neighbors. */
-export function findRuns<Item>(
-  items: ArrayLike<Item>,
-  isBreak: (previous: Item, next: Item) => boolean,
-): Run[] {
+/** Divides the indexes below `count` into runs. `startsRun` is not called for index 0. */
+function findRuns(count: number, startsRun: (index: number) => boolean): Run[] {
   const runs: Run[] = [];
-  for (let start = 0, end = 1; end <= items.length; end++) {
-    if (end === items.length || isBreak(items[end - 1], items[end])) {
+  for (let start = 0, end = 1; end <= count; end++) {
+    if (end === count || startsRun(end)) {
       runs.push({ start, end });
       start = end;
     }
@@ -35,11 +32,21 @@ export function findRuns<Item>(
   return runs;
 }
 
+/** The runs between altitude jumps and gaps of over `maxGapSec`. `altM` must not contain NaN. */
+export function findAltitudeRuns(tSec: Float64Array, altM: Float64Array, maxGapSec: number): Run[] {
+  return findRuns(tSec.length, (index) => {
+    const intervalSec = tSec[index] - tSec[index - 1];
+    return intervalSec > maxGapSec || isAltitudeJump(altM[index] - altM[index - 1], intervalSec);
+  });
+}
+
 export function splitIntoRuns<Item>(
   items: Item[],
   isBreak: (previous: Item, next: Item) => boolean,
 ): Item[][] {
-  return findRuns(items, isBreak).map(({ start, end }) => items.slice(start, end));
+  return findRuns(items.length, (index) => isBreak(items[index - 1], items[index])).map(
+    ({ start, end }) => items.slice(start, end),
+  );
 }
 
 /** The items of the short runs that impossible jumps separate from the rest. */
@@ -47,7 +54,9 @@ export function findOutliers<Item>(
   items: ArrayLike<Item>,
   isJump: (previous: Item, next: Item) => boolean,
 ): Item[] {
-  const runs = findRuns(items, isJump).map(({ start, end }) => ({ start, length: end - start }));
+  const runs = findRuns(items.length, (index) => isJump(items[index - 1], items[index])).map(
+    ({ start, end }) => ({ start, length: end - start }),
+  );
   const maxLength = runs.reduce((length, run) => Math.max(length, run.length), 0);
   return runs
     .filter(({ length }) => length <= MAX_OUTLIER_RUN_LENGTH && length < maxLength)

@@ -31,25 +31,3 @@ export function computePercentile(values: ArrayLike<number>, percentile: number)
   const rank = Math.max(1, Math.ceil((percentile / 100) * values.length));
   return new Float64Array(values).sort()[rank - 1];
 }
-
-/** `radius`, reduced near the first and last position so that a window stays centered. */
-export function getCenteredRadius(positions: Float64Array, index: number, radius: number): number {
-  const position = positions[index];
-  return Math.min(radius, position - positions[0], positions[positions.length - 1] - position);
-}
-
-/** The mean of the `values` within the centered radius of each ascending position. */
-export function computeCenteredMeans(
-  positions: Float64Array,
-  values: Float64Array,
-  maxRadius: number,
-): Float64Array {
-  const means = new Float64Array(values.length);
-  for (let index = 0, start = 0, end = 0, sum = 0; index < means.length; index++) {
-    const radius = getCenteredRadius(positions, index, maxRadius);
-    while (positions[start] < positions[index] - radius) sum -= values[start++];
-    while (end < means.length && positions[end] <= positions[index] + radius) sum += values[end++];
-    means[index] = sum / (end - start);
-  }
-  return means;
-}
