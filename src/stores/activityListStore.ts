@@ -21,6 +21,18 @@ export const firstActivityPageStore = createLiveResourceStore<Activity[], Activi
     watchNewestActivities(uid, filter, ACTIVITY_PAGE_SIZE, observer),
 });
 
+const EMPTY_FILTER: ActivityFilter = { sport: null, startDate: null, endDate: null };
+
+/** The matches within the unfiltered first page, for a filter whose own page is not cached. */
+export function listCachedMatches({ sport, startDate, endDate }: ActivityFilter): Activity[] {
+  return (firstActivityPageStore.getData(EMPTY_FILTER) ?? []).filter(
+    (activity) =>
+      (sport === null || activity.sport === sport) &&
+      (startDate === null || activity.localDate >= startDate) &&
+      (endDate === null || activity.localDate <= endDate),
+  );
+}
+
 /** Activities that were read for one query stay valid until a field of it changes. */
 export interface OlderActivitiesQuery {
   filter: ActivityFilter;

@@ -15,7 +15,7 @@ import { SyncProgress } from '../../components/sources/SyncProgress';
 import { useToday } from '../../hooks/useNow';
 import { useResource } from '../../hooks/useResource';
 import { getWordingContext } from '../../i18n/sportWording';
-import { firstActivityPageStore } from '../../stores/activityListStore';
+import { firstActivityPageStore, listCachedMatches } from '../../stores/activityListStore';
 import { useIsOffline } from '../../stores/networkStore';
 import { useUser } from '../../stores/sessionStore';
 import { SPACING } from '../../theme/tokens';
@@ -36,6 +36,8 @@ export function ActivitiesScreen(): ReactElement {
     [selection, today],
   );
   const firstPage = useResource(firstActivityPageStore, filter);
+  const offlineMatches = isOffline ? listCachedMatches(filter) : [];
+  const activities = firstPage.status === 'ready' ? firstPage.data : offlineMatches;
   const importAction = {
     label: t('activities.list.import'),
     isDisabled: isOffline,
@@ -91,11 +93,11 @@ export function ActivitiesScreen(): ReactElement {
     >
       <ActivityFilters selection={selection} onChange={setSelection} />
       <SyncProgress style={styles.syncProgress} />
-      {firstPage.status === 'ready' && firstPage.data.length > 0 ? (
+      {activities.length > 0 ? (
         <ActivityList
           key={JSON.stringify(filter)}
           filter={filter}
-          firstPage={firstPage.data}
+          firstPage={activities}
           isRefreshing={firstPage.isRefreshing}
           onRefresh={firstPage.refresh}
         />

@@ -61,6 +61,18 @@ test('the sport filter leaves only that sport', async () => {
   expect(screen.queryByText('Morning ride')).not.toBeOnTheScreen();
 });
 
+test('a filter that is first chosen offline applies to the cached activities', async () => {
+  const { user } = await createUserWithCopies([{ sport: 'run' }]);
+  const { setConnected } = await showActivities(user);
+  await findRow('Morning run');
+  setConnected(false);
+
+  await pressControl('Runs');
+
+  expect(await findRow('Morning run')).toBeOnTheScreen();
+  expect(screen.queryByText('Morning ride')).not.toBeOnTheScreen();
+});
+
 test('the date filter leaves only that period', async () => {
   const today = getDeviceDate(new Date());
   const { user } = await createUserWithCopies([
