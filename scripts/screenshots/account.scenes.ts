@@ -87,10 +87,14 @@ export const scenes: Scene[] = [
     name: 'account-profile-error',
     email: null,
     prepare: (context) =>
-      runWithFailingBackend(context, async () => {
-        await signIn(context.page, DEMO_EMAILS.rider);
-        await waitForText(context.page, 'We couldn’t load your profile');
-      }),
+      runWithFailingBackend(
+        context,
+        async () => {
+          await signIn(context.page, DEMO_EMAILS.rider);
+          await waitForText(context.page, 'We couldn’t load your profile');
+        },
+        { isProfileFailing: true },
+      ),
   },
   {
     name: 'account-onboarding-sources',

@@ -4,8 +4,9 @@ import type { SceneContext } from './scene';
 
 /** Firestore answers a path with such an id with INVALID_ARGUMENT. */
 export const RESERVED_ID = '__reserved__';
-/** The URL-encoded start of any path except that of the profile, which every screen needs. */
-const DOCUMENT_ROOT = /%2Fdocuments(?!%2Fusers%2F\w+%22%5D)/g;
+// The URL-encoded start of a path in a read request.
+const ANY_PATH = /%2Fdocuments/g;
+const NON_PROFILE_PATH = /%2Fdocuments(?!%2Fusers%2F\w+%22%5D)/g;
 
 async function runWithRouteHandler(
   { page, addresses }: SceneContext,
@@ -41,10 +42,11 @@ export async function runWithStalledBackend(
   );
 }
 
-/** Runs `task` while every callable answers 500 and Firestore rejects every new read. */
+/** Runs `task` while every callable answers 500 and Firestore rejects new reads. */
 export function runWithFailingBackend(
   context: SceneContext,
   task: () => Promise<void>,
+  { isProfileFailing = false } = {},
 ): Promise<void> {
   function failRequest(route: Route): Promise<void> {
     const request = route.request();
@@ -53,7 +55,10 @@ export function runWithFailingBackend(
     }
     const postData = request
       .postData()
-      ?.replaceAll(DOCUMENT_ROOT, `$&%2F${RESERVED_ID}%2F${RESERVED_ID}`);
+      ?.replaceAll(
+        isProfileFailing ? ANY_PATH : NON_PROFILE_PATH,
+        `$&%2F${RESERVED_ID}%2F${RESERVED_ID}`,
+      );
     return route.continue({ postData });
   }
   return runWithRouteHandler(context, failRequest, task);
