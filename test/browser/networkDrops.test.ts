@@ -1,5 +1,8 @@
 // Sign-in and direct Firestore writes. The screen tests drop the network around the callables.
-import { clickControl, openScreen, waitForText } from '../../scripts/screenshots/scene';
+import { POST_STORY } from '@tornante/core/stories/storyCallables';
+
+import { buildSteadyRecording } from '../../dev/recordings/buildSteadyRecording';
+import { clickControl, openScreen, openTab, waitForText } from '../../scripts/screenshots/scene';
 import {
   isTextVisible,
   page,
@@ -7,6 +10,7 @@ import {
   submitCredentials,
   submitProfile,
 } from '../support/browserFlows';
+import { importRecording } from '../support/importRecording';
 import { createTestUser } from '../support/testBackend';
 
 const SIGN_IN_URL = /accounts:signInWithPassword/;
@@ -76,4 +80,21 @@ test('a name whose request is lost stays in its field', async () => {
 
   await waitForText(page, OFFLINE_MESSAGE);
   expect(await page.getByRole('textbox').inputValue()).toBe('Renamed Rider');
+});
+
+test('a story whose deletion is lost is deleted at the second attempt', async () => {
+  const user = await createTestUser();
+  const { activityId } = await importRecording(user, buildSteadyRecording({ durationSec: 600 }));
+  await user.call(POST_STORY, { activityId, groupIds: [null] });
+  await submitCredentials(user.email, 'Sign in');
+  await openTab(page, 'Social');
+  await openTab(page, 'Stories');
+  await clickControl(page, 'Delete story');
+  await dropNextRequest(COMMIT_URL);
+  await clickControl(page, /^Delete$/);
+  await waitForText(page, OFFLINE_MESSAGE);
+
+  await clickControl(page, /^Delete$/);
+
+  expect(await isTextVisible('No stories yet')).toBe(true);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getUserDocumentPath } from '@tornante/core/paths';
-import { PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
+import { PLAN_ROUND_TRIP, PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
 import { deleteDoc, doc } from 'firebase/firestore';
 import { AccessibilityInfo } from 'react-native';
 
@@ -178,6 +178,20 @@ describe('the planner without map taps', () => {
     await pressControl('Find a loop');
 
     expect(await screen.findByLabelText(/^Distance: (2[6-9]|3[0-3])\.\d km$/)).toBeOnTheScreen();
+  });
+
+  test('plans a round trip at the second attempt after a lost request', async () => {
+    const location = { getCurrentCoordinate: async () => HOME };
+    await renderApp({ user: await createTestUser(), adapters: { location } });
+    await openScreen('RoutePlanner');
+    dropNextRequest(PLAN_ROUND_TRIP);
+    await pressControl('Round trip');
+    await pressControl('Find a loop');
+    await screen.findByText(/^We couldn’t reach Tornante/);
+
+    await pressControl('Find a loop');
+
+    expect(await screen.findByLabelText(/^Distance: \d\d\.\d km$/)).toBeOnTheScreen();
   });
 
   test('asks for a start when a round trip has no location', async () => {
