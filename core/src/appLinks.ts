@@ -1,4 +1,4 @@
-export const APP_SCHEME = 'tornante';
+const APP_SCHEME = 'tornante';
 export const APP_LINK_PREFIX = `${APP_SCHEME}://`;
 
 export const APPLE_SIGN_IN_RETURN_URL = `${APP_LINK_PREFIX}oauth/apple`;

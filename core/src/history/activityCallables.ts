@@ -37,7 +37,7 @@ export const IMPORT_ACTIVITY_FILE = defineCallable<ImportFileResponse>()(
 
 export const MIN_CROP_DURATION_SEC = 10;
 
-export const activityNameSchema = z.string().trim().min(1).max(MAX_ACTIVITY_NAME_LENGTH);
+const activityNameSchema = z.string().trim().min(1).max(MAX_ACTIVITY_NAME_LENGTH);
 
 const cropSchema = z
   .strictObject({ startSec: z.number().int().min(0), endSec: z.number().int() })

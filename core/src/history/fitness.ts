@@ -1,8 +1,8 @@
 import { addLocalDays, countDaysBetween, type LocalDate } from '../time/localDate';
 import type { SummaryRow } from './summaryRow';
 
-export const CTL_TIME_CONSTANT_DAYS = 42;
-export const ATL_TIME_CONSTANT_DAYS = 7;
+const CTL_TIME_CONSTANT_DAYS = 42;
+const ATL_TIME_CONSTANT_DAYS = 7;
 
 /** The period of the fitness chart, recent power bests and the coach's data, today included. */
 export const RECENT_PERIOD_DAYS = 90;

@@ -8,7 +8,7 @@ import type { SummaryRow } from './summaryRow';
 export const MEDAL_KINDS = ['gauntletWin', 'powerBest', 'distanceBest', 'climbBest'] as const;
 export type MedalKind = (typeof MEDAL_KINDS)[number];
 
-export const NEW_MEDAL_PERIOD_DAYS = 30;
+const NEW_MEDAL_PERIOD_DAYS = 30;
 
 interface MedalBase {
   id: string;

@@ -7,7 +7,7 @@ export const MAX_UPLOAD_BYTES = 20 * BYTES_PER_MB;
 export const MAX_FIT_BYTES = 12 * BYTES_PER_MB;
 export const MAX_XML_BYTES = 100 * BYTES_PER_MB;
 export const MAX_SAMPLE_COUNT = 150_000;
-export const MAX_ACTIVITIES_PER_FILE = 50;
+const MAX_ACTIVITIES_PER_FILE = 50;
 
 export function assertByteCount(byteCount: number, maxByteCount: number): void {
   if (byteCount <= maxByteCount) return;

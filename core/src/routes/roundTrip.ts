@@ -4,7 +4,7 @@ import { coordinateSchema } from '../api/fieldSchemas';
 import type { Sport } from '../users/user';
 import { routeRequestSchema } from './route';
 
-export const MIN_ROUND_TRIP_DISTANCE_M = 1000;
+const MIN_ROUND_TRIP_DISTANCE_M = 1000;
 /** Half of `MAX_ROUTE_DISTANCE_M`, as the nearest loop can be much longer than requested. */
 export const MAX_ROUND_TRIP_DISTANCE_M: Record<Sport, number> = {
   ride: 250_000,

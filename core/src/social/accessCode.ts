@@ -18,7 +18,7 @@ const LINK_PATTERN = new RegExp(
 const SEPARATOR_PATTERN = /[\s.,!"“”\u200b-\u2015\u202a-\u202e-]/g;
 
 /** Leaves room for a whole pasted invitation message. */
-export const MAX_ACCESS_CODE_INPUT_LENGTH = 500;
+const MAX_ACCESS_CODE_INPUT_LENGTH = 500;
 
 /** `randomBytes` must hold `ACCESS_CODE_LENGTH` bytes from a cryptographic source. */
 export function encodeAccessCode(randomBytes: Uint8Array): string {

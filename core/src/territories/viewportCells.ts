@@ -2,7 +2,7 @@ import { computeBounds, type Bounds } from '../geometry/coordinate';
 import { decodePolyline } from '../geometry/polyline';
 import { isTile, type TerritoryArea, type TerritoryCell } from './territory';
 
-export const MAX_POLYGON_COUNT = 500;
+const MAX_POLYGON_COUNT = 500;
 
 /** The most blocks that one level of one viewport may read. */
 const MAX_BLOCK_COUNT = 60;

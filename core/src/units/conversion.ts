@@ -1,9 +1,9 @@
 import type { UnitSystem } from '../users/user';
 
-export const METERS_PER_KILOMETER = 1000;
-export const METERS_PER_MILE = 1609.344;
-export const METERS_PER_FOOT = 0.3048;
-export const KILOGRAMS_PER_POUND = 0.45359237;
+const METERS_PER_KILOMETER = 1000;
+const METERS_PER_MILE = 1609.344;
+const METERS_PER_FOOT = 0.3048;
+const KILOGRAMS_PER_POUND = 0.45359237;
 
 export const UNIT_LABELS = {
   metric: { distance: 'km', height: 'm', weight: 'kg', speed: 'km/h', pace: '/km' },

@@ -67,7 +67,7 @@ export function getAttemptReference(
   return firestore.doc(getGroupDocumentPath(groupId, collection, id));
 }
 
-export function queryAttempts(collection: AttemptCollection, key: GauntletKey): Query {
+function queryAttempts(collection: AttemptCollection, key: GauntletKey): Query {
   return firestore
     .collection(getGroupCollectionPath(key.groupId, collection))
     .where('gauntletId', '==', key.gauntletId);
