@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import type { Coordinate } from '@tornante/core/geometry/coordinate';
 
-import { fillField, pressControl } from './renderApp';
+import type { LocalUser } from '../../dev/backend/localUser';
+import { fillField, openScreen, pressControl, renderApp } from './renderApp';
+import { createTestUser } from './testBackend';
+
+export async function openPlanner(user?: LocalUser) {
+  const device = await renderApp({ user: user ?? (await createTestUser()) });
+  await openScreen('RoutePlanner');
+  return device;
+}
 
 function findPlannerMap() {
   return screen.findByLabelText('Map. Tap to add a point.');

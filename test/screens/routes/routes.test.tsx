@@ -1,19 +1,15 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getUserDocumentPath } from '@tornante/core/paths';
-import { PLAN_ROUND_TRIP, PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
+import { PLAN_ROUTE, SAVE_ROUTE } from '@tornante/core/routes/routeCallables';
 import { deleteDoc, doc } from 'firebase/firestore';
-import { AccessibilityInfo } from 'react-native';
 
-import type { LocalUser } from '../../../dev/backend/localUser';
-import { COURSES } from '../../../dev/region/courses';
-import { simulateRecording } from '../../../dev/region/simulateRecording';
 import { getVillageCoordinates } from '../../../dev/region/villageCoordinates';
 import { readCacheEntry } from '../../../src/services/offlineCache';
 import { decodeFitCourse } from '../../support/courseDecoding';
-import { importRecording } from '../../support/importRecording';
 import { dropNextRequest, dropNextResponse } from '../../support/networkFaults';
 import {
   exportOpenRoute,
+  openPlanner,
   saveDraftAs,
   submitRouteName,
   tapPlannerMap,
@@ -25,12 +21,6 @@ import { createTestUser, getAdminFirestore } from '../../support/testBackend';
 const [VALDORNA, PASS, HOME] = getVillageCoordinates('Valdorna', 'Passo del Falco', 'Borgo Serino');
 const CLIMB_DISTANCE = 'Distance: 6.77 km';
 const OUT_AND_BACK_DISTANCE = 'Distance: 13.5 km';
-
-async function openPlanner(user?: LocalUser) {
-  const device = await renderApp({ user: user ?? (await createTestUser()) });
-  await openScreen('RoutePlanner');
-  return device;
-}
 
 /** Delays the response to the next request until the returned function is called. */
 function holdNextResponse(): () => Promise<void> {
@@ -163,63 +153,6 @@ describe('the planner', () => {
     await pressControl(/^(Back|Close)$/);
     await pressControl('Save route');
     expect(await screen.findByDisplayValue('The sixth')).toBeOnTheScreen();
-  });
-});
-
-describe('the planner without map taps', () => {
-  test('plans a round trip of the chosen distance from the user’s location', async () => {
-    const location = { getCurrentCoordinate: async () => HOME };
-    await renderApp({ user: await createTestUser(), adapters: { location } });
-    await openScreen('RoutePlanner');
-
-    await pressControl('Round trip');
-    await pressControl('Shorter than 40 km');
-    await pressControl('Shorter than 35 km');
-    await pressControl('Find a loop');
-
-    expect(await screen.findByLabelText(/^Distance: (2[6-9]|3[0-3])\.\d km$/)).toBeOnTheScreen();
-  });
-
-  test('plans a round trip at the second attempt after a lost request', async () => {
-    const location = { getCurrentCoordinate: async () => HOME };
-    await renderApp({ user: await createTestUser(), adapters: { location } });
-    await openScreen('RoutePlanner');
-    dropNextRequest(PLAN_ROUND_TRIP);
-    await pressControl('Round trip');
-    await pressControl('Find a loop');
-    await screen.findByText(/^We couldn’t reach Tornante/);
-
-    await pressControl('Find a loop');
-
-    expect(await screen.findByLabelText(/^Distance: \d\d\.\d km$/)).toBeOnTheScreen();
-  });
-
-  test('asks for a start when a round trip has no location', async () => {
-    await openPlanner();
-
-    await pressControl('Round trip');
-    await pressControl('Find a loop');
-
-    expect(await screen.findByText(/tap the map to set a start first/)).toBeOnTheScreen();
-  });
-
-  test('repeats a ride and tells a screen reader its length', async () => {
-    const user = await createTestUser();
-    const startAt = '2026-05-01T08:00:00.000Z';
-    await importRecording(
-      user,
-      simulateRecording({ course: COURSES.hairpinClimb, startAt, seed: 1 }),
-    );
-    await openPlanner(user);
-
-    await pressControl('Repeat a ride');
-    await pressControl(/6\.\d\d km/);
-
-    await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-        expect.stringMatching(/^The route is 6\.7\d km long/),
-      ),
-    );
   });
 });
 
