@@ -14,6 +14,7 @@ import { Skeleton, SkeletonBlock, SkeletonLine } from '../../components/common/S
 import { GauntletStatusTag } from '../../components/gauntlets/GauntletStatusTag';
 import { useSegmentSummary } from '../../components/gauntlets/useSegmentSummary';
 import { TRACK_MAP_HEIGHT, TrackMap } from '../../components/map/TrackMap';
+import { useJoinedGroup } from '../../hooks/useJoinedGroup';
 import type { ScreenProps } from '../../navigation/paramLists';
 import { RADII, SPACING } from '../../theme/tokens';
 import { CancelButton } from './gauntlet/CancelButton';
@@ -24,7 +25,6 @@ import { RulesCard } from './gauntlet/RulesCard';
 import { Standings } from './gauntlet/Standings';
 import { useGauntlet, type GauntletWithStandings } from './gauntlet/useGauntlet';
 import { useGauntletStatus } from './gauntlet/useGauntletStatus';
-import { useJoinedGroup } from './gauntlet/useJoinedGroup';
 import { WinnerCard } from './gauntlet/WinnerCard';
 import { SegmentCard } from './SegmentCard';
 
@@ -65,9 +65,9 @@ function GauntletDetail({ gauntlet, standings }: GauntletWithStandings): ReactEl
       header={
         <ScreenHeader
           title={t('races.gauntlet.title')}
-          subtitle={group.name}
+          subtitle={group?.name}
           trailing={
-            group.isOwner &&
+            group?.role === 'owner' &&
             status !== 'closed' && <CancelButton groupId={groupId} gauntletId={gauntletId} />
           }
         />

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '../../../components/common/ActionSheet';
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
 import { useAction } from '../../../hooks/useAction';
+import { useJoinedGroup } from '../../../hooks/useJoinedGroup';
 import { disqualifyEntry } from '../../../stores/gauntletStore';
-import { useJoinedGroup } from './useJoinedGroup';
 
 interface EntryActionsProps extends GauntletKey {
   /** Null while no entry is selected. */
@@ -25,7 +25,7 @@ export function EntryActions({
 }: EntryActionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isOwner } = useJoinedGroup(groupId);
+  const isOwner = useJoinedGroup(groupId)?.role === 'owner';
   const [entryToDisqualify, setEntryToDisqualify] = useState<Standing | null>(null);
   const disqualify = useAction(disqualifyEntry, {
     successMessage: t('races.gauntlet.disqualified'),

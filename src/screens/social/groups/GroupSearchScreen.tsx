@@ -11,11 +11,11 @@ import { LIST_CONTENT_STYLE, Screen } from '../../../components/common/Screen';
 import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { SectionTitle } from '../../../components/common/SectionTitle';
 import { TextField } from '../../../components/common/TextField';
+import { useJoinedGroup } from '../../../hooks/useJoinedGroup';
 import { SPACING } from '../../../theme/tokens';
 import { GroupCard } from './GroupCard';
 import { JoinSheet } from './JoinSheet';
 import { useGroupSearch } from './useGroupSearch';
-import { useIsMember } from './useIsMember';
 
 export function GroupSearchScreen(): ReactElement {
   const { t } = useTranslation();
@@ -81,7 +81,7 @@ export function GroupSearchScreen(): ReactElement {
 function SearchResult({ group, onPreview }: { group: Group; onPreview: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isMember = useIsMember(group.id);
+  const isMember = useJoinedGroup(group.id) !== undefined;
   return (
     <GroupCard
       group={group}

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
 import { useAction } from '../../../hooks/useAction';
+import { useJoinedGroup } from '../../../hooks/useJoinedGroup';
 import { joinGroup } from '../../../stores/groupStore';
-import { useIsMember } from './useIsMember';
 
 interface JoinButtonProps {
   group: GroupPreview;
@@ -18,7 +18,7 @@ interface JoinButtonProps {
 export function JoinButton({ group, target, onOpen }: JoinButtonProps): ReactElement {
   const { t } = useTranslation();
   const { name } = group;
-  const isMember = useIsMember(group.id);
+  const isMember = useJoinedGroup(group.id) !== undefined;
   const join = useAction(() => joinGroup(target).then(onOpen), {
     successMessage: t('social.groups.joined', { name }),
   });
