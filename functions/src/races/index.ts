@@ -37,15 +37,14 @@ const STREAM_CALLABLE_OPTIONS = {
 subscribeToEvent('activitiesChanged', ({ user, activityIds, changedAt }) =>
   enterChangedActivities(user, activityIds, changedAt),
 );
-subscribeToEvent('membershipChanged', ({ groupId, uid }) =>
-  applyMembership(groupId, uid, new Date()),
-);
+subscribeToEvent('membershipChanged', async ({ groupId, uid, wasOwner }) => {
+  // In sequence, because both lock the same Gauntlets.
+  await applyMembership(groupId, uid, new Date());
+  if (wasOwner) await attributeLegacyGauntlets(groupId, uid, new Date());
+});
 subscribeToEvent('displayNameChanged', ({ user }) => renameEntrant(user, new Date()));
 subscribeToEvent('userErasing', ({ uid }) => deleteDisqualifications(uid));
 subscribeToEvent('userErasing', ({ uid }) => eraseCreatedSegments(uid, new Date()));
-subscribeToEvent('membershipChanged', async ({ groupId, uid, wasOwner }) => {
-  if (wasOwner) await attributeLegacyGauntlets(groupId, uid, new Date());
-});
 
 subscribeToEvent('activitiesChanged', ({ user, activityIds }) =>
   retimeActivities(user.authSubject, activityIds),

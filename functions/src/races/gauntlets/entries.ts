@@ -15,7 +15,7 @@ import { subHours } from 'date-fns/subHours';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { queryActivities, readActivity, readStream } from '../../activities/activityDocuments';
-import { readDocuments } from '../../common/documents';
+import { CONTENDED_TRANSACTION_OPTIONS, readDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { runUserTransaction } from '../../common/users';
 import { getPrivacyOffset } from '../../privacy/privacyOffset';
@@ -151,6 +151,6 @@ export async function removeEntry(uid: string, key: GauntletKey, now: Date): Pro
     for (const effort of efforts) {
       transaction.delete(getAttemptReference('gauntletEfforts', effort));
     }
-  });
+  }, CONTENDED_TRANSACTION_OPTIONS);
   await settleGauntlet(key, now);
 }

@@ -8,7 +8,7 @@ import {
   type GauntletWindow,
 } from '@tornante/core/races/gauntlet';
 
-import { processDocuments } from '../../common/documents';
+import { CONTENDED_TRANSACTION_OPTIONS, processDocuments } from '../../common/documents';
 import { firestore } from '../../common/firebaseApp';
 import { ignoreDeletedUser, readUser } from '../../common/users';
 import { setGauntletWinMedal } from '../../history/gauntletMedal';
@@ -68,7 +68,7 @@ export async function settleGauntlet(key: GauntletKey, now: Date): Promise<void>
       ...(isOutdated ? markMedalsDue(current, gauntlet.leaders) : { formerLeaderUids: [] }),
     } satisfies Partial<Gauntlet>);
     return isOutdated;
-  });
+  }, CONTENDED_TRANSACTION_OPTIONS);
   // The medals that were just written belong to earlier leaders.
   if (hasLeadChanged) await settleGauntlet(key, now);
 }
