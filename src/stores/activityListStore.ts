@@ -21,7 +21,7 @@ export const firstActivityPageStore = createLiveResourceStore<Activity[], Activi
     watchNewestActivities(uid, filter, ACTIVITY_PAGE_SIZE, observer),
 });
 
-const EMPTY_FILTER: ActivityFilter = { sport: null, startDate: null, endDate: null };
+export const EMPTY_FILTER: ActivityFilter = { sport: null, startDate: null, endDate: null };
 
 /** The matches within the unfiltered first page, for a filter whose own page is not cached. */
 export function listCachedMatches({ sport, startDate, endDate }: ActivityFilter): Activity[] {

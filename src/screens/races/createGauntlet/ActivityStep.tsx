@@ -17,10 +17,8 @@ import { ScreenHeader } from '../../../components/common/ScreenHeader';
 import { ScrollableState } from '../../../components/common/ScrollableState';
 import { useActivityPages } from '../../../hooks/useActivityPages';
 import { useResource } from '../../../hooks/useResource';
-import { firstActivityPageStore } from '../../../stores/activityListStore';
+import { EMPTY_FILTER, firstActivityPageStore } from '../../../stores/activityListStore';
 import { SPACING } from '../../../theme/tokens';
-
-const NO_FILTER = { sport: null, startDate: null, endDate: null };
 
 function canHoldSegment({ polyline, isPrivate, unrankedReason }: Activity): boolean {
   return polyline !== '' && !isPrivate && unrankedReason === null;
@@ -36,7 +34,7 @@ function ActivityChoices({
 }: ActivityStepProps & { firstPage: Activity[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pages = useActivityPages(NO_FILTER, firstPage);
+  const pages = useActivityPages(EMPTY_FILTER, firstPage);
   const activities = pages.activities.filter(canHoldSegment);
   if (activities.length === 0 && !pages.hasMore) {
     return (
@@ -79,7 +77,7 @@ function ActivityChoices({
 
 export function ActivityStep({ onSelect }: ActivityStepProps): ReactElement {
   const { t } = useTranslation();
-  const firstPage = useResource(firstActivityPageStore, NO_FILTER);
+  const firstPage = useResource(firstActivityPageStore, EMPTY_FILTER);
   return (
     <Screen
       header={

@@ -11,7 +11,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorState } from '../../../components/common/ErrorState';
 import { ListSkeleton } from '../../../components/common/ListSkeleton';
 import { useResource } from '../../../hooks/useResource';
-import { firstActivityPageStore } from '../../../stores/activityListStore';
+import { EMPTY_FILTER, firstActivityPageStore } from '../../../stores/activityListStore';
 
 interface ActivityTrackListProps {
   sport: Sport;
@@ -44,7 +44,7 @@ export function ActivityTrackSheet({
 
 function ActivityTrackList({ sport, onSuggest }: ActivityTrackListProps): ReactElement {
   const { t } = useTranslation();
-  const page = useResource(firstActivityPageStore, { sport, startDate: null, endDate: null });
+  const page = useResource(firstActivityPageStore, { ...EMPTY_FILTER, sport });
   const activities = page.status === 'ready' ? page.data : [];
   return (
     <FlatList
